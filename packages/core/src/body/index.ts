@@ -1,0 +1,4 @@
+export * from './compare';
+export * from './series';
+export * from './types';
+export * from './wearables';

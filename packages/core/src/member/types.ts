@@ -1,0 +1,24 @@
+import type { Profile } from '../account';
+import type { Day } from '../dates';
+import type { Habit } from '../habits';
+import type { InterpretedTest } from '../results';
+import type { WearableDay } from '../wearables';
+
+export interface Memory {
+  id: string;
+  /** One lasting fact, or the gist of an earlier conversation, in plain English. */
+  summary: string;
+}
+
+/** What the knowledge base, the coach and the Journey know of a member. */
+export interface MemberRecord {
+  /** In the member's time zone. */
+  today: Day;
+  profile: Profile;
+  /** Oldest draw first. */
+  tests: InterpretedTest[];
+  /** Oldest day first; null without the wearables consent. */
+  wearables: WearableDay[] | null;
+  habits: Habit[];
+  memories: Memory[];
+}

@@ -1,0 +1,6 @@
+import { buildApp, install, run } from './prepare.mjs';
+
+install();
+buildApp();
+run('npx', ['vitest', 'run']);
+run('npm', ['test', '--workspace', 'apps/mobile']);
