@@ -8,7 +8,7 @@ const TESTS = ['**/__tests__/**', 'e2e/**', '**/vitest.config.ts'];
 const SOURCE = [
   '{apps,packages}/*/src/**/*.{ts,tsx}',
   'apps/mobile/{App.tsx,index.ts}',
-  'bench/**/*.ts',
+  '{bench,checks}/**/*.ts',
 ];
 
 const forbidImports = (...group) => ({
@@ -69,7 +69,7 @@ export default defineConfig([
       'no-console': 'error',
     },
   },
-  { files: ['bench/**'], rules: { 'no-console': 'off' } },
+  { files: ['{bench,checks}/**'], rules: { 'no-console': 'off' } },
   { files: ['packages/core/**'], rules: forbidImports('@vena/*') },
   { files: ['packages/{reader,coach}/**'], rules: forbidImports('@vena/*', '!@vena/core') },
   { files: ['apps/mobile/**'], rules: forbidImports('@vena/*', '!@vena/core') },
