@@ -1,0 +1,33 @@
+import type { Kysely } from 'kysely';
+
+import type { Consents, Profile, Role } from '@vena/core/account';
+
+import type { Sealed } from '../sealing';
+
+export interface AccountDetails {
+  profile: Profile;
+  consents: Consents;
+  onboarded: boolean;
+}
+
+/** Each subject adds its own by augmenting this interface. Names are snake_case in SQL. */
+export interface Tables {
+  users: {
+    id: string;
+    email: string;
+    role: Role;
+    /** Null where the account has no password, as the sample member has none. */
+    passwordHash: string | null;
+    wrappedKey: Buffer;
+    details: Sealed<AccountDetails>;
+    sample: boolean;
+    createdAt: Date;
+  };
+}
+
+export type Database = Kysely<Tables>;
+
+/** The tables whose rows belong to one account. */
+export type OwnedTable = {
+  [Name in keyof Tables]: Tables[Name] extends { userId: string } ? Name : never;
+}[keyof Tables];

@@ -1,0 +1,2 @@
+export * from './masterKey';
+export * from './seal';

@@ -1,0 +1,7 @@
+import { account } from './account';
+import { auth } from './auth';
+import { health } from './health';
+import type { Subject } from './services';
+
+/** Listeners run in this order. */
+export const SUBJECTS: Subject[] = [health, auth, account];
