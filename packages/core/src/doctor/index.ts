@@ -1,0 +1,3 @@
+export * from './review';
+export * from './schemas';
+export * from './types';
