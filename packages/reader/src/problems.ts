@@ -28,6 +28,11 @@ export const PROBLEMS = {
     code: 'broken_file',
     message: 'This CSV file has a quotation mark that is never closed.',
   },
+  notUtf8: {
+    code: 'unsupported_file',
+    message:
+      'This text file is not in UTF-8, so units such as µg/L could be misread. Save it as "CSV UTF-8" and send it again.',
+  },
   crashed: { code: 'broken_file', message: 'This file could not be read. Try another copy of it.' },
   blurred: {
     code: 'blurred',

@@ -16,6 +16,8 @@ export interface TextLayer {
   turns: number;
   /** Where the page draws bitmaps. */
   pictures: Box[];
+  /** Nothing at all is drawn. */
+  isBlank: boolean;
 }
 
 export interface PdfDocument {
@@ -107,6 +109,7 @@ function readTextLayer(engine: Engine, page: number): TextLayer {
     page: { width, height, source: 'text', words },
     turns,
     pictures: findPictures(engine, page, place),
+    isBlank: engine.api._FPDFPage_CountObjects(page) === 0,
   };
 }
 

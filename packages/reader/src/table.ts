@@ -1,0 +1,83 @@
+import { parse } from 'csv-parse/sync';
+
+import type { Page, Word } from './page';
+import { PROBLEMS, UnreadableError } from './problems';
+
+/** The comma is last, as it loses ties: where another separator is as regular, commas are decimal marks. */
+const SEPARATORS = ['\t', ';', '|', ','];
+const MAX_BYTES = 1_000_000;
+const MAX_CELLS = 20_000;
+const CELL = { pitch: 200, width: 150, linePitch: 20, height: 10 };
+
+function decode(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new UnreadableError(PROBLEMS.notUtf8);
+  }
+}
+
+function split(text: string, delimiter: string): string[][] {
+  try {
+    return parse(text, {
+      delimiter,
+      record_delimiter: ['\r\n', '\n', '\r'],
+      relax_column_count: true,
+      relax_quotes: true,
+      ltrim: true,
+      skip_records_with_empty_values: true,
+    });
+  } catch {
+    throw new UnreadableError(PROBLEMS.brokenTable);
+  }
+}
+
+/** How many lines agree on their number of cells. */
+function rateSeparator(text: string, separator: string): number {
+  const counts = new Map<number, number>();
+  for (const line of text.replace(/"[^"]*"/g, '').split(/[\r\n]+/)) {
+    const cells = line.split(separator).length;
+    if (cells > 1) counts.set(cells, (counts.get(cells) ?? 0) + 1);
+  }
+  return Math.max(0, ...counts.values());
+}
+
+/** Lays a CSV file out as a page with one word for each cell. */
+export function loadTable(bytes: Uint8Array): Page {
+  if (bytes.length > MAX_BYTES) throw new UnreadableError(PROBLEMS.tooMuchText);
+  const text = decode(bytes).replace(/^sep=.\r?\n/, '');
+  const [separator = ','] = SEPARATORS.toSorted(
+    (a, b) => rateSeparator(text, b) - rateSeparator(text, a)
+  );
+  const rows = split(text, separator);
+  const words = rows.flatMap((cells, row) =>
+    cells.flatMap((cell, column): Word[] => {
+      // Spreadsheets guard text against conversion as ="…" or with a leading apostrophe.
+      const content = cell
+        .replace(/\s+/g, ' ')
+        .trim()
+        .replace(/^="(.*)"$|^'(.*)/, '$1$2')
+        .normalize('NFC');
+      const [left, top] = [column * CELL.pitch, row * CELL.linePitch];
+      return content
+        ? [
+            {
+              text: content,
+              left,
+              top,
+              right: left + Math.min(CELL.width, content.length * 5),
+              bottom: top + CELL.height,
+              confidence: 1,
+            },
+          ]
+        : [];
+    })
+  );
+  if (words.length > MAX_CELLS) throw new UnreadableError(PROBLEMS.tooMuchText);
+  return {
+    width: words.reduce((widest, word) => Math.max(widest, word.left), 0) + CELL.pitch,
+    height: rows.length * CELL.linePitch,
+    source: 'table',
+    words,
+  };
+}
