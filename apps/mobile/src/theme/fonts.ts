@@ -1,0 +1,38 @@
+import { DMSans_400Regular } from '@expo-google-fonts/dm-sans/400Regular';
+import { DMSans_500Medium } from '@expo-google-fonts/dm-sans/500Medium';
+import { DMSans_700Bold } from '@expo-google-fonts/dm-sans/700Bold';
+import { Raleway_700Bold } from '@expo-google-fonts/raleway/700Bold';
+import { Platform, type TextStyle } from 'react-native';
+
+export const FONT_FILES = { DMSans_400Regular, DMSans_500Medium, DMSans_700Bold, Raleway_700Bold };
+
+/** Phones scale points by the member's text size; browsers scale only rem. */
+function scalable(points: number): number {
+  return Platform.OS === 'web' ? (`${points / 16}rem` as unknown as number) : points;
+}
+
+function face(family: keyof typeof FONT_FILES, size: number, leading: number): TextStyle {
+  return {
+    fontFamily: Platform.OS === 'web' ? `${family}, system-ui, sans-serif` : family,
+    fontSize: scalable(size),
+    lineHeight: scalable(Math.round(size * leading)),
+    // Raleway's default numerals hang below the line.
+    fontVariant: ['lining-nums'],
+  };
+}
+
+export const TYPE = {
+  figure: face('DMSans_700Bold', 42, 1.2),
+  display: face('Raleway_700Bold', 32, 1.2),
+  title: face('Raleway_700Bold', 28, 1.2),
+  heading: face('Raleway_700Bold', 20, 1.2),
+  value: face('DMSans_700Bold', 24, 1.2),
+  strong: face('DMSans_700Bold', 18, 1.3),
+  label: face('DMSans_500Medium', 16, 1.4),
+  body: face('DMSans_400Regular', 16, 1.5),
+  small: face('DMSans_400Regular', 14, 1.4),
+  smallStrong: face('DMSans_700Bold', 14, 1.4),
+  caption: face('DMSans_500Medium', 12, 1.4),
+};
+
+export type TypeName = keyof typeof TYPE;
