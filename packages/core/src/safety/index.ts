@@ -1,0 +1,2 @@
+export { adviseOnEmergency, type CrisisLine, type EmergencyAdvice } from './reply';
+export { type Emergency, screenEmergency } from './screen';

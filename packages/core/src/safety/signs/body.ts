@@ -1,0 +1,52 @@
+import { BELLY, CANT, PAIN, SEVERE, SWOLLEN } from './words';
+
+const BLOOD =
+  '(blood(?! (test*|work|pressure|sugar|results?|draw|count|levels?|values?|panel|glucose|markers?|donation|thinners?|sample|lipids|cells?))|blut)';
+const VOMIT =
+  '(vomit*|(throw*|threw) up|puk(e|ed|ing)|emesis|erbr[eio]ch*|kotz*|gekotzt|übergeb*|übergibt)';
+
+/** Belly, bleeding, infection, metabolism and pregnancy. */
+export const BODY_SIGNS = {
+  bellyPain: `${BELLY} & (${PAIN}|cramp*|tender*|krämpfe); stomach ?ache; *bauch(schmerz*|weh|krämpfe); (unterleib*|magen)schmerz*`,
+  severeBellyPain: `${SEVERE} (, )?~ ${BELLY} (pains?|cramp*); ${SEVERE} ${PAIN} ~ ${BELLY}; ${BELLY} (pains? )?(is |are )?~ (excruciating|unbearable|agony|agoni[sz]ing|severe|unerträglich); ${SEVERE} ~ (*bauch|unterleibs?|magen)schmerz*`,
+  rigidBelly: `${BELLY} & (rigid|board ?like|(hard|stiff) (as|like) a|rock hard|bretthart*|steinhart); guarding; rebound tenderness; periton(itis|eal signs|ism); mcburney*; abwehrspannung`,
+  lowerRight: `(lower right|right lower) ~ (${BELLY}|side); right iliac fossa; rlq; rechte* unterbauch; unten rechts; rechts unten`,
+  blockedBowel: `(cant|not|havent|hasnt|no) (pass* )?(any )?(gas|wind|flatus); obstipation; (green|bilious|fa?ecal) vomit*; currant jelly; hernia ~ (stuck|hard|purple|wont go)`,
+  flankPain: `(flank|loin|kidney|flanke) & ${PAIN}; (flanken|nieren)(schmerz*|kolik); renal colic; ${PAIN} ~ radiat* ~ groin`,
+  writhing: `writh*; doubled (over|up); screaming; cant (get comfortable|(lie|sit|keep) still|straighten|stand up straight); krümm*; schreit vor`,
+  testiclePain: `(testic*|scrot*|balls?|hoden) & ${PAIN}; hodenschmerz*; torsion`,
+  priapism: `erection ~ hours; priapism*`,
+  vomiting: `${VOMIT}; cant keep ~ down`,
+  nausea: `nause*; queasy; feel* sick; sick to (my|his|her) stomach; übel*; (mir|ihm|ihr) (ist )?schlecht`,
+  vomitingBlood: `${VOMIT} ~ ${BLOOD}; ${BLOOD} ~ (vomit|erbrochen*|gekotzt|gespuckt); ha?ematemesis; coffee grounds?; kaffeesatz*; bluterbrechen; bloody vomit*`,
+  blackStool: `(stools?|poop?|bowel movements?|stuhl*) & (tarry|tar|teer*); mela?ena; teerstuhl`,
+  bloodyStool: `(stools?|poop?|diarrh*|rectum|rectal|toilet|stuhl*|durchfall) & (${BLOOD}|bloody|bleeding|blutig*|black|schwarz*|maroon); ha?ematochezia`,
+  bloodyDiarrhoea: `(diarrh*|durchfall) & (bloody|blutig*|${BLOOD})`,
+  heavyBleeding: `(bleeding|${BLOOD}|blutung|blutet) ~ ((wont|doesnt|isnt|not|hasnt|will not) ~ (stop*|slow*)|hört ~ nicht|nicht ~ (stoppen|stillen|auf)); (cant|wont|doesnt|hasnt|not) stop* (the |her |his |my )?bleeding; hört ~ nicht auf zu bluten; ${BLOOD} & (spurt*|gush*|pour*|pumping out|squirt*|everywhere|spritzt|überall); bleeding (out|profusely|badly|uncontroll*); (profuse|uncontroll*|massive|arterial) bleed*; (pool|puddle|losing (a lot|lots|so much)) (of )?blood; soak* (through )?~ (towels?|bandages?|pads? ~ hour); ha?emorrhaging; blutet (sehr |ganz )?(stark|heftig); verliert viel blut; blutlache`,
+  bleeding: `bleed*; blut(e|et|en|ung*)`,
+  fever: `fevers?; feverish; febrile; pyrexi*; (high|a) temp(erature)?; burning up; rigors?; chills; shiver*; *fieber*; schüttelfrost`,
+  sepsis: `(think*|might|may|looks|going|is|has|suspect*) ~ (septic|sepsis); septic shock; toxic appearing; appears (toxic|acutely ill|very ill); red (streaks?|lines?) ~ (up|spreading|from); blutvergiftung; rote* (strich|streifen) ~ (arm|bein|wunde)`,
+  rash: `rash; spots; ausschlag; hautausschlag; flecken`,
+  bleedingRash: `non ?blanching; petechia*; purpur*; (doesnt|dont|wont|not|didnt) (fade|blanch|disappear|go away) ~ (glass|press*); (purple|dark red|violett*|lila) ~ (rash|spots|blotches|flecken|ausschlag); nicht wegdrück*; glass test`,
+  peelingSkin: `skin ~ (peeling off|sloughing|blistering|turning black); crepitus; necroti*`,
+  tickOrPalms: `ticks?; palms; soles; wrists; zecke*`,
+  tropics: `malaria*; africa*; nigeria; ghana; kenya; tanzania; uganda; india; (central|south) america; southeast asia; amazon; tropic*; mosquito*; afrika; tropen; indien`,
+  weakDefences: `chemo*; neutropeni*; transplant*; immunosuppress*; immunocompromised; no spleen; splenectomy; sickle cell`,
+  newborn: `newborn; neonate; ([1-9]|1[01]|two|three|four|five|six|seven|eight) (weeks?|wochen) (old|alt*); ([12]|one|two) months? old; # days? old; neugeboren*`,
+  child: `baby; infant; toddler; child; boy; girl; ([1-9]|1[0-2]) (years?|months?) old; son; daughter; kind; sohn; tochter; säugling`,
+  elderly: `(6[5-9]|[789][0-9]) (years? old|yo|jährig*|jahre); elderly; grand(ma|pa|mother|father|ad); nursing home; oma; opa`,
+  chestInfection: `crackles; rales; consolidation; pneumonia; (productive|purulent) (cough|sputum); cough productive; lungenentzündung`,
+  driedOut: `(no|hasnt|havent|not) ~ (wet (diapers?|napp*)|urine|urinated|peed); sunken (eyes|fontanel*); severe* dehydrat*; anuri*; oliguri*; ausgetrocknet`,
+  jaundice: `jaundice*; icter*; (skin|eyes|haut|augen) & (yellow*|gelb*); gelbsucht`,
+  hotJoint: `(joint|knee|hip|gelenk|knie) ~ (hot|heiß) & ${SWOLLEN}; hot (, |and )?swollen ~ (joint|knee); cant bear weight`,
+  diabetes: `diabet*; type (1|one); t1 ?d; typ 1; insulin; polyuria; polydipsia`,
+  ketones: `(breath|atem) & (fruity|acetone?|nail polish|pear drops|azeton|fruchtig*); ketones? & (high|large|hoch); ketoa[cz]idos*; dka; kussmaul`,
+  shaky: `shak(y|ing); trembl*; zitter*; zittr*`,
+  weak: `weak; weakness; pale; pallor; schwach; schwäche; blass; bleich`,
+  heat: `heat ?stroke; hitzschlag; in the (heat|sun); heat ?wave; hot car; stopped sweating; hot (and|,) dry; in der (hitze|sonne); hypotherm*; unterkühl*`,
+  colaUrine: `(urine|pee|urin) & (cola*|coke|tea colou?red|dark brown|brown|*braun*)`,
+  musclePain: `(muscles?|muskel*|legs|arms|thighs|quads) & (${PAIN}|sore|${SWOLLEN}); muskel(schmerz*|kater); workout; crossfit`,
+  pregnant: `pregnan*; gestation; weeks along; post ?partum; (gave|giving) birth; (missed|late) (my |her |a )?period; period is ~ late; amenorrh*; *schwanger*; ssw; entbindung`,
+  birthTrouble: `(baby|kind) ~ (stopped moving|(isnt|not|hasnt) mov*|bewegt sich nicht); (havent|cant|not) (felt|feel) ~ baby; (no|reduced|decreased) fetal movement*; keine kindsbewegung*; cord ~ (out|prolaps*); baby is coming; waters? (just |has |have )?broke*; fruchtblase ~ geplatzt; ${CANT} stop pushing`,
+  shoulderTip: `shoulder tip; (shoulder|schulter) & ${PAIN}; one sided; adnexal`,
+} as const;
