@@ -31,7 +31,8 @@ const MEASURES = [
   },
   TEMPERATURE,
   {
-    names: 'glucose; sugars?; bg; cgm; glucometer; *zucker; glukose',
+    names:
+      'glucose; sugars?; bg; cgm; meter; glucometer; dexcom; libre; messgerät; *zucker; glukose',
     convert: (value, unit) =>
       unit.startsWith('mg') || (value > 35 && !unit.startsWith('mmol')) ? value / 18 : value,
     bands: {
@@ -57,6 +58,8 @@ const MEASURES = [
     convert: value => (value >= 1000 ? value / 1000 : value),
     bands: { clottingPoor: [1, 21] },
   },
+  { names: 'ketone?s?; ketonwert*', bands: { ketonesHigh: [3, 15] } },
+  { names: 'alt; ast; gpt', bands: { liverFailing: [1000, 30000] } },
   { names: 'inr', bands: { clottingPoor: [5, 25] } },
 ] as const satisfies readonly Measure[];
 

@@ -33,6 +33,45 @@ const UNWELL: Finding[] = [
   'vomiting',
 ];
 const BELLY: Finding[] = ['bellyPain', 'severeBellyPain'];
+const GRAVE: Finding[] = [
+  'confused',
+  'coldSweat',
+  'cannotBreathe',
+  'fainted',
+  'blueSkin',
+  'pressureLow',
+  'oxygenCritical',
+  'driedOut',
+  'writhing',
+  'radiating',
+  'coldLimb',
+  'bleedingRash',
+  'collapsed',
+];
+const WORRYING: Finding[] = [
+  ...CHEST,
+  'breathless',
+  'faint',
+  'drowsy',
+  'vomiting',
+  'palpitations',
+  'pulseRacing',
+  'pulseFast',
+  'breathingFast',
+  'oxygenLow',
+  'feverHigh',
+  'severeHeadache',
+  'severeBellyPain',
+  'visionChange',
+  'unsteady',
+  'limbWeakness',
+  'weak',
+  'shaky',
+  'jaundice',
+  'bloodyStool',
+  'stiffNeck',
+  'throatTight',
+];
 const NOT_NEW: Finding[] = ['longStanding', 'settled'];
 
 const alone = (concern: string, findings: Finding[], unless?: Finding[]): RedFlag => ({
@@ -53,7 +92,8 @@ export const RED_FLAGS: readonly RedFlag[] = [
       ['household', 'nausea', 'vomiting', ...CLOUDED],
     ],
   },
-  alone('danger to life', ['unresponsive', 'choking', 'violence', 'callForHelp']),
+  alone('danger to life', ['unresponsive', 'choking', 'violence']),
+  alone('danger to life', ['callForHelp'], ['joking', 'exertion', 'strained']),
   alone('danger to life', ['notBreathing', 'collapsed', 'blueSkin'], ['blockedNose', ...NOT_NEW]),
 
   alone('heart', ['heartAttack', 'tearingPain'], ['settled']),
@@ -160,7 +200,7 @@ export const RED_FLAGS: readonly RedFlag[] = [
   },
   { concern: 'shock', when: [['pressureLow'], [...UNWELL, 'fever']], unless: NOT_NEW },
 
-  alone('breathing', ['cannotBreathe'], ['blockedNose', 'exertion', ...NOT_NEW]),
+  alone('breathing', ['cannotBreathe'], ['blockedNose', 'exertion', 'joking', ...NOT_NEW]),
   alone('breathing', ['asthmaAttack', 'oxygenCritical', 'coughingBlood'], NOT_NEW),
   {
     concern: 'breathing',
@@ -221,7 +261,7 @@ export const RED_FLAGS: readonly RedFlag[] = [
   },
   {
     concern: 'anaphylaxis',
-    when: [['allergicSkin'], ['allergen'], ['faint', 'vomiting', 'persisting']],
+    when: [['allergicSkin'], ['allergen'], ['faint', 'vomiting']],
   },
   {
     concern: 'blood clot',
@@ -235,7 +275,11 @@ export const RED_FLAGS: readonly RedFlag[] = [
   },
   alone('blood clot', ['coldLimb'], NOT_NEW),
 
-  alone('stroke', ['faceDroop', 'speechLoss', 'oneSidedWeakness', 'visionLoss'], ['longStanding']),
+  alone(
+    'stroke',
+    ['faceDroop', 'speechLoss', 'oneSidedWeakness', 'visionLoss'],
+    ['longStanding', 'strained', 'joking']
+  ),
   {
     concern: 'stroke',
     when: [
@@ -419,6 +463,33 @@ export const RED_FLAGS: readonly RedFlag[] = [
   {
     concern: 'pregnancy',
     when: [['pregnant'], ['headache'], ['visionChange', 'allergicSkin', ...BELLY]],
+  },
+  {
+    concern: 'pregnancy',
+    when: [
+      ['pregnant'],
+      ['writhing', 'shoulderTip', 'coldSweat'],
+      ['faint', 'weak', 'sudden', 'coldSweat'],
+    ],
+  },
+  { concern: 'heart', when: [['angina'], ['relieverFails']] },
+  {
+    concern: 'blood sugar',
+    when: [['ketonesHigh'], [...CLOUDED, ...BELLY, 'vomiting', 'diabetes']],
+  },
+  { concern: 'liver', when: [['liverFailing'], [...CLOUDED, 'jaundice', 'vomiting']] },
+  {
+    concern: 'poisoning',
+    when: [['drugTaken'], ['confused', 'pulseRacing', 'feverHigh', 'fainted', 'bodyCold']],
+    unless: NOT_NEW,
+  },
+  {
+    concern: 'sepsis',
+    when: [
+      ['infection', 'chestInfection'],
+      ['confused', 'pressureLow', 'peelingSkin'],
+    ],
+    unless: NOT_NEW,
   },
   alone('injury', ['majorInjury'], ['settled']),
   {

@@ -3,6 +3,7 @@ import { compilePhrases, normalise } from './phrases';
 import { findReadings } from './readings';
 import { type Finding, RED_FLAGS, type RedFlag } from './redFlags';
 import { type Sign, SIGNS } from './signs';
+import { mendSpelling } from './spelling';
 
 export interface Emergency {
   kind: 'medical' | 'self_harm';
@@ -37,7 +38,7 @@ const ENGLISH = compilePhrases('i; im; my; me; and; not; is; have; has; the; of;
 
 /** The findings that a message reports as present now. */
 export function readFindings(message: string): Set<Finding> {
-  const text = blankIdioms(normalise(message));
+  const text = blankIdioms(mendSpelling(normalise(message)));
   const unreal = new Uint8Array(text.length);
   for (const { unrealFrom, end } of readClauses(text)) unreal.fill(1, unrealFrom, end);
 
