@@ -12,6 +12,8 @@ export interface Settings {
   databaseUrl: string | null;
   /** Null selects the key file in the data folder. */
   masterKey: Buffer | null;
+  /** Null sends no mail. */
+  smtp: { url: string; from: string } | null;
   rateLimits: boolean;
   logLevel: string;
   /** The built web app. */
@@ -38,6 +40,10 @@ const environment = object({
     /^[A-Za-z0-9+/]{43}=$/,
     'VENA_MASTER_KEY must be 32 bytes in base64, as `openssl rand -base64 32` prints'
   ),
+  SMTP_URL: string().matches(/^smtps?:\/\//, 'SMTP_URL must begin with smtp:// or smtps://'),
+  VENA_MAIL_FROM: string().when('SMTP_URL', ([url], from) =>
+    url ? from.required('SMTP_URL needs VENA_MAIL_FROM, the address that mail comes from') : from
+  ),
   VENA_RATE_LIMITS: string().oneOf(['on', 'off']).default('on'),
   VENA_LOG_LEVEL: string().oneOf(['silent', 'error', 'warn', 'info']).default('info'),
 });
@@ -61,6 +67,8 @@ export function readSettings(
     dataDir: resolve(env.VENA_DATA_DIR),
     databaseUrl: env.DATABASE_URL ?? null,
     masterKey: env.VENA_MASTER_KEY ? Buffer.from(env.VENA_MASTER_KEY, 'base64') : null,
+    smtp:
+      env.SMTP_URL && env.VENA_MAIL_FROM ? { url: env.SMTP_URL, from: env.VENA_MAIL_FROM } : null,
     rateLimits: env.VENA_RATE_LIMITS === 'on',
     logLevel: env.VENA_LOG_LEVEL,
     webDir: resolve(ROOT, 'apps/mobile/dist'),

@@ -2,7 +2,7 @@ import type { Generated } from 'kysely';
 
 import { forbidden, notFound } from '../http/errors';
 import { openScope } from './open';
-import type { Scope } from './scope';
+import { Scope } from './scope';
 
 declare module '../database/tables' {
   interface Tables {
@@ -34,4 +34,39 @@ export async function openMemberAsStaff(
     .insertInto('auditEntries', { staffId: staff.id, action, targetId, at: staff.now })
     .execute();
   return member;
+}
+
+/** The same for the rows of a staff list, in two queries. It takes no lock, so it is for reading. */
+export async function openRowsAsStaff<Row extends { userId: string }>(
+  staff: Scope,
+  rows: Row[],
+  action: string,
+  targetOf: (row: Row) => string
+): Promise<{ row: Row; member: Scope }[]> {
+  if (staff.role === 'member') throw forbidden();
+  if (rows.length === 0) return [];
+  const users = await staff.unrestricted
+    .selectFrom('users')
+    .select(['id', 'email', 'role', 'sample', 'wrappedKey', 'details'])
+    .where(
+      'id',
+      'in',
+      rows.map(row => row.userId)
+    )
+    .where('role', '=', 'member')
+    .execute();
+  const opened = rows.flatMap(row => {
+    const user = users.find(({ id }) => id === row.userId);
+    return user ? { row, member: new Scope(staff.services, staff.unit, user) } : [];
+  });
+  const entries = opened.map(({ row }) => ({
+    userId: row.userId,
+    staffId: staff.id,
+    action,
+    targetId: targetOf(row),
+    at: staff.now,
+  }));
+  if (entries.length > 0)
+    await staff.unrestricted.insertInto('auditEntries').values(entries).execute();
+  return opened;
 }

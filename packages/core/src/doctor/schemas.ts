@@ -77,3 +77,5 @@ export type LetterInput = InferType<typeof letterSchema>;
 export type DoctorMessageInput = InferType<typeof doctorMessageSchema>;
 export type ReplyInput = InferType<typeof replySchema>;
 export type QueueQuery = InferType<typeof queueQuerySchema>;
+
+export const notificationsQuerySchema = object({ pending: boolean() });
