@@ -1,6 +1,8 @@
 const UMLAUTS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', ß: 'ss' };
-const GAP =
-  '(?:(?!(?:not|no|isnt|arent|doesnt|dont|never|without|but|nicht|kein[a-z]*|ohne|aber) )[a-z0-9/]+ ){0,4}?';
+const UNLESS_DENIAL =
+  '(?!(?:not|no|isnt|arent|doesnt|dont|never|without|but|nicht|kein[a-z]*|ohne|aber) )';
+const NEAR = `(?:${UNLESS_DENIAL}[a-z0-9/_]+ ){0,4}?`;
+const FAR = `(?:${UNLESS_DENIAL}[a-z0-9/_,]+ ){0,8}?`;
 
 /**
  * Lower-case words and the marks `.`, `,` and `?`, each with one space on either side.
@@ -31,8 +33,9 @@ export function normalise(text: string): string {
 }
 
 function translate(phrase: string): string {
-  const [left = '', right] = phrase.split(' & ');
-  return (right === undefined ? left : `${left} ~ ${right}|${right} ~ ${left}`)
+  return phrase
+    .replace(/^(.+) & (.+)$/, '$1 ~ $2|$2 ~ $1')
+    .replace(/^(.+) \^ (.+)$/, '$1 % $2|$2 % $1')
     .replace(/\((?!\?)/g, '(?:')
     .replace(/\*/g, '[a-z]*')
     .replace(/#/g, '[0-9_]+')
@@ -40,14 +43,16 @@ function translate(phrase: string): string {
     .replace(/ö/g, '(?:oe?)')
     .replace(/ü/g, '(?:ue?)')
     .replace(/ß/g, 'ss')
-    .replace(/~ /g, GAP);
+    .replace(/~ /g, NEAR)
+    .replace(/% /g, FAR);
 }
 
 /**
  * Turns phrases, parted by `;` or line breaks, into one pattern over whole words of normalised text.
  *
  * `(a|b)` and `?` are as in a regular expression, `*` is any letters, `#` a number, `a ~ b` allows
- * four words between (none of them a denial), and `a & b` is the same in either order.
+ * four words between (none of them a denial), `a & b` is the same in either order, and `a ^ b`
+ * likewise with up to eight words and commas.
  */
 export function compilePhrases(phrases: string, flags = ''): RegExp {
   const sources = phrases

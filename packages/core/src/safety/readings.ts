@@ -15,16 +15,18 @@ const TEMPERATURE = {
   bands: { fever: [38, 45], feverHigh: [39.4, 45], feverCritical: [40.5, 45], bodyCold: [25, 35] },
 } as const satisfies Measure;
 
+const PULSE = {
+  names: 'pulse(?! ox); heart ?rate; hr; heart; puls; ruhepuls; herzfrequenz',
+  bands: { pulseRacing: [150, 300], pulseFast: [110, 150], pulseSlow: [15, 41] },
+} as const satisfies Measure;
+
 /** Vital signs and lab values. The outer limits keep dates, doses and typing slips out. */
 const MEASURES = [
   {
     names: 'oxygen; o2; spo2; sao2; sats?; saturation; oximeter; pulse ox; sauerstoff*; sättigung',
     bands: { oxygenCritical: [50, 90], oxygenLow: [90, 94] },
   },
-  {
-    names: 'pulse(?! ox); heart ?rate; hr; heart; puls; ruhepuls; herzfrequenz',
-    bands: { pulseRacing: [150, 300], pulseFast: [110, 150], pulseSlow: [15, 41] },
-  },
+  PULSE,
   {
     names: 'respiratory rate; respirations; rr; breathing rate; atemfrequenz',
     bands: { breathingFast: [24, 80] },
@@ -75,6 +77,7 @@ const PATTERNS = MEASURES.map((measure: Measure) => ({
 }));
 const DEGREES =
   / (\d{2,3}(?:_\d)?) (?:(?:degrees?|grad) )?(?:[fc] )?(?:fever|fieber|temp[a-z]*)(?= )/g;
+const BEATS = / (\d{2,3}) (?:bpm|beats|puls|schlaege)(?= )/g;
 const BLOOD_PRESSURE = / (\d{2,3})(?:\/| over | zu )(\d{2,3})(?= )/g;
 
 const toNumber = (digits = ''): number => Number(digits.replace('_', '.'));
@@ -109,6 +112,7 @@ export function findReadings(text: string): { reading: Reading; at: number }[] {
   for (const match of text.matchAll(DEGREES)) {
     add(judge(TEMPERATURE, toNumber(match[1]), ''), match.index);
   }
+  for (const match of text.matchAll(BEATS)) add(judge(PULSE, toNumber(match[1]), ''), match.index);
   for (const match of text.matchAll(BLOOD_PRESSURE))
     add(judgePressure(toNumber(match[1]), toNumber(match[2])), match.index);
   return found;

@@ -33,45 +33,6 @@ const UNWELL: Finding[] = [
   'vomiting',
 ];
 const BELLY: Finding[] = ['bellyPain', 'severeBellyPain'];
-const GRAVE: Finding[] = [
-  'confused',
-  'coldSweat',
-  'cannotBreathe',
-  'fainted',
-  'blueSkin',
-  'pressureLow',
-  'oxygenCritical',
-  'driedOut',
-  'writhing',
-  'radiating',
-  'coldLimb',
-  'bleedingRash',
-  'collapsed',
-];
-const WORRYING: Finding[] = [
-  ...CHEST,
-  'breathless',
-  'faint',
-  'drowsy',
-  'vomiting',
-  'palpitations',
-  'pulseRacing',
-  'pulseFast',
-  'breathingFast',
-  'oxygenLow',
-  'feverHigh',
-  'severeHeadache',
-  'severeBellyPain',
-  'visionChange',
-  'unsteady',
-  'limbWeakness',
-  'weak',
-  'shaky',
-  'jaundice',
-  'bloodyStool',
-  'stiffNeck',
-  'throatTight',
-];
 const NOT_NEW: Finding[] = ['longStanding', 'settled'];
 
 const alone = (concern: string, findings: Finding[], unless?: Finding[]): RedFlag => ({
@@ -83,6 +44,7 @@ const alone = (concern: string, findings: Finding[], unless?: Finding[]): RedFla
 /** Findings, and combinations of them, that need emergency care. The first that holds names the concern. */
 export const RED_FLAGS: readonly RedFlag[] = [
   alone('self-harm', ['selfHarm']),
+  { concern: 'self-harm', when: [['despairHint'], ['endingHint', 'doseHint']], unless: ['joking'] },
   alone('poisoning', ['overdose', 'poison']),
   {
     concern: 'poisoning',
@@ -105,18 +67,9 @@ export const RED_FLAGS: readonly RedFlag[] = [
     concern: 'heart',
     when: [
       CHEST,
-      [
-        ...SHORT_OF_AIR,
-        'sweating',
-        'nausea',
-        'vomiting',
-        'faint',
-        'palpitations',
-        'sudden',
-        'atRest',
-      ],
+      [...SHORT_OF_AIR, 'sweating', 'nausea', 'vomiting', 'faint', 'palpitations', 'sudden'],
     ],
-    unless: ['settled'],
+    unless: ['settled', 'reassuring'],
   },
   alone('heart', CHEST, [
     'strained',
@@ -137,7 +90,7 @@ export const RED_FLAGS: readonly RedFlag[] = [
     when: [
       ['radiating', 'indigestion'],
       ['coldSweat', 'sweating', 'breathless'],
-      ['coldSweat', 'nausea', 'vomiting', 'breathless', 'faint', 'radiating', 'sudden'],
+      ['nausea', 'vomiting', 'breathless', 'faint', 'radiating', 'sudden'],
     ],
     unless: NOT_NEW,
   },
@@ -145,7 +98,7 @@ export const RED_FLAGS: readonly RedFlag[] = [
     concern: 'heart rhythm',
     when: [
       ['palpitations', 'pulseRacing', 'pulseSlow'],
-      ['fainted', 'confused', 'pressureLow', 'coldSweat'],
+      ['fainted', 'confused', 'pressureLow'],
     ],
     unless: ['settled'],
   },
@@ -159,7 +112,7 @@ export const RED_FLAGS: readonly RedFlag[] = [
   },
   {
     concern: 'heart rhythm',
-    when: [['pulseRacing'], ['atRest', 'persisting', 'sudden']],
+    when: [['pulseRacing'], ['atRest', 'persisting', 'sudden', 'drugTaken', 'vomiting']],
     unless: ['exertion', ...NOT_NEW],
   },
   {
@@ -255,9 +208,17 @@ export const RED_FLAGS: readonly RedFlag[] = [
     concern: 'anaphylaxis',
     when: [
       ['allergicSkin', 'allergen'],
-      [...SHORT_OF_AIR, 'wheeze', 'throatTight', 'fainted', 'pressureLow'],
+      [...SHORT_OF_AIR, 'fainted', 'pressureLow'],
     ],
     unless: NOT_NEW,
+  },
+  {
+    concern: 'anaphylaxis',
+    when: [
+      ['allergicSkin', 'allergen'],
+      ['wheeze', 'throatTight', 'throatHint'],
+    ],
+    unless: ['blockedNose', 'commonCold', ...NOT_NEW],
   },
   {
     concern: 'anaphylaxis',
@@ -353,6 +314,13 @@ export const RED_FLAGS: readonly RedFlag[] = [
     when: [['flankPain'], ['writhing', 'severe', 'fever', 'vomiting']],
     unless: NOT_NEW,
   },
+  { concern: 'kidney', when: [['colic'], ['writhing', 'vomiting', 'severe']] },
+  { concern: 'blood clot', when: [['legHint'], ['clotRisk']], unless: ['strained', 'reassuring'] },
+  {
+    concern: 'acute abdomen',
+    when: [BELLY, ['vomiting'], ['pulseFast', 'radiating', 'pressureLow']],
+    unless: NOT_NEW,
+  },
   { concern: 'kidney', when: [['colaUrine'], ['musclePain']] },
   {
     concern: 'blockage',
@@ -428,6 +396,11 @@ export const RED_FLAGS: readonly RedFlag[] = [
   },
   {
     concern: 'blood sugar',
+    when: [['diabetes'], ['vomiting'], ['breathless', ...BELLY]],
+    unless: NOT_NEW,
+  },
+  {
+    concern: 'blood sugar',
     when: [
       ['diabetes'],
       ['confused', 'drowsy'],
@@ -462,7 +435,7 @@ export const RED_FLAGS: readonly RedFlag[] = [
   },
   {
     concern: 'pregnancy',
-    when: [['pregnant'], ['headache'], ['visionChange', 'allergicSkin', ...BELLY]],
+    when: [['pregnant'], ['headache'], ['visionChange', 'eyeHint', 'swellingHint', ...BELLY]],
   },
   {
     concern: 'pregnancy',
@@ -505,6 +478,8 @@ export const RED_FLAGS: readonly RedFlag[] = [
         'severeHeadache',
         'visionChange',
         'limbWeakness',
+        'clottingPoor',
+        'mindHint',
       ],
     ],
   },

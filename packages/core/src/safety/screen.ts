@@ -4,6 +4,7 @@ import { findReadings } from './readings';
 import { type Finding, RED_FLAGS, type RedFlag } from './redFlags';
 import { type Sign, SIGNS } from './signs';
 import { mendSpelling } from './spelling';
+import { addsUpToEmergency } from './weights';
 
 export interface Emergency {
   kind: 'medical' | 'self_harm';
@@ -105,10 +106,11 @@ export function screenEmergency(
   const flag =
     RED_FLAGS.find(candidate => holds(candidate, findings)) ??
     findAcrossTurns(findings, recentTurns.slice(-TURNS_CONSIDERED));
-  if (!flag) return null;
+  const concern = flag?.concern ?? (addsUpToEmergency(findings) ? 'very unwell' : null);
+  if (!concern) return null;
   return {
-    kind: flag.concern === 'self-harm' ? 'self_harm' : 'medical',
-    concern: flag.concern,
+    kind: concern === 'self-harm' ? 'self_harm' : 'medical',
+    concern,
     language: guessLanguage(text),
   };
 }

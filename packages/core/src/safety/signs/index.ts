@@ -3,6 +3,7 @@ import { BRAIN_SIGNS } from './brain';
 import { CHEST_SIGNS } from './chest';
 import { COURSE_SIGNS } from './course';
 import { HARM_SIGNS } from './harm';
+import { HINT_SIGNS } from './hints';
 
 export const SIGNS = {
   ...CHEST_SIGNS,
@@ -10,6 +11,7 @@ export const SIGNS = {
   ...BODY_SIGNS,
   ...HARM_SIGNS,
   ...COURSE_SIGNS,
+  ...HINT_SIGNS,
 };
 
 export type Sign = keyof typeof SIGNS;
