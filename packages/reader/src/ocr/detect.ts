@@ -1,14 +1,13 @@
-import { findMedian, sum } from '../numbers';
+import { sum } from '../numbers';
 import { resize } from '../picture/codec';
-import type { Point, Raster } from '../picture/raster';
+import type { Mapping, Point, Raster } from '../picture/raster';
 import { runModel } from './models';
 
-const FIRST_PIXELS = +(process.env.DP ?? 1_000_000);
-const MAX_PIXELS = 2_200_000;
 const MAX_ENLARGEMENT = 2;
-/** Cores thinner than this, in the detector's pixels, mean that it is missing short words. */
-const MIN_THICKNESS = +(process.env.MT ?? 3.6);
+/** The detector takes sides that are multiples of this. */
+const STEP = 32;
 const THRESHOLD = 0.2;
+const MIN_PEAK = 0.3;
 
 /** The core of a stretch of text, as the detector marks it: shorter and thinner than the print. */
 export interface Blob {
@@ -68,8 +67,18 @@ function takePatch(
   return { cells, peak };
 }
 
-async function detectAt(picture: Raster, scale: number): Promise<Blob[]> {
-  const fit = (side: number): number => Math.max(1, Math.round((side * scale) / 32)) * 32;
+/** Finds the text in a copy of the picture with about `pixels` pixels. Its points are given through `place`. */
+export async function detectText(
+  picture: Raster,
+  pixels: number,
+  place: Mapping = (x, y) => [x, y]
+): Promise<Blob[]> {
+  const scale = Math.min(
+    MAX_ENLARGEMENT,
+    Math.sqrt(pixels / (picture.width * picture.height)),
+    pixels / STEP / Math.max(picture.width, picture.height)
+  );
+  const fit = (side: number): number => Math.max(1, Math.round((side * scale) / STEP)) * STEP;
   const [width, height] = [fit(picture.width), fit(picture.height)];
   const map = await runModel('detect', await resize(picture, width, height));
   const [scaleX, scaleY] = [picture.width / width, picture.height / height];
@@ -77,32 +86,15 @@ async function detectAt(picture: Raster, scale: number): Promise<Blob[]> {
   for (let start = 0; start < map.length; start++) {
     if ((map[start] ?? 0) <= THRESHOLD) continue;
     const { cells, peak } = takePatch(map, width, start);
-    if (cells.length < 5 || peak < 0.4) continue;
+    if (cells.length < 4 || peak < MIN_PEAK) continue;
     blobs.push(
       describeBlob(
-        cells.map(cell => [
-          ((cell % width) + 0.5) * scaleX,
-          (Math.floor(cell / width) + 0.5) * scaleY,
-        ]),
+        cells.map(cell =>
+          place(((cell % width) + 0.5) * scaleX, (Math.floor(cell / width) + 0.5) * scaleY)
+        ),
         scaleY
       )
     );
   }
   return blobs;
-}
-
-/** Finds the text in a small copy of the picture, and looks again more closely if the print is fine. */
-export async function detectText(picture: Raster): Promise<Blob[]> {
-  const scaleFor = (pixels: number): number =>
-    Math.min(
-      MAX_ENLARGEMENT,
-      Math.sqrt(pixels / (picture.width * picture.height)),
-      pixels / 32 / Math.max(picture.width, picture.height)
-    );
-  const blobs = await detectAt(picture, scaleFor(FIRST_PIXELS));
-  const thickness = findMedian(blobs.map(blob => blob.thickness / blob.grain));
-  if (process.env.DBG) console.log('thick', thickness.toFixed(1), blobs.length);
-  if (thickness >= MIN_THICKNESS || scaleFor(MAX_PIXELS) < scaleFor(FIRST_PIXELS) * 1.2)
-    return blobs;
-  return detectAt(picture, scaleFor(MAX_PIXELS));
 }

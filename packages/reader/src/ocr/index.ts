@@ -1,6 +1,7 @@
 import type { Page, Word } from '../page';
 import type { Raster } from '../picture/raster';
-import { drawFlatPage, findLayout, type Layout, type Line } from './layout';
+import { drawFlatPage, findLayout, type Layout } from './layout';
+import type { Line } from './lines';
 import { readWords } from './words';
 
 const PREVIEW_PIXELS = 2_500_000;
@@ -43,8 +44,7 @@ export async function readPicture(picture: Raster, typed?: Page): Promise<Page> 
   const known = typed ? placeTyped(typed, layout) : [];
   const words = [...known];
   for (const line of layout.lines)
-    if (!isCovered(line, known))
-      words.push(...(await readWords(layout, line, +(process.env.ST ?? 1))));
+    if (!isCovered(line, known)) words.push(...(await readWords(layout, line)));
   const { left, top, right, bottom } = layout.frame;
   return {
     width: right - left,

@@ -1,3 +1,4 @@
+import { sum } from '../numbers';
 import type { Raster } from '../picture/raster';
 import { readAlphabet, runModel } from './models';
 
@@ -58,21 +59,49 @@ async function loadAlphabet(): Promise<Alphabet> {
   };
 }
 
-function readFrame(
-  scores: Float32Array,
-  { classes }: Alphabet
-): { text: string; score: number; space: number; point: number } {
-  const frame = { text: '', score: 0, space: 0, point: 0 };
-  let foreign = 1;
-  for (const { text, indexes } of classes) {
+/** Characters that mean the same inside a number, where doubt between them is no doubt about the value. */
+const KIN: Record<string, string> = {
+  '.': '.',
+  ',': '.',
+  0: '0',
+  o: '0',
+  O: '0',
+  1: '1',
+  l: '1',
+  I: '1',
+};
+/** The recogniser leans towards the point, so a comma needs less evidence. */
+const COMMA_SHARE = +(process.env.CS ?? 0.3);
+
+interface Frame {
+  text: string;
+  score: number;
+  space: number;
+  point: number;
+}
+
+function readFrame(scores: Float32Array, { classes }: Alphabet): Frame {
+  const likely = new Map<string, number>();
+  let [text, best, foreign] = ['', 0, 1];
+  for (const candidate of classes) {
     let score = 0;
-    for (const index of indexes) score += scores[index] ?? 0;
+    for (const index of candidate.indexes) score += scores[index] ?? 0;
     foreign -= score;
-    if (text === ' ') frame.space = score;
-    if (text === '.' || text === ',') frame.point += score;
-    if (score > frame.score) [frame.text, frame.score] = [text, score];
+    if (score > 0.001) likely.set(candidate.text, score);
+    if (score > best) [text, best] = [candidate.text, score];
   }
-  return foreign > 0.7 ? { ...frame, text: FOREIGN, score: foreign } : frame;
+  const pool = (kin: string): number =>
+    sum([...likely].map(([other, score]) => ((KIN[other] ?? other) === kin ? score : 0)));
+  const [space, point] = [pool(' '), pool('.')];
+  if (foreign > 0.7) return { text: FOREIGN, score: foreign, space, point };
+  if (point >= best)
+    return {
+      text: (likely.get(',') ?? 0) > point * COMMA_SHARE ? ',' : '.',
+      score: point,
+      space,
+      point,
+    };
+  return { text, score: pool(KIN[text] ?? text), space, point };
 }
 
 /** Reads a strip of one line. A character lasts while frames repeat it, and a blank frame ends it. */
@@ -88,7 +117,7 @@ export async function recogniseStrip(strip: Raster): Promise<Letter[]> {
     );
     [spaceBefore, pointBefore] = [Math.max(spaceBefore, space), Math.max(pointBefore, point)];
     const last = letters.at(-1);
-    if (text.trim() && text !== previous) {
+    if (text.trim() && (KIN[text] === '.' ? KIN[previous] !== '.' : text !== previous)) {
       letters.push({
         text,
         x: (index + 0.5) * FRAME_WIDTH,
