@@ -21,6 +21,7 @@ export const PALETTE = {
   roundButton: 'rgba(255,255,255,0.20)',
   /** For pills, wells and fields that sit on a card. */
   inset: 'rgba(11,10,42,0.30)',
+  tabBar: 'rgba(3,58,52,0.85)',
   sheet: '#322F70',
   scrim: 'rgba(0,0,0,0.75)',
   clear: 'rgba(0,0,0,0)',

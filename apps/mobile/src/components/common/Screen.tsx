@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
-import { useContext, type ReactNode, type Ref } from 'react';
+import { createContext, useContext, type ReactNode, type Ref } from 'react';
 import {
   ActivityIndicator,
   KeyboardAvoidingView,
@@ -70,6 +70,9 @@ function Header({ title, overline, actions, refreshing, onBack }: HeaderProps): 
   );
 }
 
+/** Shown under every screen's header. */
+export const BannerContext = createContext<ReactNode>(null);
+
 export function Backdrop({ children }: { children?: ReactNode }): ReactNode {
   return (
     <LinearGradient {...BACKDROP} style={styles.fill}>
@@ -102,6 +105,7 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const tabBar = useContext(BottomTabBarHeightContext);
+  const banner = useContext(BannerContext);
   const column = [styles.column, { maxWidth }];
   // The tab bar is see-through, so a list scrolls beneath it.
   const clearance = (tabBar ?? insets.bottom) + SPACE.md;
@@ -121,7 +125,7 @@ export function Screen({
       >
         {title !== undefined && (
           <View style={[column, styles.header]}>
-            <Header title={title} {...header} />
+            <Header title={title} {...header} />{banner}
           </View>
         )}
         {scrolls ? (

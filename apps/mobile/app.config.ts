@@ -1,0 +1,30 @@
+import type { ExpoConfig } from 'expo/config';
+
+const INDIGO = '#2B216C';
+const APP_ID = process.env.VENA_APP_ID ?? 'com.example.vena';
+
+const config: ExpoConfig = {
+  name: 'Vena',
+  slug: 'vena',
+  scheme: 'vena',
+  version: '0.1.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'dark',
+  backgroundColor: INDIGO,
+  icon: './assets/icon.png',
+  updates: { enabled: false },
+  ios: { bundleIdentifier: APP_ID },
+  // A backup would hold the sealed cache without its key.
+  android: { package: APP_ID, allowBackup: false },
+  web: { output: 'single', favicon: './assets/icon.png', themeColor: INDIGO },
+  plugins: [
+    'expo-secure-store',
+    'expo-localization',
+    'expo-font',
+    ['expo-splash-screen', { image: './assets/icon.png', imageWidth: 160, backgroundColor: INDIGO }],
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+  ],
+  extra: { serverUrl: process.env.VENA_SERVER_URL },
+};
+
+export default config;

@@ -1,0 +1,28 @@
+import { Component, type ReactNode } from 'react';
+
+import { Button, EmptyState, Screen } from '@/components/common';
+
+interface Props {
+  children: ReactNode;
+  /** Gives the fallback a back button. */
+  title?: string;
+}
+
+export class ErrorBoundary extends Component<Props, { failed: boolean }> {
+  override state = { failed: false };
+
+  static getDerivedStateFromError(): { failed: boolean } {
+    return { failed: true };
+  }
+
+  override render(): ReactNode {
+    if (!this.state.failed) return this.props.children;
+    return (
+      <Screen title={this.props.title}>
+        <EmptyState icon="bandage-outline" title="This screen could not be shown" text="Your data is safe. Check your connection and try again.">
+          <Button label="Try again" onPress={() => this.setState({ failed: false })} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+}

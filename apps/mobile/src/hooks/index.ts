@@ -1,0 +1,4 @@
+export * from './store';
+export * from './useResource';
+export * from './useSchemaForm';
+export * from './useTask';

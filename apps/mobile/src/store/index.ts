@@ -1,0 +1,59 @@
+import { combineReducers, configureStore, type Reducer, type ThunkAction, type ThunkDispatch, type UnknownAction } from '@reduxjs/toolkit';
+import { persistReducer, persistStore, type PersistConfig, type Persistor } from 'redux-persist';
+
+import { attachSession } from '@/services/http';
+
+import { createCourier, type Courier } from './api/courier';
+import { cacheCap, createSealedStorage } from './persistence';
+import { cache } from './slices/cache';
+import { drafts } from './slices/drafts';
+import { outbox } from './slices/outbox';
+import { connectionChanged, requests } from './slices/requests';
+import { expired, session } from './slices/session';
+
+const SLICES = { session, cache, outbox, drafts, requests };
+
+export type RootState = { [Name in keyof typeof SLICES]: ReturnType<(typeof SLICES)[Name]['reducer']> };
+
+export interface Extra {
+  courier: Courier;
+  /** Resolves once the device holds the present state. */
+  save: () => Promise<unknown>;
+}
+
+export type AppDispatch = ThunkDispatch<RootState, Extra, UnknownAction>;
+export type Thunk<Value = Promise<void>> = ThunkAction<Value, RootState, Extra, UnknownAction>;
+
+const FORMAT_VERSION = 1;
+
+export function createStore() {
+  // Staff see other people's data, so nothing but who they are stays in their browser.
+  const isStaff = (): boolean => (store.getState().session.account?.role ?? 'member') !== 'member';
+  const storage = createSealedStorage(name => name === 'vena.session' || !isStaff());
+  const kept = <State>(key: string, reducer: Reducer<State>, options?: Partial<PersistConfig<State>>) =>
+    persistReducer({ key, keyPrefix: 'vena.', version: FORMAT_VERSION, storage, timeout: 0, ...options }, reducer);
+
+  const extra: Extra = {
+    courier: createCourier(),
+    save: (): Promise<unknown> => persistor.flush().then(storage.settled),
+  };
+  const store = configureStore({
+    reducer: combineReducers({
+        session: kept('session', session.reducer),
+        cache: kept('cache', cache.reducer, { transforms: [cacheCap], throttle: 200 }),
+        outbox: kept('outbox', outbox.reducer),
+        drafts: kept('drafts', drafts.reducer),
+        requests: requests.reducer,
+    }),
+    middleware: defaults => defaults({ thunk: { extraArgument: extra }, serializableCheck: false, immutableCheck: false }),
+    devTools: false,
+  });
+  const persistor: Persistor = persistStore(store);
+
+  attachSession({
+    accountId: () => store.getState().session.account?.id,
+    onReachable: online => online !== store.getState().requests.online && store.dispatch(connectionChanged(online)),
+    onExpired: () => store.dispatch(expired()),
+  });
+  return { store, persistor };
+}
