@@ -1,4 +1,11 @@
-import { combineReducers, configureStore, type Reducer, type ThunkAction, type ThunkDispatch, type UnknownAction } from '@reduxjs/toolkit';
+import {
+  combineReducers,
+  configureStore,
+  type Reducer,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 import { persistReducer, persistStore, type PersistConfig, type Persistor } from 'redux-persist';
 
 import { attachSession } from '@/services/http';
@@ -13,7 +20,9 @@ import { expired, session } from './slices/session';
 
 const SLICES = { session, cache, outbox, drafts, requests };
 
-export type RootState = { [Name in keyof typeof SLICES]: ReturnType<(typeof SLICES)[Name]['reducer']> };
+export type RootState = {
+  [Name in keyof typeof SLICES]: ReturnType<(typeof SLICES)[Name]['reducer']>;
+};
 
 export interface Extra {
   courier: Courier;
@@ -28,10 +37,17 @@ const FORMAT_VERSION = 1;
 
 export function createStore() {
   // Staff see other people's data, so nothing but who they are stays in their browser.
-  const isStaff = (): boolean => (store.getState().session.account?.role ?? 'member') !== 'member';
-  const storage = createSealedStorage(name => name === 'vena.session' || !isStaff());
-  const kept = <State>(key: string, reducer: Reducer<State>, options?: Partial<PersistConfig<State>>) =>
-    persistReducer({ key, keyPrefix: 'vena.', version: FORMAT_VERSION, storage, timeout: 0, ...options }, reducer);
+  let isStaff = false;
+  const storage = createSealedStorage(name => name === 'vena.session' || !isStaff);
+  const kept = <State>(
+    key: string,
+    reducer: Reducer<State>,
+    options?: Partial<PersistConfig<State>>
+  ) =>
+    persistReducer(
+      { key, keyPrefix: 'vena.', version: FORMAT_VERSION, storage, timeout: 0, ...options },
+      reducer
+    );
 
   const extra: Extra = {
     courier: createCourier(),
@@ -39,20 +55,30 @@ export function createStore() {
   };
   const store = configureStore({
     reducer: combineReducers({
-        session: kept('session', session.reducer),
-        cache: kept('cache', cache.reducer, { transforms: [cacheCap], throttle: 200 }),
-        outbox: kept('outbox', outbox.reducer),
-        drafts: kept('drafts', drafts.reducer),
-        requests: requests.reducer,
+      session: kept('session', session.reducer),
+      cache: kept('cache', cache.reducer, { transforms: [cacheCap], throttle: 200 }),
+      outbox: kept('outbox', outbox.reducer),
+      drafts: kept('drafts', drafts.reducer),
+      requests: requests.reducer,
     }),
-    middleware: defaults => defaults({ thunk: { extraArgument: extra }, serializableCheck: false, immutableCheck: false }),
+    middleware: defaults =>
+      defaults({
+        thunk: { extraArgument: extra },
+        serializableCheck: false,
+        immutableCheck: false,
+      }),
     devTools: false,
   });
+  // Followed here because redux-persist writes from inside a reducer, where the state cannot be read.
+  store.subscribe(
+    () => (isStaff = (store.getState().session.account?.role ?? 'member') !== 'member')
+  );
   const persistor: Persistor = persistStore(store);
 
   attachSession({
     accountId: () => store.getState().session.account?.id,
-    onReachable: online => online !== store.getState().requests.online && store.dispatch(connectionChanged(online)),
+    onReachable: online =>
+      online !== store.getState().requests.online && store.dispatch(connectionChanged(online)),
     onExpired: () => store.dispatch(expired()),
   });
   return { store, persistor };

@@ -1,2 +1,3 @@
 export * from './convert';
+export * from './locale';
 export * from './parse';

@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+
+import {
+  Button,
+  Card,
+  Chips,
+  Confirm,
+  ListRow,
+  Notice,
+  optionsOf,
+  Screen,
+  Section,
+  Text,
+} from '@/components/common';
+import { useAccount, useAppDispatch, useAppSelector, useTask, useUnits } from '@/hooks';
+import { saveProfile, signOut } from '@/store/api/session';
+
+const UNITS = optionsOf({ si: 'SI (mmol/L)', conventional: 'Conventional (mg/dL)' });
+
+function SignOutButton(): ReactNode {
+  const dispatch = useAppDispatch();
+  const unsent = useAppSelector(state => state.outbox.edits.length);
+  const [asking, setAsking] = useState(false);
+  const leave = () => dispatch(signOut());
+  return (
+    <>
+      <Button
+        kind="secondary"
+        icon="log-out-outline"
+        label="Sign out"
+        onPress={unsent ? () => setAsking(true) : leave}
+      />
+      {asking && (
+        <Confirm
+          title="Sign out with unsent changes?"
+          text={`${unsent} ${unsent === 1 ? 'change has' : 'changes have'} not reached the server yet. Signing out erases everything that Vena keeps on this device.`}
+          action="Sign out and lose them"
+          onConfirm={leave}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function ProfileScreen(): ReactNode {
+  const { navigate } = useNavigation();
+  const dispatch = useAppDispatch();
+  const { name, email, sample } = useAccount();
+  const units = useUnits();
+  const { run, problem } = useTask();
+  return (
+    <Screen title="Profile">
+      <Card feature>
+        <Text type="value">{name?.trim() ? name : 'Your account'}</Text>
+        <Text tone="secondary">{sample ? 'A sample member, with made-up results' : email}</Text>
+      </Card>
+      <ListRow
+        icon="person-outline"
+        title="About you"
+        detail="Age, lifestyle, goals, medicines and allergies"
+        onPress={() => navigate('Lifestyle')}
+      />
+      <ListRow
+        icon="shield-checkmark-outline"
+        title="Privacy"
+        detail="What you allow, purpose by purpose"
+        onPress={() => navigate('Privacy')}
+      />
+      <Section title="Units">
+        <Chips
+          label="Units"
+          options={UNITS}
+          selected={[units]}
+          onPick={picked => void run(() => dispatch(saveProfile({ units: picked })))}
+        />
+        <Notice kind="danger" text={problem} />
+      </Section>
+      <Section title="Account">
+        <SignOutButton />
+      </Section>
+    </Screen>
+  );
+}
