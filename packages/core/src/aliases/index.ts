@@ -1,0 +1,4 @@
+export * from './compounds';
+export * from './fold';
+export * from './lexicon';
+export * from './search';
