@@ -3,6 +3,8 @@ import { mkdir } from 'node:fs/promises';
 import type { FastifyInstance } from 'fastify';
 import type { DestinationStream, Logger } from 'pino';
 
+import { createReader, type Reader } from '@vena/reader';
+
 import type { Listeners } from './access';
 import { connect, type Database } from './database';
 import type { Route } from './http';
@@ -28,6 +30,7 @@ export interface Services {
   clock: Clock;
   log: Logger;
   keys: Keys;
+  reader: Reader;
   /** Every member's rows, outside any transaction. Inside a scope use its own `unrestricted`. */
   unrestricted: Database;
   subjects: Subject[];
@@ -50,14 +53,19 @@ export async function openServices(
   const { db, close } = await connect(settings, share);
   try {
     const keys = await loadKeys(settings, db);
+    const reader = createReader();
     return {
+      reader,
       settings,
       clock,
       log: createLog(settings.logLevel, logTo),
       keys,
       unrestricted: db,
       subjects,
-      close,
+      async close() {
+        await reader.close();
+        await close();
+      },
     };
   } catch (error) {
     await close();

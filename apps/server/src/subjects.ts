@@ -1,9 +1,27 @@
 import { account } from './account';
 import { auth } from './auth';
+import { body } from './body';
+import { habits } from './habits';
 import { health } from './health';
 import { mail } from './mail';
 import { notifications } from './notifications';
+import { products } from './products';
+import { sample } from './sample';
 import type { Subject } from './services';
+import { uploads } from './uploads';
+import { wearables } from './wearables';
 
 /** Listeners run in this order. */
-export const SUBJECTS: Subject[] = [health, auth, account, mail, notifications];
+export const SUBJECTS: Subject[] = [
+  health,
+  auth,
+  account,
+  body,
+  uploads,
+  wearables,
+  habits,
+  products,
+  sample,
+  mail,
+  notifications,
+];

@@ -65,8 +65,11 @@ function readInput<Url, Body extends MaybeSchema, Query extends MaybeSchema>(
   today: Day
 ): Input<Url, Body, Query> {
   const params = request.params as Record<string, string>;
-  for (const [name, value] of Object.entries(params))
-    if (/^id$|Id$/.test(name) && !isUuid(value)) throw notFound();
+  for (const [name, value] of Object.entries(params)) {
+    if (!/^id$|Id$/.test(name)) continue;
+    if (!isUuid(value)) throw notFound();
+    params[name] = value.toLowerCase();
+  }
   return {
     params,
     body: (body && (validate(body, request.body, { today }) as unknown)) as Parsed<Body>,

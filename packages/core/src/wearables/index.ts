@@ -1,1 +1,3 @@
+export * from './merge';
+export * from './schemas';
 export * from './types';

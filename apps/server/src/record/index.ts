@@ -1,0 +1,27 @@
+import { addDays } from '@vena/core/dates';
+import type { Memory, MemberRecord } from '@vena/core/member';
+import type { SavedTest } from '@vena/core/tests';
+
+import type { Scope } from '../access';
+import { loadHabits } from '../habits';
+import { loadTests } from '../tests';
+import { loadWearables } from '../wearables';
+
+const WEARABLE_DAYS = 180;
+
+export interface LoadedRecord extends MemberRecord {
+  tests: SavedTest[];
+}
+
+/** Memories are the caller's to pass in, so that they cannot reach a doctor by accident. */
+export async function loadMemberRecord(me: Scope, memories: Memory[] = []): Promise<LoadedRecord> {
+  const { today, profile } = me;
+  return {
+    today,
+    profile,
+    tests: await loadTests(me),
+    wearables: await loadWearables(me, [[addDays(today, -WEARABLE_DAYS), today]]),
+    habits: await loadHabits(me),
+    memories,
+  };
+}

@@ -1,0 +1,48 @@
+import type { MarkerCode } from '@vena/core/markers';
+
+/** How long before the sample member's creation each test was drawn. */
+export const DAYS_AGO = [372, 190, 9];
+
+/** Made-up values in SI units, one for each test: cholesterol and vitamin D mend while iron stores fall. */
+export const VALUES: Partial<Record<MarkerCode, number[]>> = {
+  CHOL: [6.7, 6.1, 5.4],
+  LDL: [4.6, 4.1, 3.4],
+  HDL: [1.38, 1.45, 1.56],
+  TRIG: [1.6, 1.25, 0.95],
+  APOB: [1.24, 1.12, 0.97],
+  GLUCOSE: [5.4, 5.2, 5.0],
+  HBA1C: [37, 36, 34],
+  HGB: [136, 132, 127],
+  RBC: [4.55, 4.5, 4.42],
+  HCT: [0.41, 0.4, 0.385],
+  MCV: [90, 89, 87],
+  MCH: [29.9, 29.3, 28.7],
+  MCHC: [332, 330, 330],
+  RDW: [12.7, 13.0, 13.5],
+  PLT: [251, 262, 274],
+  WBC: [6.3, 5.9, 5.6],
+  NEUT_ABS: [3.7, 3.4, 3.2],
+  LYMPH_ABS: [1.95, 1.9, 1.85],
+  LYMPH_PCT: [31, 32, 33],
+  CRP: [2.4, 1.5, 0.8],
+  ALT: [27, 22, 19],
+  AST: [24, 23, 22],
+  GGT: [26, 21, 17],
+  ALP: [68, 64, 62],
+  BILI_TOTAL: [9, 11, 10],
+  ALBUMIN: [44, 45, 45],
+  CREATININE: [68, 70, 69],
+  UREA: [4.6, 4.9, 4.4],
+  URIC_ACID: [275, 262, 250],
+  SODIUM: [140, 139, 140],
+  POTASSIUM: [4.2, 4.3, 4.1],
+  CALCIUM: [2.33, 2.36, 2.35],
+  VIT_D: [34, 58, 81],
+  VIT_B12: [340, 325, 352],
+  FOLATE: [17, 21, 24],
+  MAGNESIUM: [0.83, 0.85, 0.86],
+  FERRITIN: [52, 35, 21],
+  TSH: [1.9, 2.1, 1.8],
+  FT4: [15.2, 14.8, 15.5],
+  FT3: [4.7, 4.6, 4.8],
+};

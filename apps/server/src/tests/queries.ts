@@ -1,0 +1,67 @@
+import type { Generated, Selectable } from 'kysely';
+
+import type { Day } from '@vena/core/dates';
+import {
+  interpretTest,
+  type PrintedTest,
+  type TestSource,
+  type TestStatus,
+} from '@vena/core/results';
+import type { SavedTest } from '@vena/core/tests';
+
+import type { Scope } from '../access';
+import type { Tables } from '../database';
+import { notFound } from '../http';
+import type { Sealed } from '../sealing';
+
+declare module '../database/tables' {
+  interface Tables {
+    tests: {
+      id: string;
+      userId: string;
+      /** Orders the tests of one day. */
+      position: Generated<string>;
+      source: TestSource;
+      status: TestStatus;
+      drawnAt: Day;
+      fileId: string | null;
+      content: Sealed<PrintedTest>;
+      resultedAt: Date;
+    };
+  }
+}
+
+function openTest(
+  me: Scope,
+  { id, source, status, fileId, content }: Selectable<Tables['tests']>
+): SavedTest {
+  return { ...interpretTest({ ...me.open(content), id }, me.profile), source, status, fileId };
+}
+
+/** Oldest draw first. */
+export async function loadTests(me: Scope): Promise<SavedTest[]> {
+  const rows = await me
+    .selectFrom('tests')
+    .selectAll()
+    .orderBy('drawnAt')
+    .orderBy('position')
+    .execute();
+  return rows.map(row => openTest(me, row));
+}
+
+export async function loadTest(me: Scope, id: string): Promise<SavedTest> {
+  return openTest(
+    me,
+    await me.selectFrom('tests').selectAll().where('id', '=', id).executeTakeFirstOrThrow(notFound)
+  );
+}
+
+/** Oldest draw first, without opening them. */
+export function listTests(me: Scope): Promise<Pick<SavedTest, 'id' | 'drawnAt' | 'fileId'>[]> {
+  return me
+    .selectFrom('tests')
+    .select(['id', 'drawnAt', 'fileId'])
+    .orderBy('drawnAt')
+    .orderBy('position')
+    .execute();
+}

@@ -1,0 +1,12 @@
+import type { InterpretedTest, TestSource, TestStatus } from '../results';
+
+/** A test as it is kept, with its results judged for the member's present profile. */
+export interface SavedTest extends InterpretedTest {
+  source: TestSource;
+  status: TestStatus;
+  /** The upload that it was read from. */
+  fileId: string | null;
+}
+
+/** What the routes under `/me/tests` return. */
+export type TestView = SavedTest;
