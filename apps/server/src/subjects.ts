@@ -4,6 +4,7 @@ import { body } from './body';
 import { habits } from './habits';
 import { health } from './health';
 import { mail } from './mail';
+import { memories } from './memories';
 import { notifications } from './notifications';
 import { products } from './products';
 import { sample } from './sample';
@@ -24,4 +25,5 @@ export const SUBJECTS: Subject[] = [
   sample,
   mail,
   notifications,
+  memories,
 ];
