@@ -2,3 +2,4 @@ export * from './compare';
 export * from './series';
 export * from './types';
 export * from './wearables';
+export * from './words';
