@@ -21,7 +21,26 @@ const config: ExpoConfig = {
     'expo-secure-store',
     'expo-localization',
     'expo-font',
-    ['expo-splash-screen', { image: './assets/icon.png', imageWidth: 160, backgroundColor: INDIGO }],
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'Vena uses the camera to photograph your lab reports.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Vena reads the photos of lab reports that you choose.',
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-splash-screen',
+      { image: './assets/icon.png', imageWidth: 160, backgroundColor: INDIGO },
+    ],
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
   ],
   extra: { serverUrl: process.env.VENA_SERVER_URL },

@@ -1,5 +1,7 @@
 import type { Feature } from '../types';
 import { account } from './account';
+import { shop } from './shop';
+import { upload } from './upload';
 
 /** Tabs appear in this order. */
-export const FEATURES: Feature[] = [account];
+export const FEATURES: Feature[] = [account, upload, shop];

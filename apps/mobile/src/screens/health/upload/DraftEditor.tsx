@@ -1,0 +1,51 @@
+import { useCallback, useState, type ReactNode } from 'react';
+
+import type { TestInput } from '@vena/core/results';
+import { Confirm, RoundButton } from '@/components/common';
+
+import type { TableValues, TestDraft } from './draft';
+import { ResultsTable } from './ResultsTable';
+
+interface DraftEditorProps {
+  title: string;
+  draft: TestDraft;
+  keep: (draft: TestDraft) => void;
+  onDiscard: () => void;
+  onConfirm: (test: TestInput) => Promise<void>;
+}
+
+/** The table, kept on the device as it is typed. */
+export function DraftEditor({
+  title,
+  draft: current,
+  keep,
+  onDiscard,
+  onConfirm,
+}: DraftEditorProps): ReactNode {
+  const [draft] = useState(current);
+  const [asking, setAsking] = useState(false);
+  const onChange = useCallback((values: TableValues) => keep({ ...draft, values }), [draft, keep]);
+  return (
+    <>
+      <ResultsTable
+        title={title}
+        draft={draft}
+        pagesUrl={draft.fileId && `/uploads/${draft.fileId}/pages`}
+        actions={
+          <RoundButton icon="trash-outline" label="Discard" onPress={() => setAsking(true)} />
+        }
+        onChange={onChange}
+        onConfirm={test => onConfirm({ ...test, fileId: draft.fileId })}
+      />
+      {asking && (
+        <Confirm
+          title="Discard this table?"
+          text="What you have entered here will not be saved."
+          action="Discard it"
+          onConfirm={onDiscard}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
