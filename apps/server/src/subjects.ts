@@ -1,6 +1,7 @@
 import { account } from './account';
 import { auth } from './auth';
 import { body } from './body';
+import { doctor } from './doctor';
 import { habits } from './habits';
 import { health } from './health';
 import { mail } from './mail';
@@ -25,5 +26,6 @@ export const SUBJECTS: Subject[] = [
   sample,
   mail,
   notifications,
+  doctor,
   memories,
 ];

@@ -1,4 +1,4 @@
-import type { Generated, Selectable } from 'kysely';
+import { sql, type Generated, type Selectable, type SelectQueryBuilder } from 'kysely';
 
 import type { Day } from '@vena/core/dates';
 import {
@@ -64,4 +64,16 @@ export function listTests(me: Scope): Promise<Pick<SavedTest, 'id' | 'drawnAt' |
     .orderBy('drawnAt')
     .orderBy('position')
     .execute();
+}
+
+/** Every member's, unopened: for staff lists, which then open each member under audit. */
+export function selectLabTestsSince(
+  staff: Scope,
+  since: Date
+): SelectQueryBuilder<Tables, 'tests', { id: string; userId: string; resultedAt: Date }> {
+  return staff.unrestricted
+    .selectFrom('tests')
+    .select(['id', 'userId', 'resultedAt'])
+    .where('source', '=', sql.lit('lab'))
+    .where('resultedAt', '>=', since);
 }

@@ -6,7 +6,7 @@ import {
   type OtherResult,
   type Result,
 } from '../results';
-import type { ReviewState } from './types';
+import type { ReviewState, TestChange } from './types';
 
 /** Where doctors' list starts: markers whose high or low result usually needs a medical decision. */
 export const DEFAULT_FLAGGED_MARKERS: MarkerCode[] = [
@@ -100,6 +100,11 @@ export const REVIEW_TEXTS: Record<Exclude<ReviewState, 'not_needed'>, string> = 
   waiting: "This test is waiting for review; don't wait if you feel unwell.",
   claimed: "A doctor is reviewing this test now. Don't wait if you feel unwell.",
   reviewed: 'A doctor has reviewed this test and written to you.',
+};
+
+export const TEST_CHANGE_TEXTS: Record<TestChange, string> = {
+  corrected: 'The test was corrected after this letter was written, so its numbers may differ.',
+  deleted: 'The test that this letter is about has been deleted.',
 };
 
 /** A retest is done once later draws have held all of its markers; any later test if it names none. */

@@ -8,6 +8,7 @@ import { QUEUES, URGENCIES } from './types';
 export const MAX_LETTER_LENGTH = 10_000;
 export const MAX_MESSAGE_LENGTH = 4000;
 export const MAX_QUESTIONS = 10;
+export const MAX_REPLIES = 200;
 
 const markerList = array(string().oneOf(MARKER_CODES).required()).max(MARKER_CODES.length);
 
@@ -18,6 +19,7 @@ export const draftSchema = object({
   questions: array(string().max(500).defined()).max(MAX_QUESTIONS).default([]),
   retestDate: dayField().nullable().default(null),
   retestMarkers: markerList.default([]),
+  revision: number().integer(),
 });
 
 export const letterSchema = object({
@@ -64,6 +66,7 @@ export const flagResultSchema = object({ series: string().oneOf(SERIES_CODES).re
 export const settleSchema = object({
   queue: string().oneOf(QUEUES).required(),
   note: textField(500).required('Say how this was dealt with'),
+  revision: number().integer(),
 });
 
 export const queueQuerySchema = object({
@@ -73,6 +76,11 @@ export const queueQuerySchema = object({
   cursor: string().max(200),
 });
 
+export const pageQuerySchema = queueQuerySchema.pick(['cursor']);
+
+export const accessQuerySchema = object({ cursor: string().matches(/^\d{1,18}$/, 'Not a cursor') });
+
+export type SettleInput = InferType<typeof settleSchema>;
 export type LetterInput = InferType<typeof letterSchema>;
 export type DoctorMessageInput = InferType<typeof doctorMessageSchema>;
 export type ReplyInput = InferType<typeof replySchema>;

@@ -1,8 +1,8 @@
-import type { Profile } from '../account';
+import type { Profile, Role } from '../account';
 import type { MarkerSummary } from '../body';
 import type { Day } from '../dates';
 import type { MarkerCode, SeriesCode } from '../markers';
-import type { InterpretedTest, TestSource, TestStatus } from '../results';
+import type { Flag, InterpretedTest, TestSource, TestStatus } from '../results';
 
 export const URGENCIES = ['routine', 'soon', 'urgent'] as const;
 export type Urgency = (typeof URGENCIES)[number];
@@ -22,6 +22,8 @@ export interface DoctorMessage {
   createdAt: string;
 }
 
+export type TestChange = 'corrected' | 'deleted';
+
 /** Everything that doctor and member have said about one test. */
 export interface DoctorThread {
   testId: string;
@@ -30,12 +32,14 @@ export interface DoctorThread {
   letter: string;
   urgency: Urgency;
   sentAt: string;
-  /** The results that the letter was written about. */
+  /** The test's markers, whose names can be tapped in the letter. */
   markers: SeriesCode[];
   retestDate: Day | null;
   retestMarkers: MarkerCode[];
   /** A later test holds the retest's markers. */
   retestDone: boolean;
+  /** What the member did to the test after the letter was written. */
+  testChange: TestChange | null;
   unread: boolean;
   /** Oldest first. */
   messages: DoctorMessage[];
@@ -43,6 +47,20 @@ export interface DoctorThread {
 
 /** Where a test's review stands, as its member is told. */
 export type ReviewState = 'not_needed' | 'no_doctor' | 'waiting' | 'claimed' | 'reviewed';
+
+export interface Review {
+  testId: string;
+  drawnAt: Day;
+  state: Exclude<ReviewState, 'not_needed'>;
+}
+
+/** What `GET /me/doctor-threads` returns. */
+export interface Inbox {
+  /** Unread first, then the latest word first. */
+  items: DoctorThread[];
+  /** The tests that wait for a doctor. */
+  waiting: Review[];
+}
 
 export const QUEUES = ['review', 'replied', 'unread', 'retest'] as const;
 export type QueueName = (typeof QUEUES)[number];
@@ -71,8 +89,10 @@ export interface QueueItem {
 }
 
 export interface QueueCounts extends Record<QueueName, number> {
-  /** Critical values and emergency replies that wait for a doctor. */
-  urgent: number;
+  /** Of those to review. */
+  critical: number;
+  /** Of the members' replies. */
+  emergencies: number;
 }
 
 /** A letter while it is being written. */
@@ -84,23 +104,47 @@ export interface LetterDraft {
   retestMarkers: MarkerCode[];
 }
 
+export interface CaseNote {
+  queue: QueueName;
+  note: string;
+  doctorName: string;
+  at: string;
+}
+
+/** A recent laboratory test, in the list that doctors flag from. */
+export interface RecentTest {
+  testId: string;
+  memberName: string;
+  drawnAt: Day;
+  hasCase: boolean;
+  results: { series: SeriesCode; text: string; flag: Flag | null }[];
+}
+
 /** One case as a doctor sees it. It never holds coach chats, memories or cycle logs. */
 export interface DoctorCase extends QueueItem {
-  /** Counts the corrections to the test. A letter names the one that it was written about. */
+  /** Counts what the member has done: corrections and replies. A doctor's answer names the one that it saw. */
   revision: number;
   member: Pick<Profile, 'sex' | 'conditions' | 'medicines' | 'allergies'> & {
     age: number | null;
     email: string;
+    /** In the member's time zone. */
+    today: Day;
   };
   /** Null once withdrawn. */
-  test: (InterpretedTest & { source: TestSource; status: TestStatus; hasOriginal: boolean }) | null;
+  test:
+    (InterpretedTest & { source: TestSource; status: TestStatus; originalPages: number }) | null;
   /** The results that brought the test here. */
   reviewed: SeriesCode[];
   /** Each result of the test, with the points up to its draw. */
   trends: MarkerSummary[];
   patterns: { title: string; text: string }[];
-  /** The saved draft, else one made from the findings. */
-  draft: LetterDraft;
+  /** The queues that hold the case now. */
+  queues: QueueName[];
+  /** Made from the findings as they stand. Null once withdrawn. */
+  suggested: LetterDraft | null;
+  saved: (LetterDraft & { revision: number }) | null;
+  /** How doctors dealt with the case outside the thread. The member does not see these in the app. */
+  notes: CaseNote[];
   thread: DoctorThread | null;
   earlierThreads: DoctorThread[];
 }
@@ -109,8 +153,11 @@ export interface DoctorCase extends QueueItem {
 export interface AccessEntry {
   id: string;
   staffName: string;
-  role: 'doctor' | 'admin';
+  /** Null once the account is gone. */
+  role: Role | null;
   action: string;
+  /** How often within the hour. */
+  times: number;
   at: string;
 }
 
