@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -9,6 +9,13 @@ import { createAccount } from '../account';
 import { startServer } from '../server';
 
 export const PASSWORD = 'correct horse battery';
+
+export async function createDataDir() {
+  const dataDir = await mkdtemp(join(tmpdir(), 'vena-test-'));
+  const template = process.env.VENA_TEST_TEMPLATE;
+  if (template) await cp(template, join(dataDir, 'database'), { recursive: true });
+  return dataDir;
+}
 
 /** With DATABASE_URL set, each test server gets a database of its own there. */
 async function createDatabase() {
@@ -29,7 +36,7 @@ async function createDatabase() {
 
 /** A real server on a fresh database, with a clock that stands still until a test moves it. */
 export async function startTestServer({ now = '2026-06-15T09:00:00Z', ...settings } = {}) {
-  const dataDir = await mkdtemp(join(tmpdir(), 'vena-test-'));
+  const dataDir = await createDataDir();
   const { databaseUrl, drop } = await createDatabase();
   const logs = [];
   let time = new Date(now);

@@ -20,7 +20,7 @@ export function collectSeries(tests: InterpretedTest[]): Map<SeriesCode, MarkerP
   )) {
     for (const result of results) {
       const points = all.get(result.series) ?? [];
-      const point = { ...result, testId: id, drawnAt };
+      const point = { testId: id, drawnAt, ...result };
       const last = points.at(-1);
       const sameDay = last?.drawnAt === drawnAt;
       if (sameDay && point.calculated && !last.calculated) continue;
@@ -79,8 +79,8 @@ export function traceHistory(
   return {
     series,
     points: points.map((point, index) => ({
-      ...abridge(point),
       value: point.value,
+      ...abridge(point),
       unit: point.unit,
       calculated: point.calculated,
       change: changeAt(points, index, sex)?.verdict,

@@ -91,8 +91,14 @@ export function judgeResult(
         );
   const guideline = passedGuideline(series, si, subject);
   const critical = isCritical(series, si, subject.context);
+  // Field by field, since Node 20 is slow at adding to an object that begins with a spread.
   return {
-    ...printed,
+    markerCode: printed.markerCode,
+    value: printed.value,
+    unit: printed.unit,
+    comparator: printed.comparator,
+    refLow: printed.refLow,
+    refHigh: printed.refHigh,
     series,
     siValue: si.value,
     flag: flag === 'optimal' && (guideline ?? critical) ? 'normal' : flag,
