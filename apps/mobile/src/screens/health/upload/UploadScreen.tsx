@@ -30,7 +30,7 @@ export function UploadScreen(): ReactNode {
         label: 'Your test',
         draftKey: DRAFT_KEY,
       });
-      if (!queued) navigation.dispatch(StackActions.replace('TestResults', { id }));
+      if (!queued) navigation.dispatch(StackActions.replace('Test', { id }));
     } finally {
       setConfirming(false);
     }
