@@ -1,0 +1,150 @@
+import { flattenText } from '@vena/core/aliases';
+import type { Day } from '@vena/core/dates';
+
+import { WORDS, type Role } from './labels';
+import type { DayOrder, DayReadings } from '../text/days';
+import { measureGap, type Line, type Span } from '../text/lines';
+import { pickTokens, type Token } from '../text/tokens';
+
+export interface Column extends Span {
+  role: Role;
+  /** The date that heads a column of results. */
+  readings?: DayReadings;
+  /** A unit given once, in the heading. */
+  unit?: Token;
+}
+
+const ROLES = Object.keys(WORDS) as Role[];
+const ROLE_WORDS = new RegExp(
+  `(?<![a-z])(?:${ROLES.map(role => `(?<${role}>${WORDS[role]})`).join('|')}|normal)(?![a-z])`,
+  'g'
+);
+/** How much of a heading line must be words that head columns. */
+const MIN_COVER = 0.55;
+
+function findColumns(token: Token): { columns: Column[]; covered: number } {
+  const text = flattenText(token.text);
+  const findX = (index: number): number =>
+    token.left + ((token.right - token.left) * index) / text.length;
+  const matches = [...text.matchAll(ROLE_WORDS)];
+  return {
+    columns: matches.map(({ groups, index, 0: words }) => ({
+      role: ROLES.find(role => groups?.[role]) ?? 'range',
+      left: findX(index),
+      right: findX(index + words.length),
+    })),
+    covered: matches.reduce((total, [words]) => total + words.length, 0),
+  };
+}
+
+function readWordHeadings(tokens: Token[]): Column[] {
+  const texts = pickTokens(tokens, 'text');
+  const found = texts.map(findColumns);
+  const covered = found.reduce((total, part) => total + part.covered, 0);
+  if (covered < MIN_COVER * texts.reduce((total, { text }) => total + text.length, 0)) return [];
+  const columns = found.flatMap(part => part.columns);
+  // Beside "Abnormal", "Normal" heads results and not ranges.
+  const normal =
+    texts.some(({ text }) => /abnormal/i.test(text)) &&
+    texts.find(({ text }) => /^normal$/i.test(text));
+  return columns.map(column =>
+    normal && !measureGap(column, normal) ? { ...column, role: 'result' } : column
+  );
+}
+
+/** The columns that a line heads: by words, by dates, or both. Empty for any other line. */
+export function readHeadings(tokens: Token[], isUnderHeadings: boolean): Column[] {
+  if (
+    tokens.some(({ kind, isBracketed }) => (kind === 'number' || kind === 'range') && !isBracketed)
+  )
+    return [];
+  const columns = readWordHeadings(tokens);
+  const dates = pickTokens(tokens, 'date');
+  const firstDate = tokens.findIndex(({ kind }) => kind === 'date');
+  const roles = new Set(columns.map(({ role }) => role));
+  const isTable =
+    roles.size + Math.min(1, dates.length) >= 2 &&
+    ['result', 'range', 'unit', 'previous', ...(dates.length > 1 ? ['name'] : [])].some(role =>
+      roles.has(role as Role)
+    );
+  const isRowOfDates =
+    dates.length > 1 &&
+    new Set(dates.map(({ cell }) => cell)).size > 1 &&
+    tokens.slice(firstDate).every(({ kind }) => kind !== 'text');
+  const isLabelled = tokens.some(({ kind }) => kind === 'colon') && roles.size < 3;
+  const isSecondLine =
+    isUnderHeadings &&
+    dates.length > 0 &&
+    tokens.every(({ kind }) => kind === 'date' || kind === 'time');
+  if (!(isTable && !isLabelled) && !isRowOfDates && !isSecondLine) return [];
+  for (const { left, right, readings, cell } of dates) {
+    const label = tokens.find(token => token.kind === 'text' && token.cell === cell);
+    const named =
+      label &&
+      columns.findLast(
+        column =>
+          !measureGap(column, label) && (column.role === 'result' || column.role === 'previous')
+      );
+    if (named) Object.assign(named, { readings, right: Math.max(right, named.right) });
+    else columns.push({ role: 'result', left, right, readings });
+  }
+  for (const unit of pickTokens(tokens, 'unit')) {
+    const owner = columns.findLast(column => column.left <= unit.left);
+    if (owner?.role === 'result') owner.unit = unit;
+    else columns.push({ role: 'result', left: unit.left, right: unit.right, unit });
+  }
+  return columns.sort((a, b) => a.left - b.left);
+}
+
+/** Joins headings that take two lines, such as "Previous" over its date. */
+export function stackHeadings(upper: Column[], lower: Column[]): Column[] {
+  const joined = upper.map(column => ({ ...column }));
+  for (const column of lower) {
+    const above = joined.find(other => !measureGap(other, column));
+    if (!above) joined.push(column);
+    else if (column.readings) above.readings ??= column.readings;
+    else if (above.role === 'result') above.role = column.role;
+  }
+  return joined.sort((a, b) => a.left - b.left);
+}
+
+/** Of several dated columns of results only the newest is this report's. */
+export function keepNewest(columns: Column[], order: DayOrder): Column[] {
+  const dayOf = ({ readings }: Column): Day | null =>
+    readings?.[order] ?? readings?.dayFirst ?? readings?.monthFirst ?? null;
+  const results = columns.filter(({ role }) => role === 'result');
+  const newest = results
+    .map(dayOf)
+    .filter(day => day !== null)
+    .sort()
+    .at(-1);
+  const hasUndated = results.some(column => !column.readings);
+  return columns.map(column =>
+    column.role === 'result' && column.readings && (hasUndated || dayOf(column) !== newest)
+      ? { ...column, role: 'previous' }
+      : column
+  );
+}
+
+/** The column that something stands under. Figures are set left, right or centred, so any edge counts. */
+export function findColumn(
+  columns: Column[],
+  span: Span,
+  { height, source }: Line
+): Column | undefined {
+  const measure = (column: Column): number =>
+    measureGap(column, span) +
+    Math.min(
+      Math.abs(column.left - span.left),
+      Math.abs(column.right - span.right),
+      Math.abs(column.left + column.right - span.left - span.right) / 2
+    ) /
+      4;
+  const nearest = columns.reduce<Column | undefined>(
+    (best, column) => (best && measure(best) <= measure(column) ? best : column),
+    undefined
+  );
+  return nearest && measureGap(nearest, span) < (source === 'table' ? 4 : 8) * height
+    ? nearest
+    : undefined;
+}

@@ -1,0 +1,279 @@
+import type { Column } from './columns';
+import { isFigure, listNames, type Entry } from './entries';
+import {
+  isBloodHeading,
+  isDetailLabel,
+  isEarlierLabel,
+  isRangeLabel,
+  isResultLabel,
+  isWordResult,
+  saysBand,
+  saysPending,
+} from './labels';
+import { identify, isFragment, mentions, type Identity, type PrintedName } from '../meaning/names';
+import { measureGap, type Line, type Span } from '../text/lines';
+import { pickTokens } from '../text/tokens';
+
+/** One name with everything printed for it, on its own line and on those below. */
+export interface Finding {
+  name: PrintedName;
+  identity: Identity | null;
+  head: Entry;
+  /** The entries that hold its value: the first, then the same result in other units. */
+  values: Entry[];
+  /** Further lines with ranges or a unit. */
+  notes: Entry[];
+  columns: Column[];
+  /** Under a heading about urine or another fluid. */
+  isInOtherFluid: boolean;
+  /** The width that is this finding's, where several stand side by side. */
+  zone: Span;
+  lastLine: Line;
+  linesBelow: number;
+}
+
+/** In lines below the name: a labelled result may come after method and specimen lines. */
+const REACH = { bare: 4, labelled: 9 };
+const MAX_HEADING_WORDS = 8;
+
+const hasNumber = ({ rest }: Entry): boolean => rest.some(token => token.kind === 'number');
+const hasKind = (entries: Entry[], kind: 'unit' | 'range'): boolean =>
+  entries.some(({ rest }) => rest.some(token => token.kind === kind));
+const isClosed = ({ rest }: Entry): boolean =>
+  rest.some(({ kind, text }) => kind === 'text' && (saysPending(text) || isWordResult(text)));
+const leftOf = ({ name, rest, line }: Entry): number =>
+  Math.min(name[0]?.left ?? line.right, rest[0]?.left ?? line.right);
+export const writeName = ({ main, asides }: PrintedName): string =>
+  [main, ...asides.map(aside => `(${aside})`)].join(' ').trim();
+const joinNames = (a: PrintedName, b: PrintedName): PrintedName => ({
+  main: `${a.main} ${b.main}`.trim(),
+  asides: [...a.asides, ...b.asides],
+});
+
+function chooseName(entry: Entry): { name: PrintedName; identity: Identity | null } {
+  const [first = { main: '', asides: [] }, ...later] = listNames(entry);
+  const identity = identify(first);
+  if (mentions(writeName(first), 'fluid')) return { name: first, identity };
+  // A panel's name may stand in a cell before the marker's.
+  for (const name of later) {
+    const other = identify(name);
+    const isOwnName =
+      other?.strangers === 0 &&
+      !(identity && identify({ main: first.main, asides: [] })?.code !== identity.code);
+    if (
+      other &&
+      isOwnName &&
+      (identity ? other.code !== identity.code : !mentions(first.main, 'relative'))
+    )
+      return { name, identity: other };
+  }
+  return { name: first, identity };
+}
+
+const isNextLine = (upper: Line, lower: Line): boolean =>
+  upper.page === lower.page && lower.top - upper.bottom < 1.1 * lower.height;
+
+/** Gathers entries into findings, line by line, as the eye goes down the page. */
+export class FindingList {
+  readonly findings: Finding[] = [];
+  private open: Finding[] = [];
+  /** The last full name, which rows such as "Total" and "Direct" hang from. */
+  private parent: PrintedName | null = null;
+  private isInOtherFluid = false;
+
+  addLine(entries: Entry[], columns: Column[]): void {
+    for (const finding of this.open) finding.linesBelow++;
+    this.open = this.open.filter(({ linesBelow }) => linesBelow <= REACH.labelled);
+    const above = [...this.open];
+    entries.forEach((entry, index) => {
+      const slack = 2 * entry.line.height;
+      const next = entries[index + 1];
+      const zone = {
+        left: index ? leftOf(entry) - slack : -Infinity,
+        right: next ? leftOf(next) - slack : Infinity,
+      };
+      const x = leftOf(entry);
+      const owners = above.filter(other => x >= other.zone.left && x < other.zone.right);
+      // Words beside a name, such as its method, do not take the lines below away from it.
+      const owner = owners.at(-1);
+      const neighbour =
+        owner &&
+        !owner.identity &&
+        !owner.values.length &&
+        above.findLast(
+          other =>
+            other.head.line === owner.head.line &&
+            other.identity &&
+            other.zone.left < owner.zone.left &&
+            isDetailLabel(owner.name.main)
+        );
+      this.addEntry(entry, neighbour || owner, columns, zone);
+    });
+  }
+
+  private addEntry(entry: Entry, owner: Finding | undefined, columns: Column[], zone: Span): void {
+    let { name, identity } = chooseName(entry);
+    const hasFigures = entry.rest.some(isFigure) || isClosed(entry);
+    if (!hasFigures) this.noteSpecimen(entry);
+    if (owner && !identity && this.attach(entry, name, owner)) return;
+    if (!hasFigures && owner && this.extendName(entry, name, owner)) return;
+    if (!entry.name.length || (!identity && isDetailLabel(name.main))) return;
+    if (!identity && this.parent && isFragment(name.main) && hasFigures && owner) {
+      const joined = joinNames(this.parent, name);
+      identity = identify(joined);
+      if (identity) name = joined;
+    } else {
+      if (hasFigures && owner)
+        ({ name, identity } = this.joinUpperLine(entry, name, owner) ?? { name, identity });
+      this.parent = name;
+    }
+    const finding: Finding = {
+      name,
+      identity,
+      head: entry,
+      values: hasNumber(entry) || isClosed(entry) ? [entry] : [],
+      notes: [],
+      columns,
+      isInOtherFluid: this.isInOtherFluid,
+      zone,
+      lastLine: entry.line,
+      linesBelow: 0,
+    };
+    if (!finding.values.length) finding.notes.push(entry);
+    this.findings.push(finding);
+    this.open.push(finding);
+  }
+
+  private noteSpecimen({ name, rest }: Entry): void {
+    const text = [...name, ...pickTokens(rest, 'text')].map(token => token.text).join(' ');
+    const isSentence = text.split(' ').length > MAX_HEADING_WORDS || /^\p{Ll}/u.test(text);
+    if (isSentence || rest.some(({ kind }) => kind === 'unit')) return;
+    const [fluid, blood] = [mentions(text, 'fluid'), mentions(text, 'blood')];
+    if (fluid) this.isInOtherFluid = !blood && !identify({ main: text, asides: [] });
+    else if (blood || isBloodHeading(text)) this.isInOtherFluid = false;
+    const last = this.findings.at(-1);
+    // "Specimen: urine" can come after the name and before the result.
+    if (last && !last.values.length && (fluid || blood)) last.isInOtherFluid = this.isInOtherFluid;
+  }
+
+  /** Gives the owner a line that has no name of its own: its value, a second unit, or a range. */
+  private attach(entry: Entry, name: PrintedName, owner: Finding): boolean {
+    const label = writeName(name);
+    if (
+      isEarlierLabel(label) ||
+      (entry.rest[0]?.kind === 'date' && !entry.name.length && owner.values.length)
+    )
+      return true;
+    const numbers = pickTokens(entry.rest, 'number');
+    const isLabelled = isResultLabel(name.main);
+    const hasPlainNumber = numbers.some(({ comparator }) => !comparator);
+    const isBand = label !== '' && !isLabelled && (isRangeLabel(label) || saysBand(label));
+    if (isBand && (!hasPlainNumber || /^\W*(?:ref|valor|valeur|norm|interv)/i.test(label))) {
+      if (entry.rest.some(isFigure)) owner.notes.push(entry);
+      return entry.rest.some(isFigure) || isRangeLabel(label);
+    }
+    const isMethod =
+      isDetailLabel(label) ||
+      (isFragment(label) &&
+        identify(joinNames(owner.name, name))?.code === owner.identity?.code &&
+        !mentions(label, 'relative') &&
+        !mentions(label, 'fluid'));
+    if (name.main && !isLabelled && !(isMethod && !owner.values.length && numbers.length))
+      return false;
+    if (!numbers.length) {
+      if (isClosed(entry) && !owner.values.length) owner.values.push(entry);
+      else if (entry.rest.length) owner.notes.push(entry);
+      return entry.rest.length > 0 || isLabelled;
+    }
+    const isNear = owner.linesBelow <= (isLabelled ? REACH.labelled : REACH.bare);
+    if (owner.values.length) {
+      if (
+        !hasPlainNumber &&
+        !isLabelled &&
+        !owner.values.some(({ rest }) => pickTokens(rest, 'number')[0]?.comparator)
+      )
+        owner.notes.push(entry);
+      else if (isNear && hasKind([entry], 'unit')) owner.values.push(entry);
+    } else if (
+      isLabelled ||
+      (owner.linesBelow <= REACH.labelled && hasKind([entry], 'unit') && hasPlainNumber) ||
+      (isNear &&
+        (hasKind([entry], 'unit') ||
+          hasKind([entry], 'range') ||
+          (numbers.length === 1 &&
+            hasKind(owner.notes, 'unit') &&
+            owner.notes.some(({ rest }) => rest.some(isFigure)))))
+    ) {
+      owner.values.push(entry);
+      owner.linesBelow = 0;
+    }
+    return true;
+  }
+
+  /** Takes a line of words as the end of the name above it. */
+  private extendName(entry: Entry, name: PrintedName, owner: Finding): boolean {
+    const ownSpan = owner.head.name[0];
+    const span = entry.name[0];
+    if (!ownSpan || !span || measureGap(ownSpan, span) > entry.line.height) return false;
+    if (
+      !isNextLine(owner.values.at(0)?.line ?? owner.lastLine, entry.line) &&
+      !isNextLine(owner.lastLine, entry.line)
+    )
+      return false;
+    const last = owner.head.name.at(-1);
+    const isUnfinished =
+      /[,/-]$|\b(?:de|of|di|da|du)$/i.test(last?.text ?? '') ||
+      (last?.isBracketed === true &&
+        !/[)\]]/.test(
+          owner.head.line.text.split('\t').find(cell => cell.includes(last.text)) ?? ')'
+        ));
+    const joined = joinNames(owner.name, name);
+    const identity = identify(joined);
+    const isTail = isFragment(name.main) && (name.main === '' || !mentions(name.main, 'fluid'));
+    const makesRelative =
+      isTail &&
+      /^(?:ratio|quotient|index|clearance|ionized|ionised|antibod\w+|receptor|urine)$/i.test(
+        writeName(name).replace(/\W/g, '')
+      );
+    const completes =
+      identity &&
+      !identity.strangers &&
+      (isTail || !owner.identity || owner.identity.strangers > 0) &&
+      (isTail || owner.values.length > 0 || !identify(name));
+    if (isUnfinished || makesRelative || completes)
+      Object.assign(owner, { name: joined, identity });
+    else if (!isTail || (name.main && owner.values.length)) return false;
+    owner.lastLine = entry.line;
+    return true;
+  }
+
+  /** Takes the line of words above as the beginning of this row's name. */
+  private joinUpperLine(
+    entry: Entry,
+    name: PrintedName,
+    owner: Finding
+  ): { name: PrintedName; identity: Identity | null } | null {
+    const [upper, lower] = [owner.head.name[0], entry.name[0]];
+    if (
+      owner.values.length ||
+      owner.head.rest.some(isFigure) ||
+      !upper ||
+      !lower ||
+      measureGap(upper, lower) > entry.line.height ||
+      !isNextLine(owner.lastLine, entry.line)
+    )
+      return null;
+    const joined = joinNames(owner.name, name);
+    const identity = identify(joined);
+    const own = identify(name);
+    if (/(?:[/,-]|\b(?:vldl|ionized|ionised|average))$/i.test(owner.name.main))
+      return { name: joined, identity };
+    const isHeading =
+      own &&
+      (identity?.code === own.code ||
+        (owner.identity && mentions(name.main, 'total')) ||
+        (owner.identity?.code === 'RBC' && own.code === 'HGB') ||
+        (/^h(?:a?e|ä)mo/i.test(name.main) && owner.identity?.code === 'HBA1C'));
+    return identity && !identity.strangers && !isHeading ? { name: joined, identity } : null;
+  }
+}

@@ -1,0 +1,85 @@
+import { combineParts, type Meaning } from '@vena/core/aliases';
+import { isMarkerCode, type MarkerCode } from '@vena/core/markers';
+
+import { findExactPhrases, findPhrases, type Phrase } from './phrases';
+
+/** A printed name: its main words, and what stands beside them in brackets or further cells. */
+export interface PrintedName {
+  main: string;
+  asides: string[];
+}
+
+export interface Identity {
+  code: MarkerCode;
+  meanings: Meaning[];
+  /** Words of the main name that we do not know. */
+  strangers: number;
+  slips: number;
+}
+
+const MAX_STRANGERS = 2;
+/** Beside a name these make it another quantity, where a method's words would not. */
+const DECISIVE = new Set<Meaning>([
+  'relative',
+  'fluid',
+  'free',
+  'non',
+  'saturation',
+  'capacity',
+  'RBC',
+]);
+const LIPID_RATIO =
+  /(?:chol\p{L}*|tc|ct|total|tg|trig\p{L}*)\.? ?[/:] ?(?:c-?|chol\p{L}*\.? ?)?[hl]dl|[hl]dl\S* ?\/ ?(?:total|chol)/iu;
+const AFTER_A_LOAD =
+  /\b(?:[12] ?(?:h|hrs?|hours?|std|horas?|heures?|ore)|(?:30|60|90|120) ?(?:min\w*|'))(?!\w)/i;
+
+const listMeanings = (phrases: Phrase[]): Meaning[] =>
+  phrases.flatMap(({ meaning }) => meaning ?? []);
+/** "Na" and "Ca" are also ordinary words, so they name a marker only when nothing else does. */
+const isFaint = ({ meaning, text }: Phrase): boolean =>
+  isMarkerCode(meaning) && (/^[a-z]{1,2}$/.test(text) || /^(?:ist|alc|ide)$/.test(text));
+const isStranger = ({ meaning, text }: Phrase): boolean => !meaning && !/^(?:\d+|.)$/.test(text);
+
+function combine(phrases: Phrase[]): MarkerCode | null {
+  const code =
+    combineParts(listMeanings(phrases)) ??
+    combineParts(listMeanings(phrases.filter(phrase => !isFaint(phrase))));
+  const restsOnLittle = !phrases.some(phrase => isMarkerCode(phrase.meaning) && !isFaint(phrase));
+  return restsOnLittle && phrases.some(isStranger) ? null : code;
+}
+
+/** The marker that a printed name means. White cells come back as their count. */
+export function identify({ main, asides }: PrintedName): Identity | null {
+  const whole = [main, ...asides].join(' ');
+  if (LIPID_RATIO.test(whole)) return null;
+  const phrases = findPhrases(main);
+  const beside = asides.flatMap(findExactPhrases);
+  const all = [...phrases, ...beside];
+  let code = combine(all.filter(phrase => phrase.meaning || phrases.includes(phrase)));
+  if (!code && !beside.some(({ meaning }) => meaning && DECISIVE.has(meaning)))
+    code = combine(phrases);
+  const strangers = phrases.filter(isStranger).length;
+  if (!code || strangers > MAX_STRANGERS) return null;
+  if ((code === 'GLUCOSE' || code === 'INSULIN') && AFTER_A_LOAD.test(whole)) return null;
+  if (code === 'ESR' && /\b(?:2|second|zweite)/i.test(whole)) return null;
+  if (code === 'VIT_D' && /\bd ?2\b/i.test(whole) && !/d ?3|total/i.test(whole)) return null;
+  // An abbreviation in brackets vouches for a long name that we know only in part.
+  const isVouched = combine(beside.filter(({ meaning }) => meaning)) === code;
+  return {
+    code,
+    meanings: listMeanings(all),
+    strangers: isVouched ? 0 : strangers,
+    slips: isVouched ? 0 : Math.max(0, ...phrases.map(({ slips }) => slips)),
+  };
+}
+
+/** True for words such as "Total" or "(absolute)", which need a name from another line. */
+export function isFragment(text: string): boolean {
+  return findExactPhrases(text).every(
+    phrase => !isStranger(phrase) && !isMarkerCode(phrase.meaning)
+  );
+}
+
+export function mentions(text: string, meaning: Meaning): boolean {
+  return findExactPhrases(text).some(phrase => phrase.meaning === meaning);
+}

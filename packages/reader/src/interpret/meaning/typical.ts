@@ -1,0 +1,28 @@
+import { CATALOGUE_RANGES, MARKERS, type SeriesCode } from '@vena/core/markers';
+import { toSi, type Conversion } from '@vena/core/units';
+
+export interface Bounds {
+  refLow: number | null;
+  refHigh: number | null;
+}
+
+/** From the lowest to the highest limit that healthy adults are given, in SI. */
+export function findUsualSpan(series: SeriesCode): [number, number] {
+  const limits = (CATALOGUE_RANGES[series] ?? [])
+    .flatMap(({ ref, optimal = [] }) => [...ref, ...optimal])
+    .filter((limit): limit is number => Boolean(limit));
+  return limits.length ? [Math.min(...limits), Math.max(...limits)] : MARKERS[series].plausible;
+}
+
+/** By what factor a printed figure lies outside the usual span; 1 inside it. */
+export function measureOddness(figure: number, conversion: Conversion): number {
+  const [low, high] = findUsualSpan(conversion.series);
+  const si = Math.max(toSi(figure, conversion), Number.MIN_VALUE);
+  return Math.max(1, low / si, si / high);
+}
+
+/** The same for a printed range, by its upper end if it has one. */
+export function measureRangeOddness({ refLow, refHigh }: Bounds, conversion: Conversion): number {
+  const end = refHigh ?? refLow;
+  return end ? measureOddness(end, conversion) : 1;
+}

@@ -1,0 +1,77 @@
+import type { Comparator } from '@vena/core/results';
+
+import { FIGURE, readFigure, SPACED_FIGURE } from './figures';
+
+/** A range's ends as printed. */
+export interface Limits {
+  low: string | null;
+  high: string | null;
+}
+
+export interface LimitsMatch extends Limits {
+  length: number;
+  /** Set for `<5` and `>90`, which can be a result as well as a range. */
+  comparator: Comparator | null;
+}
+
+const TO = String.raw`(?:\s*(?:-{1,2}|~|÷|\.\.)\s*(?:<=?\s?)?|\s?(?:to|à|a|bis|tot|al|até|ate|hasta|e|y|et|and|und|en)\s?)`;
+const ANY_FIGURE = `(${SPACED_FIGURE}|${FIGURE})`;
+const END = String.raw`(?![\d^]|[.,]\d)`;
+const BETWEEN = [
+  new RegExp(`(${SPACED_FIGURE})${TO}(${SPACED_FIGURE})`, 'iy'),
+  new RegExp(
+    String.raw`(?:>=?\s?)?(${FIGURE})(?: ?(?:%|[a-zµμ]{1,4}/[a-zµμ]{1,2}(?= )))?${TO}${ANY_FIGURE}${END}`,
+    'iy'
+  ),
+];
+const OR_EQUAL = String.raw`(?: (?:or equal to|ou [ée]gale?s?|o[u]? igual|o uguale|oder gleich))?(?: ?(?:than|to|à|a|als|dan|que|de|di|al))?`;
+const BELOW = String.raw`up ?to|less|below|under|bis(?: zu)?|unter|kleiner|inf(?:[ée]rieure?s?|erior(?:e|es)?)?|jusqu'?[àa]|hasta|menor(?:es)?|menos|fino|minore|at[ée]|abaixo|tot|max`;
+const ABOVE = String.raw`greater|more|above|over|ab|[üu]ber|gr[öo](?:ss|ß)er|sup(?:[ée]rieure?s?|erior(?:e|es)?)?|mayor(?:es)?|maior|acima|maggiore|oltre|groter|vanaf`;
+const WORDED = new RegExp(
+  String.raw`(?:(${BELOW})|${ABOVE})\.?${OR_EQUAL}:?\s?${ANY_FIGURE}${END}`,
+  'iy'
+);
+const SIGNED = new RegExp(
+  String.raw`=?([<>≤≥⩽⩾])(?: ?(?:or|ou|o|/) ?=| ?=)?\s*${ANY_FIGURE}${END}`,
+  'iy'
+);
+const FURTHER_DASH = /^\s*-\s*\d/;
+
+function matchAt(pattern: RegExp, text: string, index: number): RegExpExecArray | null {
+  pattern.lastIndex = index;
+  return pattern.exec(text);
+}
+
+function matchBetween(text: string, index: number): LimitsMatch | null {
+  for (const pattern of BETWEEN) {
+    const [whole, low, high] = matchAt(pattern, text, index) ?? [];
+    if (!whole || !low || !high) continue;
+    // In "11.6 - 12.0 - 15.6" the first dash flags a low value.
+    if (
+      /^[^-]*\s-\s/.test(whole) &&
+      FURTHER_DASH.test(text.slice(index + whole.length)) &&
+      !/^[^\t]*$/.test(whole)
+    )
+      continue;
+    const isRising = Math.min(...readFigure(low, null)) < Math.max(...readFigure(high, null));
+    // Ends out of order within one cell are still a range, if a misread one.
+    if (isRising || !/\t/.test(whole)) return { low, high, length: whole.length, comparator: null };
+  }
+  return null;
+}
+
+/** The range, or the number with `<` or `>`, that starts at `index`. */
+export function matchLimits(text: string, index: number): LimitsMatch | null {
+  const between = matchBetween(text, index);
+  if (between) return between;
+  const signed = matchAt(SIGNED, text, index);
+  const match = signed ?? matchAt(WORDED, text, index);
+  if (!match?.[2]) return null;
+  const isBelow = signed ? /[<≤⩽]/.test(match[1] ?? '') : Boolean(match[1]);
+  return {
+    low: isBelow ? null : match[2],
+    high: isBelow ? match[2] : null,
+    length: match[0].length,
+    comparator: signed ? (isBelow ? '<' : '>') : null,
+  };
+}

@@ -1,0 +1,133 @@
+import { findMedian } from '../../numbers';
+import type { Box, Page, Word } from '../../page';
+
+/** One printed line. A tab in `text` is a gap between cells. */
+export interface Line extends Box {
+  text: string;
+  /** For each character, the word that it belongs to and where that word starts in `text`. */
+  owners: { word: Word; start: number }[];
+  height: number;
+  page: number;
+  source: Page['source'];
+}
+
+/** In heights of the text. */
+const SAME_LINE = 0.5;
+const CELL_GAP = 0.85;
+const WATERMARK = 2.6;
+/** No result is this long, and the patterns need not face more. */
+const LONGEST_LINE = 600;
+
+const SUPERSCRIPTS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
+const heightOf = (box: Box): number => box.bottom - box.top;
+const middleOf = (box: Box): number => (box.top + box.bottom) / 2;
+
+function cleanText(text: string): string {
+  if (/^[a-z\d,]+$/i.test(text)) return text;
+  return text
+    .replace(/^\^\d+$/, '')
+    .replace(
+      /[⁰¹²³⁴-⁹]+/g,
+      raised => `^${[...raised].map(digit => SUPERSCRIPTS.indexOf(digit)).join('')}`
+    )
+    .normalize('NFKC')
+    .replace(/[\u00ad\u2010-\u2015\u2212]/g, '-')
+    .replace(/(\d)[·’'](?=\d{3}\b)/g, (match, digit: string) =>
+      match.endsWith('·') ? `${digit}.` : digit
+    )
+    .replace(/(\d)·(?=\d\d?\b(?![\^/]))/g, '$1.')
+    .replace(/\(\s?(a|oh)\s?\)/gi, ' $1 ')
+    .replace(/\.{2,}(?!\d)|\.{3,}|_{2,}|-{4,}|[|│]/g, '\t')
+    .replace(/[\u0400-\u1dff\u2e80-\ud7ff\ue000-\uf8ff\u200b-\u200f]+/g, '')
+    .replace(/^ +| +$/g, '');
+}
+
+/** Undoes what OCR does to figures: letters for digits, and a name run into its value. */
+function mendFigures(text: string): string {
+  const isFigure =
+    /^[(<>]?[\dOoIl]+(?:[.,][\dOoIl]+)?(?:-[\dOoIl]+(?:[.,][\dOoIl]+)?)?\)?$/.test(text) &&
+    /\d/.test(text) &&
+    !/^[Oo]2$/.test(text);
+  if (isFigure) return text.replace(/o/gi, '0').replace(/[Il]/g, '1');
+  return text.replace(/^(\p{L}{3,})(\d+[.,]\d+|\d{2,}$)/u, (whole, name: string, figure: string) =>
+    /b$/i.test(name) && figure === '12' ? whole : `${name} ${figure}`
+  );
+}
+
+function joinWords(words: Word[], page: number, source: Page['source']): Line {
+  words.sort((a, b) => a.left - b.left);
+  const height = findMedian(words.map(heightOf));
+  const owners: Line['owners'] = [];
+  let text = '';
+  let right = -Infinity;
+  for (const word of words) {
+    if (text.length + word.text.length > LONGEST_LINE) break;
+    const owner = { word, start: text.length + (text ? 1 : 0) };
+    if (text) text += word.left - right > CELL_GAP * height ? '\t' : ' ';
+    text += word.text;
+    while (owners.length < text.length) owners.push(owner);
+    right = word.right;
+  }
+  const middle = findMedian(words.map(middleOf));
+  return {
+    text,
+    owners,
+    height,
+    page,
+    source,
+    left: words[0]?.left ?? 0,
+    right,
+    top: middle - height / 2,
+    bottom: middle + height / 2,
+  };
+}
+
+export function findLines({ words, source }: Page, page: number): Line[] {
+  const usual = findMedian(words.map(heightOf));
+  const kept = words
+    .filter(word => heightOf(word) < WATERMARK * usual || /\d/.test(word.text))
+    .map(word => ({
+      ...word,
+      text: cleanText(source === 'ocr' ? mendFigures(word.text) : word.text),
+    }))
+    .filter(word => word.text)
+    .sort((a, b) => middleOf(a) - middleOf(b));
+  const groups: { words: Word[]; middle: number; height: number }[] = [];
+  for (const word of kept) {
+    const group = groups.at(-1);
+    if (
+      group &&
+      middleOf(word) - group.middle < (SAME_LINE * (group.height + heightOf(word))) / 2
+    ) {
+      group.words.push(word);
+      group.middle += (middleOf(word) - group.middle) / group.words.length;
+      group.height += (heightOf(word) - group.height) / group.words.length;
+    } else {
+      groups.push({ words: [word], middle: middleOf(word), height: heightOf(word) });
+    }
+  }
+  return groups.map(group => joinWords(group.words, page, source));
+}
+
+export interface Span {
+  left: number;
+  right: number;
+}
+
+/** Where a stretch of a line's text stands, and how sure its reading is. */
+export function locate(line: Line, start: number, end: number): Span & { confidence: number } {
+  const findX = (index: number, offset: number): number => {
+    const owner = line.owners[index];
+    if (!owner) return line.right;
+    const { left, right, text } = owner.word;
+    return left + ((right - left) * Math.max(0, index + offset - owner.start)) / text.length;
+  };
+  let confidence = 1;
+  for (let index = start; index < end; index++)
+    confidence = Math.min(confidence, line.owners[index]?.word.confidence ?? 1);
+  return { left: findX(start, 0), right: findX(end - 1, 1), confidence };
+}
+
+/** The empty width between two spans; 0 where they overlap. */
+export const measureGap = (a: Span, b: Span): number =>
+  Math.max(0, a.left - b.right, b.left - a.right);
