@@ -3,8 +3,10 @@ import {
   FLAG_NAMES,
   formatNumber,
   isOutOfRange,
+  needsAttention,
   presentResult,
   type AppliedRange,
+  type ChangeVerdict,
   type DrawContext,
   type PresentedResult,
   type Result,
@@ -77,14 +79,18 @@ export function describeRangeSource({ source, citation }: AppliedRange): string 
   return `No range came with this result, so Vena’s adult range is used. Source: ${citation ?? 'the catalogue'}.`;
 }
 
-export function describeCounts({
-  results,
-  optimal,
-  flagged,
-}: Pick<TestSummary, 'results' | 'optimal' | 'flagged'>): string {
-  return [flagged ? `${flagged} flagged` : 'None flagged', `${optimal} of ${results} optimal`].join(
-    ' · '
-  );
+export type Counts = Pick<TestSummary, 'results' | 'optimal' | 'flagged'>;
+
+export function countResults(results: Result[]): Counts {
+  return {
+    results: results.length,
+    optimal: results.filter(({ flag }) => flag === 'optimal').length,
+    flagged: results.filter(needsAttention).length,
+  };
+}
+
+export function describeCounts({ results, optimal, flagged }: Counts): string {
+  return `${flagged || 'None'} flagged · ${optimal} of ${results} optimal`;
 }
 
 /** What the member noted about a draw, and what is assumed where they noted nothing. */
@@ -123,3 +129,10 @@ export function formatMetric(metric: WearableMetric, amount: number): string {
   if (metric === 'steps') return whole.toLocaleString('en-GB');
   return `${whole} ${metric === 'hrvMs' ? 'ms' : 'bpm'}`;
 }
+
+export const CHANGE_NAMES: Record<ChangeVerdict, string> = {
+  real_rise: 'Real rise',
+  real_fall: 'Real fall',
+  within_noise: 'Within noise',
+  unknown: 'Change unknown',
+};

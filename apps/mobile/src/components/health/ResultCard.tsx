@@ -38,7 +38,7 @@ export function ResultCard({ result, step, note }: ResultCardProps): ReactNode {
       testID={`result-${result.series}`}
       outline={result.critical ? 'error' : undefined}
       spoken={spoken.filter(Boolean).join(', ')}
-      onPress={() => navigate('Marker', { code: result.series })}
+      onPress={() => navigate('Marker', { series: result.series })}
     >
       <Column gap="sm">
         <SplitRow>

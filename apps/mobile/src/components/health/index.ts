@@ -7,3 +7,7 @@ export * from './Legend';
 export * from './RangeBar';
 export * from './ResultCard';
 export * from './StatusBadge';
+export * from './CriticalNotice';
+export * from './MetricGrid';
+export * from './StatusMix';
+export * from './TestRow';

@@ -1,7 +1,8 @@
 import type { Feature } from '../types';
 import { account } from './account';
+import { body } from './body';
 import { shop } from './shop';
 import { upload } from './upload';
 
 /** Tabs appear in this order. */
-export const FEATURES: Feature[] = [account, upload, shop];
+export const FEATURES: Feature[] = [account, body, upload, shop];

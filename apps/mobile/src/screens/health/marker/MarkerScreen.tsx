@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+
+import { Loaded } from '@/components/app/Loaded';
+import { Disclaimer, EmptyState, Notice, Screen } from '@/components/common';
+import { CriticalNotice } from '@/components/health';
+import type { ScreenProps } from '@/navigation/types';
+import { isSeriesCode, MARKERS, type SeriesCode } from '@vena/core/markers';
+
+import { BeforeDraws } from './BeforeDraws';
+import { Background, Meaning } from './Explanation';
+import { History } from './History';
+import { RangeCard } from './RangeCard';
+import { TrendCard } from './TrendCard';
+import { useMarker } from './useMarker';
+
+function Marker({ series }: { series: SeriesCode }): ReactNode {
+  const marker = useMarker(series);
+  return (
+    <Screen
+      title={MARKERS[series].name}
+      refreshing={marker.loading && Boolean(marker.data)}
+      onRefresh={marker.refresh}
+    >
+      <Loaded state={marker} skeleton={[400, 120]}>
+        {({ latest, ...view }) => (
+          <>
+            {latest ? (
+              <>
+                <CriticalNotice results={[latest]} />
+                <TrendCard latest={latest} points={view.points} change={view.changeDetail} />
+                <Notice
+                  kind="attention"
+                  title="Past a guideline’s threshold"
+                  text={latest.guideline?.text}
+                />
+              </>
+            ) : (
+              <Notice
+                title="Not tested yet"
+                text="None of your tests holds this marker. Here is what it would tell you."
+              />
+            )}
+            <Meaning series={series} latest={latest} />
+            {latest && <RangeCard latest={latest} context={view.context} />}
+            <BeforeDraws draws={view.beforeDraws} />
+            <Background series={series} />
+            {latest && <History latest={latest} points={view.points} />}
+            <Disclaimer />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+export function MarkerScreen({ route: { params } }: ScreenProps<'Marker'>): ReactNode {
+  // A link can name anything.
+  if (isSeriesCode(params.series)) return <Marker key={params.series} series={params.series} />;
+  return (
+    <Screen title="Marker">
+      <EmptyState
+        icon="help-outline"
+        title="No such marker"
+        text="Go back, and search for it in My Body."
+      />
+    </Screen>
+  );
+}

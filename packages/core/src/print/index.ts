@@ -1,0 +1,2 @@
+export * from './doctorSummary';
+export * from './html';
