@@ -1,7 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 
-import type { FastifyInstance } from 'fastify';
-import type { DestinationStream, Logger } from 'pino';
+import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
+import type { DestinationStream } from 'pino';
 
 import { createReader, type Reader } from '@vena/reader';
 
@@ -28,7 +28,7 @@ export interface Subject {
 export interface Services {
   settings: Settings;
   clock: Clock;
-  log: Logger;
+  log: FastifyBaseLogger;
   keys: Keys;
   reader: Reader;
   /** Every member's rows, outside any transaction. Inside a scope use its own `unrestricted`. */

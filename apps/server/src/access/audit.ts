@@ -1,8 +1,8 @@
 import type { Generated } from 'kysely';
 
-import { forbidden, notFound } from '../http/errors';
 import { openScope } from './open';
 import { Scope } from './scope';
+import { forbidden, notFound } from '../http/errors';
 
 declare module '../database/tables' {
   interface Tables {

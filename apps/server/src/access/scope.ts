@@ -107,7 +107,7 @@ export class Scope {
   }
 
   deleteFrom<Name extends OwnedTable>(table: Name): DeleteQueryBuilder<Tables, Name, DeleteResult> {
-    return this.unit.db.deleteFrom(table as 'signIns').where(this.#owns(table)) as never;
+    return this.unit.db.deleteFrom(table as 'signIns').where(this.#owns(table));
   }
 
   #owns(table: OwnedTable) {

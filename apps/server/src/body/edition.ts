@@ -6,7 +6,7 @@ import { fileURLToPath } from 'node:url';
 
 const CORE = join(createRequire(import.meta.url).resolve('@vena/core/body'), '../..');
 const FOLDERS = [
-  ...['body', 'markers', 'results', 'units'].map(name => join(CORE, name)),
+  ...['body', 'knowledge', 'markers', 'results', 'units'].map(name => join(CORE, name)),
   fileURLToPath(new URL('.', import.meta.url)),
 ];
 

@@ -3,7 +3,6 @@ import { routes } from './routes';
 import { testRoutes } from './testRoutes';
 import { forgetViews } from './views';
 
-export { viewTest } from './testViews';
 export { readView } from './views';
 
 export const body: Subject = {

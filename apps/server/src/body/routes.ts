@@ -12,6 +12,7 @@ import { isSeriesCode } from '@vena/core/markers';
 import type { Scope } from '../access';
 import { notFound, route } from '../http';
 import { loadWearables } from '../wearables';
+import { offerForMarker } from './advice';
 import { readView } from './views';
 
 const DRAWS_WITH_WEARABLES = 3;
@@ -38,7 +39,7 @@ async function describeMarker(me: Scope, code: string): Promise<MarkerDetail> {
   const beforeDraws = draws
     .map(drawnAt => ({ drawnAt, averages: averageBeforeDraw(days ?? [], drawnAt) }))
     .filter(({ averages }) => Object.values(averages).some(Boolean));
-  return { ...history, beforeDraws };
+  return { ...history, beforeDraws, actions: await offerForMarker(me, code) };
 }
 
 export const routes = [

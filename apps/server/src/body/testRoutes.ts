@@ -8,7 +8,7 @@ import type { TestView } from '@vena/core/tests';
 import type { Scope } from '../access';
 import { notFound, route } from '../http';
 import { correctTest, deleteTest, listTests, loadTest, noteContext, saveTest } from '../tests';
-import { viewTest, viewTests } from './testViews';
+import { viewTest, viewTests } from './advice';
 
 const PAGE_SIZE = 20;
 

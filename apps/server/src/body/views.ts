@@ -7,7 +7,9 @@ import {
   type MarkerHistory,
   type TestSummary,
 } from '@vena/core/body';
+import { findLatestResults } from '@vena/core/knowledge';
 import { SERIES_CODES, type SeriesCode } from '@vena/core/markers';
+import type { InterpretedTest } from '@vena/core/results';
 
 import { writeAs, type Scope } from '../access';
 import type { Sealed } from '../sealing';
@@ -17,6 +19,7 @@ import { EDITION } from './edition';
 interface Views extends Record<SeriesCode, MarkerHistory> {
   overview: Omit<BodyOverview, 'wearables'>;
   summaries: TestSummary[];
+  latest: InterpretedTest[];
 }
 
 declare module '../database/tables' {
@@ -47,6 +50,18 @@ export async function forgetViews(me: Scope): Promise<void> {
   await me.deleteFrom('bodyViews').execute();
 }
 
+/** The tests without their superseded results. The last stays in any case, for its context. */
+function keepLatest(tests: InterpretedTest[]): InterpretedTest[] {
+  const latest = findLatestResults(tests);
+  return tests
+    .map(test => ({
+      ...test,
+      others: [],
+      results: test.results.filter(({ series }) => latest.get(series)?.testId === test.id),
+    }))
+    .filter((test, index) => test.results.length > 0 || index === tests.length - 1);
+}
+
 async function rebuildViews(me: Scope): Promise<Views> {
   const { sex } = me.profile;
   const tests = await loadTests(me);
@@ -65,6 +80,7 @@ async function rebuildViews(me: Scope): Promise<Views> {
       tests: summaries.slice(0, RECENT_TESTS),
     },
     summaries,
+    latest: keepLatest(tests),
   };
   // In the keys' order, since the catalogue's order would tell which row is which marker.
   const rows = Object.entries(views)
@@ -75,7 +91,7 @@ async function rebuildViews(me: Scope): Promise<Views> {
   return views;
 }
 
-/** One row, however long the history. The first read after a change rebuilds, under the member's lock. */
+/** One row, however long the history. The first use after a change rebuilds, under the member's lock. */
 export async function readView<Name extends keyof Views>(
   me: Scope,
   name: Name

@@ -4,7 +4,6 @@ import rateLimit from '@fastify/rate-limit';
 import websocket from '@fastify/websocket';
 import fastify, {
   LogController,
-  type FastifyBaseLogger,
   type FastifyInstance,
   type FastifyReply,
   type FastifyRequest,
@@ -94,8 +93,8 @@ export async function buildApp(
   services: Services
 ): Promise<{ app: FastifyInstance; routes: RegisteredRoute[] }> {
   const { settings, subjects } = services;
-  const app = fastify({
-    loggerInstance: services.log as FastifyBaseLogger,
+  const app: FastifyInstance = fastify({
+    loggerInstance: services.log,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: BODY_LIMIT,
     requestTimeout: 300_000,

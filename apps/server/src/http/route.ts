@@ -72,9 +72,8 @@ function readInput<Url, Body extends MaybeSchema, Query extends MaybeSchema>(
   }
   return {
     params,
-    body: (body && (validate(body, request.body, { today }) as unknown)) as Parsed<Body>,
-    query: (query &&
-      (validate(query, { ...(request.query as object) }, { today }) as unknown)) as Parsed<Query>,
+    body: (body && validate(body, request.body, { today })) as Parsed<Body>,
+    query: (query && validate(query, { ...(request.query as object) }, { today })) as Parsed<Query>,
     services,
     request,
     reply,

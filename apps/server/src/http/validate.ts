@@ -34,7 +34,7 @@ export function validate<Shape extends Schema>(
       stripUnknown: true,
       disableStackTrace: true,
       context,
-    }) as InferType<Shape>;
+    });
   } catch (error) {
     // Casting throws a TypeError on some values of the wrong kind.
     const problems = ValidationError.isError(error) ? error.inner.slice(0, MAX_FIELD_ERRORS) : [];

@@ -6,8 +6,8 @@ import type { PrintedTest, TestInput, TestSource, TestStatus } from '@vena/core/
 
 import type { Scope } from '../access';
 import { invalid, notFound } from '../http';
-import { keepUpload, releaseUpload } from '../uploads/storage';
 import { listTests } from './queries';
+import { keepUpload, releaseUpload } from '../uploads/storage';
 
 declare module '../access/events' {
   interface MemberEvents {

@@ -1,7 +1,7 @@
 import type { FastifyReply } from 'fastify';
 
-import type { Services } from '../services';
 import { notFound } from '../http';
+import type { Services } from '../services';
 import { signalOf } from './receive';
 import type { Report } from './storage';
 

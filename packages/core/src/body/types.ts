@@ -1,4 +1,5 @@
 import type { Day } from '../dates';
+import type { Offer } from '../knowledge';
 import type { SeriesCode } from '../markers';
 import type {
   Change,
@@ -92,6 +93,8 @@ export interface MarkerHistory {
 export interface MarkerDetail extends MarkerHistory {
   /** The 14 days before each of the latest draws that has any wearable data, newest first. */
   beforeDraws: { drawnAt: Day; averages: WearableAverages }[];
+  /** The related actions that are allowed for this member. */
+  actions: Offer[];
 }
 
 export type Outcome = 'better' | 'worse' | 'unchanged' | 'moved' | 'unknown';

@@ -1,3 +1,4 @@
+import type { Pattern, Recommendation } from '../knowledge';
 import type { InterpretedTest, TestSource, TestStatus } from '../results';
 
 /** A test as it is kept, with its results judged for the member's present profile. */
@@ -9,4 +10,8 @@ export interface SavedTest extends InterpretedTest {
 }
 
 /** What the routes under `/me/tests` return. */
-export type TestView = SavedTest;
+export interface TestView extends SavedTest {
+  /** Most important first. */
+  recommendations: Recommendation[];
+  patterns: Pattern[];
+}

@@ -2,9 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
+import { recommend } from '@vena/core/knowledge';
+
 import { ldlTest, result } from '../../__tests__/fixtures';
 import { startTestServer } from '../../__tests__/harness';
-import { openMemberAsStaff, writeAs } from '../../access';
+import { openMemberAsStaff, openScope, writeAs } from '../../access';
+import { changeMemories, loadMemories } from '../../memories';
+import { loadMemberRecord } from '../../record';
 import { saveTest, setTestStatus } from '../../tests';
 
 let server;
@@ -144,6 +148,48 @@ describe('tests', () => {
     expect((await member.get('/me/body')).body.tests[0].status).toBe('reviewed');
     expect(await asStaff(me => me.selectFrom('auditEntries').select('staffId').execute())).toEqual(
       Array(3).fill({ staffId: admin.id })
+    );
+  });
+});
+
+describe('advice', () => {
+  const offered = async (member, id) =>
+    [
+      ...(await member.get(`/me/tests/${id}`)).body.recommendations,
+      ...(await member.get('/me/markers/LDL')).body.actions,
+    ].map(offer => offer.actionId);
+
+  it('names the member’s value and a source', async () => {
+    const [first] = (await (await server.member()).post('/me/tests', ldlTest(4.2))).body
+      .recommendations;
+    expect(first).toMatchObject({
+      markerCode: 'LDL',
+      rationale: expect.stringContaining('4.2'),
+      sourceRef: expect.any(String),
+    });
+  });
+
+  it('heeds what the coach was told', async () => {
+    const member = await server.member();
+    const { id } = (await member.post('/me/tests', ldlTest(4.2))).body;
+    const before = await offered(member, id);
+    await writeAs(server.services, member.id, me =>
+      changeMemories(me, { remember: ['Is allergic to nuts.'] })
+    );
+    const nuts = ids => ids.filter(actionId => /nuts/.test(actionId));
+    expect(nuts(before)).not.toEqual([]);
+    expect(nuts(await offered(member, id))).toEqual([]);
+  });
+
+  it('is the same from the stored views as from the whole record', async () => {
+    const member = await server.sample();
+    await member.post('/me/tests', { drawnAt: '2020-01-01', results: [result('CK', 900, 'U/L')] });
+    await member.post('/me/tests', ldlTest(4.2));
+    const me = await openScope(server.services, member.id);
+    const record = await loadMemberRecord(me, await loadMemories(me));
+    const { items } = (await member.get('/me/tests')).body;
+    expect(items.map(test => test.recommendations).reverse()).toEqual(
+      record.tests.map(test => recommend(test, record))
     );
   });
 });
