@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
-import { result } from '../apps/server/src/__tests__/fixtures';
 import { expectAccessible, press, screenshot, see, setUpApp, shown, type } from './support';
+import { result } from '../apps/server/src/__tests__/fixtures';
 
 const app = setUpApp({ now: '2027-01-06T09:00:00Z' });
 
@@ -16,6 +16,11 @@ async function memberWith(tests, profile) {
     ids.push(saved.body.id);
   }
   return { member, ids };
+}
+
+async function screenshotAt(page, title) {
+  await page.getByRole('heading', { name: title }).evaluate(heading => heading.scrollIntoView());
+  await screenshot(page, title.replaceAll(' ', '-'));
 }
 
 const HISTORY = [
@@ -55,7 +60,7 @@ it('lists, filters and finds the sample member’s markers', async () => {
   await cards.first().waitFor();
   const all = await cards.count();
   await expectAccessible(page, 'body-blood');
-  await press(page, 'Out of range', 'checkbox');
+  await press(page, 'Only out of range', 'checkbox');
   await expect.poll(() => cards.count()).toBeLessThan(all);
   expect(await page.getByRole('button', { name: /, (Optimal|Normal),/ }).count()).toBe(0);
 
@@ -86,6 +91,11 @@ it('charts a marker in time, judges the change and follows the units', async () 
   await press(page, '10 Jan 2025: 5.2 mmol/L, High');
   await press(page, 'Later result');
   await see(page, '1 Dec 2025: 4.8 mmol/L, High');
+
+  await see(page, /It was 4.8 mmol\/L on 1 Dec 2025, before you began/);
+  await see(page, 'You began this after your last draw');
+  await screenshotAt(page, 'Related actions');
+  await screenshotAt(page, 'Your range');
 
   await member.patch('/me', { units: 'conventional' });
   await page.reload();
@@ -142,6 +152,28 @@ it('puts a critical value first, keeps what it cannot interpret, and deletes a t
   await press(page, 'Delete');
   await see(page, 'Get your baseline');
   expect((await member.get('/me/tests')).body.items).toEqual([]);
+});
+
+it('gives patterns, and recommendations with a why and a source that can become habits', async () => {
+  const { member, ids } = await memberWith(HISTORY, { allergies: ['nuts'] });
+  const page = await app.openAs(member, `/app/tests/${ids[2]}`);
+  await see(page, 'Below guideline');
+  expect(await page.getByTestId('pattern').first().innerText()).toMatch(/ferritin is 12/);
+  expect((await page.getByTestId('offer').allInnerTexts()).join()).not.toMatch(/\bnuts\b/i);
+  await expectAccessible(page, 'test');
+  await screenshotAt(page, 'What it can mean');
+  await screenshotAt(page, 'This test');
+
+  await press(page, /^Oats.*LDL cholesterol is 3.4/);
+  await expectAccessible(page, 'offer');
+  await page.evaluate(() => void (window.open = url => void (window.opened = url)));
+  await page.getByRole('dialog').getByRole('link').click();
+  expect(await page.evaluate(() => window.opened)).toMatch(/^https:\/\/doi.org\/10\./);
+  await press(page, 'Add to my habits');
+  await press(page, 'Save');
+  await expect
+    .poll(async () => (await member.get('/me/habits')).body.items)
+    .toMatchObject([{ kind: 'diet', actionId: expect.any(String), startsOn: '2027-01-06' }]);
 });
 
 it('compares year over year, and any two tests', async () => {

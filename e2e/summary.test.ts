@@ -1,10 +1,10 @@
 import { PDFDocument } from 'pdf-lib';
 import { expect, it } from 'vitest';
 
-import { candidateRanges } from '../packages/core/src/results/catalogueRanges';
+import { press, see, setUpApp } from './support';
 import { MARKER_CODES, MARKERS } from '../packages/core/src/markers';
 import { UNSTATED_CONTEXT } from '../packages/core/src/results';
-import { press, see, setUpApp } from './support';
+import { candidateRanges } from '../packages/core/src/results/catalogueRanges';
 
 const app = setUpApp();
 
@@ -16,7 +16,7 @@ function fullPanel(drawnAt) {
       candidateRanges(markerCode, { sex: 'female', age: 38, context: UNSTATED_CONTEXT })[0]?.ref ??
       plausible;
     const value = high === null ? low * 1.2 : index % 5 ? ((low ?? 0) + high) / 2 : high * 1.05;
-    return { markerCode, unit: siUnit, value: Number(value.toPrecision(3)) };
+    return { markerCode, unit: siUnit, confirmed: true, value: Number(value.toPrecision(3)) };
   });
   return { drawnAt, results };
 }
@@ -28,6 +28,7 @@ it('prints a whole panel on one page, with the member’s words as text', async 
   });
   await member.post('/me/tests', fullPanel('2024-03-01'));
   const { body: test } = await member.post('/me/tests', fullPanel('2025-03-01'));
+  expect(test).toHaveProperty('id');
   const page = await app.openAs(member, `/app/tests/${test.id}`);
   await see(page, 'Compare with another test');
   const printed = page.evaluate(

@@ -1,4 +1,8 @@
-import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { BlurView } from 'expo-blur';
 import { selectionAsync } from 'expo-haptics';
 import type { ReactNode } from 'react';
@@ -22,6 +26,16 @@ function BarBackground(): ReactNode {
   );
 }
 
+/** A browser keeps the other tabs in the page, where the keyboard would still reach them. */
+function Scene({ children }: { children: ReactNode }): ReactNode {
+  const behind = !useIsFocused();
+  return (
+    <View style={styles.scene} {...(Platform.OS === 'web' && { inert: behind })}>
+      {children}
+    </View>
+  );
+}
+
 export function TabNavigator(): ReactNode {
   const insets = useSafeAreaInsets();
   const options: BottomTabNavigationOptions = {
@@ -37,7 +51,11 @@ export function TabNavigator(): ReactNode {
     tabBarBackground: BarBackground,
   };
   return (
-    <Tab.Navigator screenOptions={options} screenListeners={{ tabPress: () => void (Platform.OS === 'ios' && selectionAsync()) }}>
+    <Tab.Navigator
+      screenOptions={options}
+      screenLayout={({ children }) => <Scene>{children}</Scene>}
+      screenListeners={{ tabPress: () => void (Platform.OS === 'ios' && selectionAsync()) }}
+    >
       {TABS.map(({ name, label, icon, Component }) => (
         <Tab.Screen
           key={name}
@@ -45,7 +63,13 @@ export function TabNavigator(): ReactNode {
           component={Component}
           options={{
             title: label,
-            tabBarIcon: ({ focused }) => <Icon name={focused ? icon : (`${icon}-outline` as IconName)} size={24} tone={focused ? 'mint' : 'muted'} />,
+            tabBarIcon: ({ focused }) => (
+              <Icon
+                name={focused ? icon : (`${icon}-outline` as IconName)}
+                size={24}
+                tone={focused ? 'mint' : 'muted'}
+              />
+            ),
           }}
         />
       ))}
@@ -54,7 +78,14 @@ export function TabNavigator(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { position: 'absolute', paddingTop: 4, borderTopWidth: 1, borderColor: PALETTE.featureLine, elevation: 0 },
+  bar: {
+    position: 'absolute',
+    paddingTop: 4,
+    borderTopWidth: 1,
+    borderColor: PALETTE.featureLine,
+    elevation: 0,
+  },
+  scene: { flex: 1 },
   tint: { flex: 1, backgroundColor: PALETTE.tabBar },
   label: { fontFamily: TYPE.caption.fontFamily, fontSize: 12, lineHeight: 16 },
 });

@@ -2,7 +2,7 @@ import { DMSans_400Regular } from '@expo-google-fonts/dm-sans/400Regular';
 import { DMSans_500Medium } from '@expo-google-fonts/dm-sans/500Medium';
 import { DMSans_700Bold } from '@expo-google-fonts/dm-sans/700Bold';
 import { Raleway_700Bold } from '@expo-google-fonts/raleway/700Bold';
-import { Platform, type TextStyle } from 'react-native';
+import { Platform, type TextProps, type TextStyle } from 'react-native';
 
 export const FONT_FILES = { DMSans_400Regular, DMSans_500Medium, DMSans_700Bold, Raleway_700Bold };
 
@@ -36,3 +36,15 @@ export const TYPE = {
 };
 
 export type TypeName = keyof typeof TYPE;
+
+const HEADER_GROWTH = 1.35;
+
+/** A header never scrolls away, so large text grows it only this far, as the platforms' own bars do. */
+export function capGrowth(type: TypeName): Pick<TextProps, 'maxFontSizeMultiplier' | 'style'> {
+  const cap = (size: number | undefined) =>
+    `min(${size}, ${parseFloat(String(size)) * 16 * HEADER_GROWTH}px)` as unknown as number;
+  const { fontSize, lineHeight } = TYPE[type];
+  return Platform.OS === 'web'
+    ? { style: { fontSize: cap(fontSize), lineHeight: cap(lineHeight) } }
+    : { maxFontSizeMultiplier: HEADER_GROWTH };
+}

@@ -14,6 +14,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BACKDROP, CONTENT_WIDTH, PALETTE, SPACE, TOUCH_TARGET } from '@/constants';
+import { capGrowth } from '@/theme/fonts';
 
 import { RoundButton } from './Button';
 import { Column, Row } from './Stacks';
@@ -39,10 +40,12 @@ function Header({ title, overline, actions, refreshing, onBack }: HeaderProps): 
     return (
       <Row flexWrap="wrap" justifyContent="flex-end">
         <Column flexGrow={1} flexBasis={160}>
-          <Text type="small" tone="secondary">
+          <Text type="small" tone="secondary" {...capGrowth('small')}>
             {overline}
           </Text>
-          <Text type="title">{title}</Text>
+          <Text type="title" {...capGrowth('title')}>
+            {title}
+          </Text>
         </Column>
         {spinner}
         {actions}
@@ -60,7 +63,7 @@ function Header({ title, overline, actions, refreshing, onBack }: HeaderProps): 
           />
         )}
       </Column>
-      <Text type="heading" aria-level={1} centred fill>
+      <Text type="heading" aria-level={1} centred fill {...capGrowth('heading')}>
         {title}
       </Text>
       <Row minWidth={TOUCH_TARGET} justifyContent="flex-end">
@@ -125,7 +128,8 @@ export function Screen({
       >
         {title !== undefined && (
           <View style={[column, styles.header]}>
-            <Header title={title} {...header} />{banner}
+            <Header title={title} {...header} />
+            {banner}
           </View>
         )}
         {scrolls ? (

@@ -23,10 +23,10 @@ export function MetricGrid({ averages, describe }: MetricGridProps): ReactNode {
       {WEARABLE_METRICS.map(metric => {
         const reading = averages[metric];
         return (
-          <Column key={metric} flexGrow={1} minWidth="45%" maxWidth="100%">
+          <Column key={metric} flexGrow={1} flexBasis="45%">
             <Row gap={6}>
               <Icon name={ICONS[metric]} size={16} tone="muted" />
-              <Text type="small" tone="muted">
+              <Text type="small" tone="muted" fill>
                 {METRIC_LABELS[metric]}
               </Text>
             </Row>

@@ -1,10 +1,10 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Image, ScrollView, StyleSheet, View } from 'react-native';
 
-import type { PagePlace } from '@vena/core/uploads';
 import { Notice, Skeleton } from '@/components/common';
 import { PALETTE, RADIUS } from '@/constants';
 import { fetchPicture } from '@/services/uploads';
+import type { PagePlace } from '@vena/core/uploads';
 
 /** Wide enough to read the small print of an A4 page. */
 const READABLE_WIDTH = 900;

@@ -85,7 +85,7 @@ export function Periods({
           width={length}
           height={WELL.height}
           fill={PALETTE.periodBand}
-          opacity={0.6 / periods.length}
+          opacity={0.35 / periods.length}
         />
         <Rect x={from} y={lane * LANE + 19} width={length} height={3} fill={PALETTE.attention} />
         <Label
@@ -117,12 +117,15 @@ export function NoiseFan({
     <Path
       d={`${tracePath([before, { x: last.x, y: top }, { x: last.x, y: bottom }])}Z`}
       fill={PALETTE.chartGlow}
-      fillOpacity={0.5}
-      stroke={PALETTE.chartLine}
-      strokeOpacity={0.7}
-      strokeLinejoin="round"
     />
   );
+}
+
+/** A label goes under a point that the line dips to, so that the line does not cross it. */
+function isTrough(spots: Spot[], index: number): boolean {
+  const y = spots[index]?.y ?? 0;
+  const neighbours = [spots[index - 1], spots[index + 1]].flatMap(spot => spot ?? []);
+  return y < WELL.height - 26 && neighbours.length > 0 && neighbours.every(spot => spot.y < y - 12);
 }
 
 export function Trace({ spots, chosen }: { spots: Spot[]; chosen: number }): ReactNode {
@@ -153,7 +156,7 @@ export function Trace({ spots, chosen }: { spots: Spot[]; chosen: number }): Rea
             strokeWidth={crowded ? 1 : 2}
           />
           {labelled.has(index) && (
-            <Label x={x} y={y - 14} tone="text">
+            <Label x={x} y={isTrough(spots, index) ? y + 23 : y - 14} tone="text">
               {label}
             </Label>
           )}

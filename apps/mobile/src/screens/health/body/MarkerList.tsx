@@ -29,7 +29,7 @@ export function MarkerCards({ markers, lastDraw }: MarkerListProps): ReactNode {
   ));
 }
 
-const FILTER = [{ value: true, label: 'Out of range' }];
+const FILTER = [{ value: true, label: 'Only out of range' }];
 
 /** One category: its summary, the out-of-range filter and its markers, flagged first. */
 export function MarkerList({ markers, lastDraw }: MarkerListProps): ReactNode {

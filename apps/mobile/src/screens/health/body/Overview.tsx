@@ -81,6 +81,7 @@ export function Overview({
 }: OverviewProps): ReactNode {
   const { navigate } = useNavigation();
   const flagged = markers.filter(marker => needsAttention(marker.latest));
+  const calculated = flagged.filter(marker => marker.latest.calculated).length;
   // The test's count also holds what its laboratory flagged outside the catalogue.
   const unlisted =
     latest.flagged >
@@ -90,7 +91,17 @@ export function Overview({
     <>
       <Section
         title="Needs attention"
-        aside={flagged.length > 0 && <Pill label={countOf(flagged.length, 'marker')} />}
+        aside={
+          flagged.length > 0 && (
+            <Pill
+              label={
+                calculated
+                  ? `${flagged.length - calculated} measured, ${calculated} calculated`
+                  : countOf(flagged.length, 'marker')
+              }
+            />
+          )
+        }
       >
         <MarkerCards markers={flagged} lastDraw={latest.drawnAt} />
         {unlisted && (

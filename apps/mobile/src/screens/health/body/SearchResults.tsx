@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { ListRow, Notice } from '@/components/common';
-
 import { foldName, searchMarkers } from '@vena/core/aliases';
 import { isMarkerCode, MARKERS, SERIES_CODES, type SeriesCode } from '@vena/core/markers';
 

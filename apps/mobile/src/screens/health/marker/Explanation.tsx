@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Card, Column, Disclosure, Divider, Section, Text } from '@/components/common';
+import { SourceLink } from '@/components/health/SourceLink';
 import { MARKER_TEXTS } from '@vena/core/content';
 import type { SeriesCode } from '@vena/core/markers';
 import { isOutOfRange, type Result } from '@vena/core/results';
@@ -54,6 +55,16 @@ export function Background({ series }: { series: SeriesCode }): ReactNode {
               </Disclosure>
             </Column>
           ))}
+          {text.evidenceIds.length > 0 && (
+            <>
+              <Divider />
+              <Disclosure title="Sources">
+                {text.evidenceIds.map(id => (
+                  <SourceLink key={id} titled evidenceId={id} />
+                ))}
+              </Disclosure>
+            </>
+          )}
         </Column>
       </Card>
     </Section>

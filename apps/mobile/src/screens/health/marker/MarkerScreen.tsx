@@ -1,17 +1,60 @@
 import type { ReactNode } from 'react';
 
 import { Loaded } from '@/components/app/Loaded';
-import { Disclaimer, EmptyState, Notice, Screen } from '@/components/common';
+import { Disclaimer, EmptyState, Notice, Screen, Section } from '@/components/common';
 import { CriticalNotice } from '@/components/health';
+import { SourceLink } from '@/components/health/SourceLink';
 import type { ScreenProps } from '@/navigation/types';
+import { OfferList } from '@/screens/health/habits/OfferList';
 import { isSeriesCode, MARKERS, type SeriesCode } from '@vena/core/markers';
 
 import { BeforeDraws } from './BeforeDraws';
 import { Background, Meaning } from './Explanation';
 import { History } from './History';
+import { Influences } from './Influences';
 import { RangeCard } from './RangeCard';
 import { TrendCard } from './TrendCard';
-import { useMarker } from './useMarker';
+import { useMarker, type MarkerView } from './useMarker';
+
+const LISTED_ACTIONS = 4;
+
+function Details({ series, view }: { series: SeriesCode; view: MarkerView }): ReactNode {
+  const { latest } = view;
+  return (
+    <>
+      {latest ? (
+        <>
+          <CriticalNotice results={[latest]} />
+          <TrendCard latest={latest} points={view.points} change={view.changeDetail} />
+          <Notice
+            kind="attention"
+            title="Past a guideline’s threshold"
+            text={latest.guideline?.text}
+          >
+            <SourceLink evidenceId={latest.guideline?.evidenceId} />
+          </Notice>
+        </>
+      ) : (
+        <Notice
+          title="Not tested yet"
+          text="None of your tests holds this marker. Here is what it would tell you."
+        />
+      )}
+      <Meaning series={series} latest={latest} />
+      {view.actions.length > 0 && (
+        <Section title="Related actions">
+          <OfferList offers={view.actions.slice(0, LISTED_ACTIONS)} />
+        </Section>
+      )}
+      <Influences series={series} view={view} />
+      {latest && <RangeCard latest={latest} context={view.context} />}
+      <BeforeDraws draws={view.beforeDraws} />
+      <Background series={series} />
+      {latest && <History latest={latest} points={view.points} />}
+      <Disclaimer />
+    </>
+  );
+}
 
 function Marker({ series }: { series: SeriesCode }): ReactNode {
   const marker = useMarker(series);
@@ -22,32 +65,7 @@ function Marker({ series }: { series: SeriesCode }): ReactNode {
       onRefresh={marker.refresh}
     >
       <Loaded state={marker} skeleton={[400, 120]}>
-        {({ latest, ...view }) => (
-          <>
-            {latest ? (
-              <>
-                <CriticalNotice results={[latest]} />
-                <TrendCard latest={latest} points={view.points} change={view.changeDetail} />
-                <Notice
-                  kind="attention"
-                  title="Past a guideline’s threshold"
-                  text={latest.guideline?.text}
-                />
-              </>
-            ) : (
-              <Notice
-                title="Not tested yet"
-                text="None of your tests holds this marker. Here is what it would tell you."
-              />
-            )}
-            <Meaning series={series} latest={latest} />
-            {latest && <RangeCard latest={latest} context={view.context} />}
-            <BeforeDraws draws={view.beforeDraws} />
-            <Background series={series} />
-            {latest && <History latest={latest} points={view.points} />}
-            <Disclaimer />
-          </>
-        )}
+        {view => <Details series={series} view={view} />}
       </Loaded>
     </Screen>
   );

@@ -74,8 +74,8 @@ export function TrendCard({ latest, points, change }: TrendCardProps): ReactNode
     shown.optimal !== null && { tone: 'optimal', label: `Optimal ${shown.optimal}` },
     change?.noise
       ? {
-          tone: 'chartLine',
-          hollow: true,
+          tone: 'chartGlow',
+          outline: 'chartLine',
           label: `Normal variation ${formatBounds(series, change.noise, units) ?? ''}`,
         }
       : false,

@@ -5,7 +5,7 @@ import type { SeriesCode } from '@vena/core/markers';
 
 export interface MarkerView extends Pick<
   MarkerDetail,
-  'latest' | 'changeDetail' | 'context' | 'beforeDraws'
+  'latest' | 'changeDetail' | 'context' | 'beforeDraws' | 'actions'
 > {
   points: (BriefPoint | HistoryPoint)[];
 }
@@ -18,6 +18,7 @@ function abridgeMarker({ markers }: BodyOverview, series: SeriesCode): MarkerVie
     changeDetail: summary?.change ?? null,
     context: null,
     beforeDraws: [],
+    actions: [],
   };
 }
 

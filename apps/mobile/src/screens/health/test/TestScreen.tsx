@@ -12,6 +12,7 @@ import { formatDay } from '@vena/core/dates';
 import { needsAttention } from '@vena/core/results';
 import type { TestView } from '@vena/core/tests';
 
+import { Advice } from './Advice';
 import { OtherResults } from './OtherResults';
 import { PhenoAgeNote } from './PhenoAgeNote';
 import { RemainingResults } from './RemainingResults';
@@ -20,6 +21,9 @@ import { TestActions } from './TestActions';
 function Headline({ test }: { test: TestView }): ReactNode {
   const counts = summariseTest(test);
   const { flagged, optimal, results } = counts;
+  const calculated = test.results.filter(
+    result => result.calculated && needsAttention(result)
+  ).length;
   return (
     <Card feature>
       <Column gap="xs">
@@ -30,6 +34,9 @@ function Headline({ test }: { test: TestView }): ReactNode {
         <Text type="heading">
           {flagged ? `${countOf(flagged, 'result')} flagged` : 'No measured result is flagged'}
         </Text>
+        {calculated > 0 && (
+          <Text tone="secondary">{`${countOf(calculated, 'calculated value')} ${flagged ? 'flagged too' : 'flagged'}`}</Text>
+        )}
       </Column>
       <Column gap="sm">
         <StatusMix {...counts} />
@@ -64,6 +71,7 @@ function Results({ test }: { test: TestView }): ReactNode {
         title="Flagged by the laboratory"
         results={test.others.filter(other => other.flag)}
       />
+      <Advice test={test} />
       <RemainingResults results={test.results.filter(result => !needsAttention(result))} />
       <OtherResults title="Also on the report" results={test.others.filter(other => !other.flag)} />
       <PhenoAgeNote test={test} />
