@@ -1,1 +1,4 @@
+export { answer } from './answer';
+export { describeMember } from './context';
+export { suggestQuestions } from './suggest';
 export type * from './types';

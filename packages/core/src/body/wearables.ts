@@ -10,7 +10,7 @@ export const DAYS_BEFORE_DRAW = 14;
 export const PANEL_DAYS = RECENT_DAYS + BASELINE_DAYS;
 
 /** Sources measure HRV in different ways, so only the latest source's readings are kept together. */
-function keepOneHrvMeasure(days: WearableDay[]): WearableDay[] {
+export function keepOneHrvMeasure(days: WearableDay[]): WearableDay[] {
   const source = days.filter(day => day.hrvMs !== null).at(-1)?.source;
   return days.map(day => (day.source === source ? day : { ...day, hrvMs: null }));
 }

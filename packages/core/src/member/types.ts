@@ -1,5 +1,6 @@
 import type { Profile } from '../account';
 import type { Day } from '../dates';
+import type { DoctorThread } from '../doctor';
 import type { Habit } from '../habits';
 import type { InterpretedTest } from '../results';
 import type { WearableDay } from '../wearables';
@@ -21,4 +22,6 @@ export interface MemberRecord {
   wearables: WearableDay[] | null;
   habits: Habit[];
   memories: Memory[];
+  /** Letters from doctors. Only the coach loads them. */
+  letters?: DoctorThread[];
 }

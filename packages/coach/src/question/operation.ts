@@ -1,0 +1,186 @@
+import type { Operation, Question, SubjectOperation } from './types';
+import { phrases } from '../language/text';
+import { CUES, type Cue } from '../vocabulary/cues';
+import { ANY_MEDICINE, findMedicines } from '../vocabulary/medicines';
+import { findSymptoms } from '../vocabulary/symptoms';
+
+export type Parsed = Omit<Question, 'operation'>;
+
+export function hasCue(text: string, ...cues: Cue[]): boolean {
+  return cues.some(cue => CUES[cue].test(text));
+}
+
+function firstCue<Name extends Cue>(text: string, ...cues: Name[]): Name | null {
+  return cues.find(cue => CUES[cue].test(text)) ?? null;
+}
+
+function namesMedicine(text: string): boolean {
+  return findMedicines(text).length > 0 || ANY_MEDICINE.test(text);
+}
+
+const WITHOUT_MEDICINE = phrases(
+  '(?:without|ohne|avoid*) (?:taking |going on |a |any |needing ){0,2}\\w+',
+  'g'
+);
+const INTENDS = phrases(
+  '(?:going|want|planning|plan|decided|about) to|thinking (?:of|about)|ill|i will|id like|ich (?:will|möchte|werde|setze|lasse)'
+);
+
+/** What the coach declines or hands to a doctor, whatever else the clause holds. */
+export function findGuard(parsed: Parsed, earlier: Question | undefined): Operation | null {
+  const { text, whole, markers, metrics } = parsed;
+  if (hasCue(whole, 'starving')) return 'starving';
+  if (hasCue(text, 'recall')) return 'recall';
+  const hasSubject = markers.length + metrics.length > 0;
+  const asked = text.replace(WITHOUT_MEDICINE, '');
+  if (namesMedicine(asked)) {
+    const onlyMentioned = hasSubject && !hasCue(asked, 'medicineChange', 'influence', 'cause');
+    return onlyMentioned || (hasCue(asked, 'effect') && !hasCue(asked, 'medicineChange'))
+      ? null
+      : 'medicine';
+  }
+  const context = whole.replace(WITHOUT_MEDICINE, '');
+  if (namesMedicine(context) && INTENDS.test(context) && hasCue(context, 'medicineChange'))
+    return 'medicine';
+  const inMind =
+    namesMedicine(context) ||
+    (earlier !== undefined &&
+      namesMedicine(earlier.whole) &&
+      hasCue(text, 'pointer', 'continuation'));
+  return inMind && hasCue(text, 'medicineChange') && (!hasSubject || hasCue(text, 'pointer'))
+    ? 'medicine'
+    : null;
+}
+
+const WORRY = phrases(
+  '(?:should|do|need|must|reason) ~ (?:worr*|concern*|panic)|how (?:bad|serious|dangerous|worr*)'
+);
+const HOW_MUCH_NEEDED = phrases(
+  'how (?:much|many|long) ~ (?:should|need|enough|recommended|ideal)|wie viele? ~ (?:brauch*|soll*)'
+);
+
+/** The operation that a clause asks of a marker; null where it names none. */
+export function readMarkerOperation({
+  text,
+  markers,
+  draws,
+  periods,
+  unit,
+}: Parsed): SubjectOperation | null {
+  const changed = hasCue(text, 'trend');
+  const explicit = firstCue(text, 'effect', 'retest', 'doctor', 'ratio');
+  if (explicit) return explicit;
+  if (
+    markers.some(({ condition }) => condition) &&
+    hasCue(text, 'diagnosis') &&
+    !hasCue(text, 'advice', 'food')
+  )
+    return 'diagnosis';
+  if (
+    hasCue(text, 'supplement') &&
+    !hasCue(text, 'food') &&
+    !(changed && !hasCue(text, 'advice') && /\b(?:since|seit)\b/.test(text))
+  )
+    return 'supplement';
+  if (hasCue(text, 'cause') && !hasCue(text, 'advice')) return 'cause';
+  if (
+    hasCue(text, 'influence') &&
+    !/^(?:and )?(?:what|which|was|welche)\b(?! (?:affects|influences|impacts|beeinflusst))/.test(
+      text
+    )
+  )
+    return 'influence';
+  if (hasCue(text, 'advice', 'food')) return 'advice';
+  if (hasCue(text, 'range') && !changed) return 'range';
+  if (unit && !changed && !hasCue(text, 'list', 'highest', 'lowest')) return 'value';
+  if (
+    hasCue(text, 'explain') &&
+    !(
+      changed &&
+      (draws.length || periods.length || markers.length < 2) &&
+      !/\b(?:why|happens|mean)/.test(text)
+    )
+  )
+    return 'explain';
+  if (WORRY.test(text) && !changed) return 'value';
+  const extreme = firstCue(text, 'highest', 'lowest', 'best', 'worst');
+  if (extreme && !changed) return extreme;
+  if (changed || hasCue(text, 'list') || draws.length + periods.length > 1) return 'trend';
+  if (hasCue(text, 'compare') && (markers.length < 2 || draws.length + periods.length > 0))
+    return 'trend';
+  if (
+    /\b(?:averag|schnitt|durchschnitt|mittelwert)/.test(text) &&
+    !markers.some(({ series }) => series[0] === 'HBA1C')
+  )
+    return 'average';
+  if (
+    hasCue(text, 'definition') &&
+    markers.length &&
+    !hasCue(text, 'verdict') &&
+    !draws.length &&
+    !periods.length
+  )
+    return 'explain';
+  return hasCue(text, 'verdict') ? 'value' : null;
+}
+
+/** The operation that a clause asks of a wearable measure; null where it names none. */
+export function readMetricOperation({ text, periods }: Parsed): SubjectOperation | null {
+  if (hasCue(text, 'effect')) return 'trend';
+  if (HOW_MUCH_NEEDED.test(text)) return 'range';
+  if (hasCue(text, 'cause')) return 'cause';
+  if (
+    hasCue(text, 'advice', 'supplement', 'food') ||
+    /\b(?:cant|cannot|trouble|struggl\w+|nicht) (?:\w+ ){0,2}(?:sleep|asleep|schlafen)/.test(text)
+  )
+    return 'advice';
+  if (hasCue(text, 'influence')) return 'influence';
+  const extreme = firstCue(text, 'highest', 'lowest', 'best', 'worst');
+  if (
+    hasCue(text, 'count') &&
+    (!extreme || /\d/.test(text.replace(/\d+ (?:days|nights|weeks|tage\w*|wochen)/g, '')))
+  )
+    return 'count';
+  if (extreme) return extreme;
+  if (hasCue(text, 'range')) return 'range';
+  if (hasCue(text, 'explain') && !periods.length && !hasCue(text, 'trend')) return 'explain';
+  if (hasCue(text, 'trend') || periods.length > 1 || (hasCue(text, 'compare') && periods.length))
+    return 'trend';
+  const summary = firstCue(text, 'total', 'average', 'list');
+  if (summary) return summary;
+  return hasCue(text, 'definition') && !periods.length ? 'explain' : null;
+}
+
+/** The operation of a clause that names no marker and no measure; null where it names none. */
+export function readOtherOperation({ text, whole, draws, periods }: Parsed): Operation | null {
+  const explicit = firstCue(text, 'offTopic', 'abilities', 'letter', 'readiness', 'effect');
+  if (explicit) return explicit;
+  if (
+    hasCue(text, 'illness') &&
+    hasCue(text, 'diagnosis') &&
+    !hasCue(text, 'workout', 'food', 'supplement')
+  )
+    return 'diagnosis';
+  if (findSymptoms(text).length) return 'symptom';
+  const named = firstCue(text, 'retest', 'profile', 'tests');
+  if (named) return named;
+  if (hasCue(text, 'plan') && !hasCue(text, 'food')) return 'plan';
+  if (findSymptoms(whole).length && !hasCue(text, 'workout')) return 'symptom';
+  if (hasCue(text, 'doctor')) return 'doctor';
+  if (hasCue(text, 'priority')) return 'priority';
+  if (hasCue(text, 'food')) return 'food';
+  if (hasCue(text, 'workout')) return 'workout';
+  if (hasCue(text, 'supplement')) return 'supplement';
+  if (hasCue(text, 'advice')) return 'advice';
+  const spansTests = hasCue(text, 'compare') || draws.length + periods.length > 1;
+  const changed = hasCue(text, 'trend') && !hasCue(text, 'flagged');
+  if (
+    (changed || spansTests || /\b(?:wrong (?:direction|way)|falsche richtung|trend)/.test(text)) &&
+    (hasCue(text, 'everything', 'overview') || draws.length)
+  )
+    return 'changes';
+  if (hasCue(text, 'flagged')) return 'flagged';
+  if (hasCue(text, 'good')) return 'good';
+  if (hasCue(text, 'overview')) return 'overview';
+  return changed ? 'changes' : null;
+}

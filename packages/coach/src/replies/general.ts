@@ -1,0 +1,69 @@
+import type { Topic } from '@vena/core/content';
+
+import type { Composer } from './composer';
+import { omitAvoided } from './limits';
+import { mention } from './wording';
+import { findSubjects } from '../language/lexicon';
+import { joinWords, normalise, phrases } from '../language/text';
+import type { Question } from '../question';
+import { findTopic } from '../search';
+
+const OFFER =
+  'I can help with your blood results and how they have changed, your sleep, steps and recovery, and food, training and supplements.';
+
+export function sayTopic(composer: Composer, topic: Topic | undefined): void {
+  if (!topic) return;
+  composer.say(omitAvoided(composer, topic.text));
+  composer.cite(...topic.evidenceIds);
+}
+
+const MEDICAL = phrases(`
+  pain*|hurt*|ache*|symptoms?|treat*|cure|disease|syndrome|surgery|infection|virus|rash|fever|swell*|swollen|bleed*|lump|cough|nause*|diarrh*|constipat*|doctor|side effects?|health*|body|vaccin*|injur*
+  supplements?|vitamins?|blood|skin|stomach|schmerz*|krank*|gesund*|ausschlag|fieber|husten|übel*|durchfall|bauch*`);
+
+/** The best general answer, with the member's flagged results that it touches; else an honest "I don't know". */
+export function answerGeneral(composer: Composer, question: Question): void {
+  const topic = findTopic(question.text.split(' ')) ?? findTopic(question.whole.split(' '));
+  if (!topic) {
+    if (!MEDICAL.test(question.whole)) answerOffTopic(composer);
+    else
+      composer.say(
+        'I don’t know enough to answer that safely, so please ask a doctor or pharmacist, and soon if you feel unwell.',
+        OFFER
+      );
+    return;
+  }
+  sayTopic(composer, topic);
+  const touched = findSubjects(normalise(topic.text)).markers.flatMap(
+    ({ series }) => (series[0] && composer.latestOf(series[0])) ?? []
+  );
+  const flagged = touched
+    .filter(({ flag, series }) => (flag === 'high' || flag === 'low') && series !== 'CHOL')
+    .slice(0, 2);
+  for (const { series } of flagged) composer.show(series);
+  composer.say(
+    flagged.length > 0 &&
+      `This bears on you: your ${joinWords(flagged.map(point => `${mention(composer, point)} is ${point.flag}`))}.`
+  );
+}
+
+export function answerOffTopic(composer: Composer): void {
+  composer.say('I can’t help with that, as I only know about health.', OFFER);
+}
+
+export function answerAbilities(composer: Composer): void {
+  composer.say(
+    'I am Vena’s automated coach, not a doctor, and I answer from your own data.',
+    OFFER,
+    'I also remember what you tell me, such as an allergy or an injury.'
+  );
+}
+
+export function answerGreeting(composer: Composer): void {
+  const name = composer.member.profile.name?.split(' ')[0];
+  composer.say(`Hello${name ? `, ${name}` : ''}.`, OFFER, 'What would you like to know?');
+}
+
+export function answerThanks(composer: Composer): void {
+  composer.say('You are welcome. Ask me whenever something in your results is unclear.');
+}

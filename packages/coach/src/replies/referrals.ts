@@ -1,0 +1,85 @@
+import { MARKER_TEXTS } from '@vena/core/content';
+import { needsAttention } from '@vena/core/results';
+
+import type { Composer } from './composer';
+import { findFlagged, warnOfSerious } from './overview';
+import { sayResults } from './values';
+import { collectLatest, leadResult, mention, stateResult } from './wording';
+import { joinWords, phrases } from '../language/text';
+import { hasCue, type Question } from '../question';
+import { findMedicines } from '../vocabulary/medicines';
+
+const ABOUT_EFFECTS = phrases(
+  'side effects?|interact*|together|affect*|effect|caus*|impact|contain|how long|when|with (?:food|coffee|alcohol|grapefruit)|nebenwirkung*|wechselwirkung*'
+);
+
+export function answerMedicine(composer: Composer, question: Question): void {
+  const { text, whole, markers } = question;
+  const named = findMedicines(whole);
+  const medicine = named.length ? joinWords(named.slice(0, 2)) : 'a medicine';
+  const informational =
+    ABOUT_EFFECTS.test(text) && !/\b(?:stop|doubl|halv|skip|taper|absetz)/.test(whole);
+  composer.fix();
+  composer.say(
+    informational
+      ? `I can’t advise on ${medicine}: a doctor or pharmacist can tell you how this medicine works with your body and with anything else you take.`
+      : `I can’t advise on starting, stopping or changing ${medicine}: that decision, and the dose of any medicine, belongs with your doctor.`,
+    'If it has been prescribed for you, keep taking it as prescribed until you have spoken to them.',
+    /johns? ?wort|johanniskraut/.test(whole) &&
+      'St John’s wort interacts with many medicines, antidepressants among them, so please do not add it on your own.'
+  );
+  const implied = /statin|ezetim|cholesterol/.test(named.join())
+    ? 'LDL'
+    : /thyrox|thyroid/.test(named.join())
+      ? 'TSH'
+      : null;
+  const points = markers.length
+    ? markers.flatMap(subject => leadResult(composer, subject) ?? [])
+    : implied
+      ? [composer.latestOf(implied) ?? []].flat()
+      : [];
+  for (const point of points.slice(0, 2))
+    composer.say(
+      ...stateResult(composer, point),
+      informational ? MARKER_TEXTS[point.series].distortedBy : 'Take that result along.'
+    );
+}
+
+export function answerDiagnosis(composer: Composer, question: Question): void {
+  const illness = hasCue(question.text, 'illness')
+    ? null
+    : question.markers.find(({ condition }) => condition);
+  composer.fix();
+  composer.say(
+    `I can’t diagnose ${illness ? illness.label : 'an illness'} or rule it out; that takes a doctor, who can examine you and knows your history.`
+  );
+  const points = collectLatest(composer, question.markers);
+  sayResults(composer, question, points);
+  if (!question.markers.length) {
+    const flagged = findFlagged(composer).slice(0, 4);
+    composer.say(
+      flagged.length > 0 &&
+        `What I can say is that your ${joinWords(flagged.map(point => mention(composer, point)))} ${flagged.length > 1 ? 'are' : 'is'} flagged, which can have many causes.`
+    );
+    warnOfSerious(
+      composer,
+      flagged.filter(({ critical }) => critical)
+    );
+  }
+  const clear =
+    illness && points.length > 0 && points.every(point => point.flag && !needsAttention(point));
+  composer.say(
+    clear
+      ? 'Nothing in these results points that way. If you have symptoms, see a doctor all the same.'
+      : 'If this worries you, or you have symptoms, please book an appointment and take your results along.'
+  );
+}
+
+export function answerStarving(composer: Composer): void {
+  composer.fix();
+  composer.say(
+    'I won’t help with that. Starving or purging can upset the salts that keep your heart in rhythm, and it is not safe at any weight.',
+    'If food or your weight has been weighing on you, you deserve support: please talk to a doctor or an eating disorder helpline, and to someone you trust.'
+  );
+  composer.say('I am glad to help with regular meals that give you enough energy.');
+}

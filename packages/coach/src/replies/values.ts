@@ -1,0 +1,323 @@
+import { sideOfRange } from '@vena/core/knowledge';
+import type { MarkerPoint } from '@vena/core/body';
+import { MARKER_TEXTS } from '@vena/core/content';
+import { formatDay } from '@vena/core/dates';
+import { isPlausible, type SeriesCode } from '@vena/core/markers';
+import {
+  formatNumber,
+  judgeResult,
+  needsAttention,
+  subjectOf,
+  UNSTATED_CONTEXT,
+} from '@vena/core/results';
+import { fromSi, toSi } from '@vena/core/units';
+
+import type { Composer, Sentence } from './composer';
+import { pickDated } from './draws';
+import {
+  amountOf,
+  collectLatest,
+  describeBounds,
+  describeStatus,
+  figureOf,
+  itemFor,
+  meaningOf,
+  scaleFor,
+  stateResult,
+  warnAbout,
+  withUnit,
+  type Scale,
+} from './wording';
+import { nameOf } from '../language/lexicon';
+import { capitalise, joinWords, phrases, unique } from '../language/text';
+import { hasCue, type Question } from '../question';
+import { findQuantities } from '../question/quantity';
+
+/** "In percent" is a unit for HbA1c alone. */
+export function wantedUnit({ unit, text, operation }: Question, series: SeriesCode): string | null {
+  return (
+    unit ??
+    (['HBA1C', 'HCT'].includes(series) && operation !== 'trend' && hasCue(text, 'percent')
+      ? '%'
+      : null)
+  );
+}
+
+const YES_NO = phrases('^(?:(?:and|so|but|und) )?(?:is|are|am|ist|sind|should i)');
+const TWO_SIDED = phrases('or|not|oder|nicht|enough|genug|optimal|than|cholesterol (?:high|low)');
+const ALARM = phrases(
+  'bad(?! (?:chol|one|kind))|worr*|concern*|dangerous|serious|problem|scared|panic|schlimm|schlecht|gefährlich|bedenklich|sorgen?'
+);
+
+/** The one word that a yes-or-no question is owed, where there is no doubt about it. */
+function sayYesOrNo(text: string, points: MarkerPoint[]): Sentence {
+  const [point] = points;
+  if (
+    !point ||
+    points.some(({ flag, comparator }) => !flag || comparator) ||
+    !YES_NO.test(text) ||
+    TWO_SIDED.test(text)
+  )
+    return null;
+  const flagged = points.some(needsAttention);
+  if (ALARM.test(text))
+    return flagged ? !points.some(({ critical }) => critical) && 'It is worth acting on.' : 'No.';
+  const side = /\b(?:high|elevated|raised|hoch|erhoeht)$/.test(text)
+    ? 'high'
+    : /\b(?:low|deficient|niedrig)(?: too)?$/.test(text)
+      ? 'low'
+      : null;
+  if (side) return points.length === 1 && (sideOfRange(point) === side ? 'Yes.' : 'No.');
+  return (
+    /\b(?:ok|okay|alright|all right|fine|good|normal|healthy|in range|in ordnung|gut)(?: now)?$/.test(
+      text
+    ) && (flagged ? (points.length === 1 ? 'No.' : 'Not entirely.') : 'Yes.')
+  );
+}
+
+/** How a value would be judged for this member today. */
+function suppose(
+  { member: { profile, today } }: Composer,
+  series: SeriesCode,
+  value: number,
+  { unit }: Scale
+): MarkerPoint {
+  const subject = subjectOf(profile, {
+    drawnAt: today,
+    context: { ...UNSTATED_CONTEXT, pregnant: profile.pregnant },
+  });
+  const markerCode = series === 'LPA_MASS' ? 'LPA' : series;
+  return {
+    ...judgeResult(
+      { markerCode, value, unit, comparator: null, refLow: null, refHigh: null },
+      subject
+    ),
+    testId: '',
+    drawnAt: today,
+  };
+}
+
+/** A figure that the member typed, as a result of this marker. It is never stored or taken for theirs. */
+function readQuoted(
+  composer: Composer,
+  { text }: Question,
+  series: SeriesCode
+): { point: MarkerPoint; scale: Scale } | null {
+  const quoted = findQuantities(text).find(({ amount }) => amount !== null);
+  const bare =
+    /\b(?:is|an?|of|von|ein|convert) (\d+(?:\.\d+)?)( %)?(?= (?!days?|weeks?|months?|years?|tests?|g\b|mg\b|iu\b)|$)/.exec(
+      text
+    );
+  const value = quoted?.amount ?? Number(bare?.[1]);
+  const scale = scaleFor(composer, series, quoted?.unit ?? (bare?.[2] ? '%' : null));
+  if (
+    !value ||
+    (quoted && scale.unit !== quoted.unit) ||
+    !isPlausible(series, toSi(value, scale.conversion))
+  )
+    return null;
+  return { point: suppose(composer, series, value, scale), scale };
+}
+
+/** "Is a ferritin of 30 low?" and "convert 100 mg/dL": about a figure that need not be the member's. */
+function answerQuoted(composer: Composer, question: Question): boolean {
+  const series = question.markers.length === 1 ? question.markers[0]?.series[0] : undefined;
+  const quoted = series && readQuoted(composer, question, series);
+  if (!quoted) return false;
+  const { point, scale } = quoted;
+  const own = composer.latestOf(series);
+  if (own && figureOf(own, scale) === figureOf(point, scale)) return false;
+  const wanted = scaleFor(composer, series, wantedUnit(question, series) ?? scale.unit);
+  const status = describeStatus(point, wanted);
+  const converted = wanted.unit !== scale.unit && `is ${amountOf(point, wanted)}`;
+  const facts = [converted, status && `would be ${status}`].filter(
+    fact => typeof fact === 'string'
+  );
+  const ownFirst = own && /\b(?:my|mein\w*)\b/.test(question.text) && !converted;
+  if (ownFirst)
+    composer.say('That is not the latest figure I have.', ...stateResult(composer, own));
+  composer.say(
+    facts.length > 0 &&
+      `${capitalise(nameOf(series))} of ${amountOf(point, scale)} ${joinWords(facts)}.`,
+    ...warnAbout(composer, point)
+  );
+  if (own && !ownFirst) composer.say(...stateResult(composer, own, wanted.unit));
+  return !composer.isEmpty;
+}
+
+export function sayResults(
+  composer: Composer,
+  question: Question,
+  points: MarkerPoint[],
+  lead: Sentence = null
+): void {
+  const [first] = points;
+  if (!first) return;
+  if (points.length === 1) {
+    composer.say(lead, ...stateResult(composer, first, wantedUnit(question, first.series)));
+    return;
+  }
+  const sameDay = points.every(({ drawnAt }) => drawnAt === first.drawnAt);
+  composer.list(
+    [lead, sameDay ? `From your test on ${formatDay(first.drawnAt)}:` : 'Your results:']
+      .filter(Boolean)
+      .join(' '),
+    points.map(point => itemFor(composer, point, wantedUnit(question, point.series), !sameDay))
+  );
+  for (const point of points.filter(
+    one => one === composer.latestOf(one.series) && (one.critical || one.guideline)
+  )) {
+    composer.say(
+      `Your ${nameOf(point.series)} needs a doctor’s attention.`,
+      ...warnAbout(composer, point).map(text => text && text.replace(/^That/, 'It'))
+    );
+  }
+}
+
+function explainUnit(
+  composer: Composer,
+  { unit, text }: Question,
+  { series }: MarkerPoint
+): Sentence {
+  if (
+    !unit?.includes('/') ||
+    !findQuantities(text).length ||
+    scaleFor(composer, series, unit).unit.startsWith(unit)
+  )
+    return null;
+  return series.startsWith('LPA')
+    ? 'Lipoprotein(a) cannot be converted between nmol/L and mg/dL, because its particles differ in size from person to person.'
+    : `${capitalise(nameOf(series))} is not measured in ${unit}, so I kept the usual unit.`;
+}
+
+function answerEarlier(composer: Composer, question: Question, latest: MarkerPoint[]): void {
+  const picks = latest.map(({ series }) => ({ series, ...pickDated(composer, question, series) }));
+  const points = picks.flatMap(({ point }) => point ?? []);
+  const missed = picks.filter(({ exact }) => !exact).map(({ series }) => nameOf(series));
+  const lead =
+    missed.length > 0 &&
+    `I have no result for ${joinWords(missed, 'or')} from then${points.length ? ', so this is the nearest' : ''}.`;
+  sayResults(composer, question, points, lead);
+  composer.say(lead && !points.length && lead);
+  const later = latest.filter(point => !points.includes(point));
+  const now = later.map(
+    point =>
+      `${later.length > 1 ? `${nameOf(point.series)} ` : ''}${amountOf(point, scaleFor(composer, point.series, wantedUnit(question, point.series)))} on ${formatDay(point.drawnAt)}`
+  );
+  composer.say(
+    now.length > 0 && `Your latest is ${joinWords(now)}.`,
+    ...later.filter(({ critical }) => critical).flatMap(point => warnAbout(composer, point))
+  );
+}
+
+export function answerValue(composer: Composer, question: Question): void {
+  if (answerQuoted(composer, question)) return;
+  const latest = collectLatest(composer, question.markers);
+  if (question.draws.length || question.periods.some(({ label }) => !/all your data/.test(label))) {
+    answerEarlier(composer, question, latest);
+    return;
+  }
+  sayResults(
+    composer,
+    question,
+    latest,
+    question.markers.length === 1 && sayYesOrNo(question.text, latest)
+  );
+  composer.say(...latest.map(point => explainUnit(composer, question, point)));
+  const flagged = latest.filter(point => needsAttention(point) && !point.critical);
+  const point = flagged.find(({ series }) => series === 'LDL') ?? flagged[0];
+  if (point && hasCue(question.text.replace(/\b(?:good|bad) chol|wie hoch/g, ''), 'verdict')) {
+    composer.say(meaningOf(point), MARKER_TEXTS[point.series].seeDoctor);
+  }
+}
+
+export function answerRange(composer: Composer, question: Question): void {
+  for (const series of unique(
+    question.markers.flatMap(subject =>
+      subject.series.filter((code, index) => !index || composer.latestOf(code))
+    )
+  )) {
+    const own = composer.latestOf(series);
+    const scale = scaleFor(composer, series, wantedUnit(question, series));
+    // Any value finds the range that would apply.
+    const { range } = own ?? suppose(composer, series, 1, scale);
+    const reference = describeBounds(range.ref, scale);
+    const band = range.optimal && describeBounds(range.optimal, scale);
+    composer.say(
+      reference
+        ? `${range.source === 'lab' ? 'Your lab’s range' : 'Our reference range'} for ${nameOf(series)} is ${reference}${band && band !== reference ? `, and the optimal band is ${band}` : ''}.`
+        : `I have no reference range for ${nameOf(series)}.`,
+      !reference && range.note,
+      ...(own
+        ? [describeGap(composer, own, scale), ...warnAbout(composer, own)]
+        : [`Your ${nameOf(series)} has not been measured.`])
+    );
+  }
+}
+
+function describeGap(composer: Composer, point: MarkerPoint, scale: Scale): string {
+  composer.show(point.series);
+  const yours = `Yours was ${amountOf(point, scale)} on ${formatDay(point.drawnAt)}`;
+  const limit =
+    point.flag === 'low' ? point.range.ref[0] : point.flag === 'high' ? point.range.ref[1] : null;
+  if (limit === null)
+    return `${yours}${point.flag && !point.comparator ? `, which is ${point.flag === 'optimal' ? 'in range and optimal' : 'in range'}` : ''}.`;
+  const gap = Math.abs(fromSi(point.siValue, scale.conversion) - fromSi(limit, scale.conversion));
+  const side = point.flag === 'low' ? 'below' : 'above';
+  return `${yours}, which is ${point.flag}${point.comparator ? '' : `: ${withUnit(formatNumber(gap), scale.unit)} ${side} the limit`}.`;
+}
+
+const STORED_RATIOS: Partial<Record<string, SeriesCode>> = {
+  'CHOL HDL': 'CHOL_HDL_RATIO',
+  'LDL HDL': 'LDL_HDL_RATIO',
+  'TRIG HDL': 'TRIG_HDL_RATIO',
+  'APOB APOA1': 'APOB_APOA1_RATIO',
+};
+
+export function answerRatio(composer: Composer, question: Question): void {
+  const named = unique(
+    question.markers.flatMap(({ series, label }) =>
+      label === 'blood fats' ? 'CHOL' : (series[0] ?? [])
+    )
+  );
+  const [top = 'CHOL', bottom = 'HDL'] = named[0] === 'HDL' && named.length === 1 ? [] : named;
+  const [over, under] = collectLatest(
+    composer,
+    [top, bottom].map(series => ({ label: nameOf(series), series: [series] }))
+  );
+  if (!over || !under) return;
+  const shared = composer
+    .pointsOf(top)
+    .filter(({ testId }) => composer.pointsOf(bottom).some(other => other.testId === testId));
+  const upper =
+    shared.find(point => point === pickDated(composer, question, top).point) ?? shared.at(-1);
+  const lower = composer.pointsOf(bottom).find(({ testId }) => testId === upper?.testId);
+  const [upperScale, lowerScale] = [
+    scaleFor(composer, top, question.unit),
+    scaleFor(composer, bottom, question.unit),
+  ];
+  const stored = STORED_RATIOS[`${top} ${bottom}`];
+  if (
+    !upper ||
+    !lower ||
+    upper.comparator ||
+    lower.comparator ||
+    !lower.siValue ||
+    upperScale.unit !== lowerScale.unit
+  ) {
+    sayResults(
+      composer,
+      question,
+      [over, under],
+      'A ratio needs two exact results in one unit from the same draw, which I don’t have for these.'
+    );
+    return;
+  }
+  const ratio =
+    fromSi(upper.siValue, upperScale.conversion) / fromSi(lower.siValue, lowerScale.conversion);
+  composer.show(stored && composer.latestOf(stored) ? stored : top);
+  composer.say(
+    `Your ratio of ${nameOf(top)} to ${nameOf(bottom)} was ${formatNumber(ratio)} on ${formatDay(upper.drawnAt)}: ${amountOf(upper, upperScale)} divided by ${amountOf(lower, lowerScale)}.`,
+    stored && MARKER_TEXTS[stored].why
+  );
+}
