@@ -47,8 +47,16 @@ function changeAt(points: MarkerPoint[], index: number, sex: Sex | null): Change
   return before && after ? judgeChange(after.series, before, after, sex) : null;
 }
 
-function abridge({ testId, drawnAt, siValue, comparator, flag }: MarkerPoint): BriefPoint {
-  return { testId, drawnAt, siValue, comparator, flag };
+function abridge({
+  testId,
+  drawnAt,
+  siValue,
+  comparator,
+  flag,
+  critical,
+  guideline,
+}: MarkerPoint): BriefPoint {
+  return { testId, drawnAt, siValue, comparator, flag, critical, guideline };
 }
 
 const RECENT_POINTS = 6;

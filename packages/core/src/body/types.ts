@@ -20,7 +20,7 @@ export interface MarkerPoint extends Result {
 /** As much of a point as a chart draws. */
 export type BriefPoint = Pick<
   MarkerPoint,
-  'testId' | 'drawnAt' | 'siValue' | 'comparator' | 'flag'
+  'testId' | 'drawnAt' | 'siValue' | 'comparator' | 'flag' | 'critical' | 'guideline'
 >;
 
 export interface MarkerSummary {

@@ -1,4 +1,5 @@
 import { formatDay, type Day } from '../dates';
+import { MARKERS } from '../markers';
 import {
   FLAG_NAMES,
   formatNumber,
@@ -89,6 +90,16 @@ export function countResults(results: Result[]): Counts {
   };
 }
 
+/** So that "none flagged" is not read as "all is well" where results could not be judged, as in pregnancy. */
+export function describeUnjudged(results: Result[]): string | null {
+  const names = results
+    .filter(result => !result.flag && !result.calculated && !needsAttention(result))
+    .map(({ series }) => MARKERS[series].name);
+  return names.length
+    ? `No range applies to ${names.join(', ')}, so Vena cannot say whether ${names.length > 1 ? 'these are' : 'it is'} in range. Open a result to see why.`
+    : null;
+}
+
 export function describeCounts({ results, optimal, flagged }: Counts): string {
   return `${flagged || 'None'} flagged · ${optimal} of ${results} optimal`;
 }
@@ -96,9 +107,9 @@ export function describeCounts({ results, optimal, flagged }: Counts): string {
 /** What the member noted about a draw, and what is assumed where they noted nothing. */
 export function describeContext(context: DrawContext): string {
   const notes = [
-    context.fasted === null ? 'Taken as fasting' : context.fasted ? 'Fasting' : 'Not fasting',
+    context.fasted === null ? 'Fasting (assumed)' : context.fasted ? 'Fasting' : 'Not fasting',
     context.morning === null
-      ? 'taken as a morning draw'
+      ? 'in the morning (assumed)'
       : context.morning
         ? 'in the morning'
         : 'later in the day',

@@ -16,8 +16,8 @@ interface SummaryFacts {
   today: Day;
 }
 
-const TABLE_POINTS = 500;
-const LINE_HEIGHT = 1.55;
+const TABLE_POINTS = 540;
+const LINE_HEIGHT = 1.5;
 
 /** Type shrinks to keep to one page, but never past what can be read: no result is left out. */
 function sizeType(lines: number): number {
@@ -32,7 +32,7 @@ function listResult(
   return [
     MARKERS[result.series].name + (result.calculated ? ' †' : ''),
     text,
-    reference ? reference + (result.range.source === 'catalogue' ? ' *' : '') : '',
+    reference ? reference + (result.range.source === 'catalogue' ? ' *' : '') : 'no range',
   ];
 }
 

@@ -6,6 +6,7 @@ import { WEARABLE_METRICS, type WearableDay } from './types';
 
 const CLOCK = /^\s*(\d{1,2})\s*[:h]\s*([0-5]\d)?\s*m?\s*$/i;
 const GROUPED = /^\s*\d{1,3}([., ]\d{3})+\s*$/;
+const STEPS_MESSAGE = 'Enter a whole number, such as 8430';
 const SLEEP_MESSAGE = 'Enter 0 to 24 hours, such as 7:30 or 7.5';
 
 /** A day as a person copies it from a watch: sleep in hours, and steps with any thousands mark. */
@@ -23,7 +24,8 @@ export const typedDaySchema = wearableDaySchema.pick(['date', 'hrvMs', 'restingH
     .transform((cast: unknown, typed: unknown) =>
       typeof typed === 'string' && GROUPED.test(typed) ? Number(typed.replace(/\D/g, '')) : cast
     )
-    .typeError('Enter a whole number, such as 8430'),
+    .typeError(STEPS_MESSAGE)
+    .integer(STEPS_MESSAGE),
 });
 
 export function writeTypedDay(

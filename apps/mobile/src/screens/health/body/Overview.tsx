@@ -21,6 +21,7 @@ import {
   countOf,
   countResults,
   describeCounts,
+  describeUnjudged,
   type BodyOverview,
   type MarkerSummary,
   type TestSummary,
@@ -114,8 +115,9 @@ export function Overview({
           />
         )}
         {!flagged.length && !unlisted && (
-          <Notice kind="success" text="None of your markers is out of range at its latest test." />
+          <Notice kind="success" text="None of your markers is flagged at its latest test." />
         )}
+        <Notice text={describeUnjudged(markers.map(marker => marker.latest))} />
       </Section>
       <Section title="By category">
         <Categories markers={markers} onCategory={onCategory} />

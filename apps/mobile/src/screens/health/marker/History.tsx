@@ -56,7 +56,7 @@ export function History({
                       <Text type="caption" tone="secondary">
                         {notes.filter(Boolean).join(' · ')}
                       </Text>
-                      <StatusBadge result={index ? point : latest} />
+                      <StatusBadge result={point} />
                     </SplitRow>
                   </Column>
                   <Icon name="chevron-forward" size={18} tone="muted" />

@@ -46,7 +46,10 @@ export function RangeCard({
           {notes.filter(Boolean).join(' ')}
         </Text>
         {context && (
-          <Text type="small" tone="secondary">{`This draw: ${describeContext(context)}`}</Text>
+          <Text
+            type="small"
+            tone="secondary"
+          >{`This draw: ${describeContext(context).toLowerCase()}`}</Text>
         )}
       </Card>
     </Section>

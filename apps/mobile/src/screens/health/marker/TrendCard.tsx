@@ -14,6 +14,8 @@ import { useResource, useUnits } from '@/hooks';
 import { HABITS } from '@/services/habits';
 import { countOf, nameStatus, presentPoint, type MarkerPoint } from '@vena/core/body';
 import { formatDay } from '@vena/core/dates';
+import type { Habit } from '@vena/core/habits';
+import { listHabitMarkers } from '@vena/core/knowledge';
 import { MARKERS, type Bounds } from '@vena/core/markers';
 import { formatBounds, inDisplayUnit, presentResult, type Change } from '@vena/core/results';
 
@@ -43,9 +45,8 @@ export function TrendCard({ latest, points, change }: TrendCardProps): ReactNode
   const chosen = found < 0 ? last : found;
   const choose = (index: number) => chooseTest(points[index]?.testId);
 
-  const judged = points.map((point, index) => (index === last ? latest : point));
   const shown = presentResult(latest, units);
-  const drawn = judged.map(point => {
+  const drawn = points.map(point => {
     const { value, text } = presentPoint(point, latest, units);
     return {
       day: point.drawnAt,
@@ -59,12 +60,13 @@ export function TrendCard({ latest, points, change }: TrendCardProps): ReactNode
     (bounds?.map(limit => limit && inDisplayUnit(series, limit, units)) as Bounds | undefined) ??
     null;
   const bands = bandsOf(latest);
+  const bearing = (habit: Habit) => Number(listHabitMarkers(habit).includes(series));
   const periods = habits
     .filter(
       ({ startsOn, endsOn }) =>
         last > 0 && startsOn < latest.drawnAt && (!endsOn || endsOn > (points[0]?.drawnAt ?? ''))
     )
-    .sort((a, b) => a.startsOn.localeCompare(b.startsOn))
+    .sort((a, b) => bearing(a) - bearing(b) || a.startsOn.localeCompare(b.startsOn))
     .slice(-MAX_PERIODS);
   const legend: (LegendEntry | false)[] = [
     shown.reference !== null && {

@@ -7,7 +7,7 @@ import { useResource } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { testResource } from '@/services/body';
 import { DISCLAIMER } from '@vena/core/api';
-import { countOf, summariseTest } from '@vena/core/body';
+import { countOf, describeUnjudged, summariseTest } from '@vena/core/body';
 import { formatDay } from '@vena/core/dates';
 import { needsAttention } from '@vena/core/results';
 import type { TestView } from '@vena/core/tests';
@@ -71,6 +71,7 @@ function Results({ test }: { test: TestView }): ReactNode {
         title="Flagged by the laboratory"
         results={test.others.filter(other => other.flag)}
       />
+      <Notice text={describeUnjudged(test.results)} />
       <Advice test={test} />
       <RemainingResults results={test.results.filter(result => !needsAttention(result))} />
       <OtherResults title="Also on the report" results={test.others.filter(other => !other.flag)} />
