@@ -1,15 +1,18 @@
 import { account } from './account';
 import { auth } from './auth';
 import { body } from './body';
+import { booking } from './booking';
 import { doctor } from './doctor';
 import { habits } from './habits';
 import { health } from './health';
+import { laboratory } from './laboratory';
 import { mail } from './mail';
 import { memories } from './memories';
 import { notifications } from './notifications';
 import { products } from './products';
 import { sample } from './sample';
 import type { Subject } from './services';
+import { shop } from './shop';
 import { uploads } from './uploads';
 import { wearables } from './wearables';
 
@@ -28,4 +31,7 @@ export const SUBJECTS: Subject[] = [
   notifications,
   doctor,
   memories,
+  shop,
+  booking,
+  laboratory,
 ];

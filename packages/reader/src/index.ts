@@ -8,6 +8,9 @@ import { makeEmptyReading, PROBLEMS } from './problems';
 import type { Job, Outcome } from './workers/jobs';
 import { WorkerPool } from './workers/pool';
 
+export { UnreadableError } from './problems';
+export { readCells } from './table';
+
 export interface OpenOptions {
   password?: string;
   signal?: AbortSignal;

@@ -42,22 +42,28 @@ function rateSeparator(text: string, separator: string): number {
   return Math.max(0, ...counts.values());
 }
 
-/** Lays a CSV file out as a page with one word for each cell. */
-export function loadTable(bytes: Uint8Array): Page {
+/** The cells of a CSV file as a spreadsheet saved it, without its empty rows. */
+export function readCells(bytes: Uint8Array): string[][] {
   if (bytes.length > MAX_BYTES) throw new UnreadableError(PROBLEMS.tooMuchText);
   const text = decode(bytes).replace(/^sep=.\r?\n/, '');
   const [separator = ','] = SEPARATORS.toSorted(
     (a, b) => rateSeparator(text, b) - rateSeparator(text, a)
   );
-  const rows = split(text, separator);
+  // Spreadsheets guard text against conversion as ="…" or with a leading apostrophe.
+  const clean = (cell: string): string =>
+    cell
+      .replace(/\s+/g, ' ')
+      .trim()
+      .replace(/^="(.*)"$|^'(.*)/, '$1$2')
+      .normalize('NFC');
+  return split(text, separator).map(cells => cells.map(clean));
+}
+
+/** Lays a CSV file out as a page with one word for each cell. */
+export function loadTable(bytes: Uint8Array): Page {
+  const rows = readCells(bytes);
   const words = rows.flatMap((cells, row) =>
-    cells.flatMap((cell, column): Word[] => {
-      // Spreadsheets guard text against conversion as ="…" or with a leading apostrophe.
-      const content = cell
-        .replace(/\s+/g, ' ')
-        .trim()
-        .replace(/^="(.*)"$|^'(.*)/, '$1$2')
-        .normalize('NFC');
+    cells.flatMap((content, column): Word[] => {
       const [left, top] = [column * CELL.pitch, row * CELL.linePitch];
       return content
         ? [

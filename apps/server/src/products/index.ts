@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Generated } from 'kysely';
 
-import type { Product } from '@vena/core/shop';
+import { CURRENCY, productSchema, type Product } from '@vena/core/shop';
 
 import type { Database } from '../database';
-import { ANY_ROLE, route } from '../http';
+import { ANY_ROLE, notFound, route } from '../http';
 import type { Subject } from '../services';
 import { FIRST_PRODUCTS } from './catalogue';
 
@@ -22,13 +24,22 @@ export function listProducts(db: Database): Promise<Product[]> {
     .execute();
 }
 
+/** Also one that is no longer on sale, which a gift code may still name. */
+export function findProduct(db: Database, id: string): Promise<Product> {
+  return db
+    .selectFrom('products')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(notFound);
+}
+
 export const products: Subject = {
   async setUp(_app, { unrestricted }) {
     // Fixed ids make this safe at every start, and leave the operator's changes alone.
     const rows = FIRST_PRODUCTS.map((product, index) => ({
       ...product,
       id: `00000000-0000-4000-8000-${String(index + 1).padStart(12, '0')}`,
-      currency: 'EUR',
+      currency: CURRENCY,
     }));
     await unrestricted
       .insertInto('products')
@@ -43,6 +54,46 @@ export const products: Subject = {
       summary: 'What is on sale',
       role: ANY_ROLE,
       handle: async ({ me }) => ({ items: await listProducts(me.unrestricted) }),
+    }),
+    route({
+      method: 'GET',
+      url: '/admin/products',
+      summary: 'Every catalogue item, on sale or not',
+      role: 'admin',
+      handle: async ({ me }) => ({
+        items: await me.unrestricted
+          .selectFrom('products')
+          .selectAll()
+          .orderBy('position')
+          .execute(),
+      }),
+    }),
+    route({
+      method: 'POST',
+      url: '/admin/products',
+      summary: 'Add a catalogue item',
+      role: 'admin',
+      body: productSchema,
+      handle: ({ me, body }) =>
+        me.unrestricted
+          .insertInto('products')
+          .values({ ...body, id: randomUUID(), currency: CURRENCY })
+          .returning('id')
+          .executeTakeFirstOrThrow(),
+    }),
+    route({
+      method: 'PUT',
+      url: '/admin/products/:id',
+      summary: 'Change an item, apart from its kind; orders keep what they bought',
+      role: 'admin',
+      body: productSchema,
+      handle: ({ me, params, body: { kind, ...changes } }) =>
+        me.unrestricted
+          .updateTable('products')
+          .set(changes)
+          .where('id', '=', params.id)
+          .returning('id')
+          .executeTakeFirstOrThrow(notFound),
     }),
   ],
 };

@@ -1,1 +1,5 @@
+export * from './booking';
+export * from './orders';
+export * from './pricing';
+export * from './schemas';
 export * from './types';

@@ -10,3 +10,12 @@ export interface Product {
   currency: string;
   markerCodes: MarkerCode[];
 }
+
+export interface GiftCode {
+  id: string;
+  /** Its last four characters. The whole code is shown once, when it is made. */
+  ending: string;
+  productName: string;
+  expiresAt: string;
+  redeemed: boolean;
+}
