@@ -19,4 +19,6 @@ export interface Page {
   height: number;
   source: 'text' | 'ocr' | 'table';
   words: Word[];
+  /** The median confidence of the words that OCR read. */
+  legibility?: number;
 }

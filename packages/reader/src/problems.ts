@@ -37,7 +37,7 @@ export const PROBLEMS = {
   blurred: {
     code: 'blurred',
     message:
-      'The picture is too blurred to read reliably. Take it again in good light, holding the phone still.',
+      'The print is too blurred or too small to read reliably. Take the picture again from closer, in good light.',
   },
   timedOut: {
     code: 'timed_out',

@@ -80,7 +80,9 @@ export async function detectText(
   );
   const fit = (side: number): number => Math.max(1, Math.round((side * scale) / STEP)) * STEP;
   const [width, height] = [fit(picture.width), fit(picture.height)];
-  const map = await runModel('detect', await resize(picture, width, height));
+  const [map = new Float32Array()] = await runModel('detect', [
+    await resize(picture, width, height),
+  ]);
   const [scaleX, scaleY] = [picture.width / width, picture.height / height];
   const blobs: Blob[] = [];
   for (let start = 0; start < map.length; start++) {

@@ -1,10 +1,12 @@
+import { findMedian } from '../numbers';
 import type { Page, Word } from '../page';
 import type { Raster } from '../picture/raster';
 import { drawFlatPage, findLayout, type Layout } from './layout';
 import type { Line } from './lines';
-import { readWords } from './words';
+import { DISPUTED, readWords } from './words';
 
 const PREVIEW_PIXELS = 2_500_000;
+const LEGIBLE = 0.91;
 
 /** Brings the real text of a partly scanned page onto the flat page, unless it runs another way than the scan. */
 function placeTyped({ words, width }: Page, { picture, angle, toFlat }: Layout): Word[] {
@@ -42,14 +44,23 @@ const isCovered = (line: Line, words: Word[]): boolean =>
 export async function readPicture(picture: Raster, typed?: Page): Promise<Page> {
   const layout = await findLayout(picture);
   const known = typed ? placeTyped(typed, layout) : [];
-  const words = [...known];
-  for (const line of layout.lines)
-    if (!isCovered(line, known)) words.push(...(await readWords(layout, line)));
+  const read = await readWords(
+    layout,
+    layout.lines.filter(line => !isCovered(line, known))
+  );
+  const legibility = findMedian(read.map(word => word.confidence));
+  // Where print is barely legible, points vanish without a trace, so no word of it is sure.
+  const ceiling = legibility < LEGIBLE ? DISPUTED : 1;
+  const words = [
+    ...known,
+    ...read.map(word => ({ ...word, confidence: Math.min(word.confidence, ceiling) })),
+  ];
   const { left, top, right, bottom } = layout.frame;
   return {
     width: right - left,
     height: bottom - top,
     source: 'ocr',
+    legibility,
     words: words
       .map(word => ({
         ...word,

@@ -1,17 +1,20 @@
 import { findMedian, findQuantile } from '../numbers';
 import type { Box } from '../page';
-import { resample, type Mapping, type Raster } from '../picture/raster';
+import { resample, type Mapping, type Point, type Raster } from '../picture/raster';
 import { PROBLEMS, UnreadableError } from '../problems';
 import { detectText, type Blob } from './detect';
 import { findTextAngle, fitFlattening, type Flattening } from './flatten';
 import { cutLine, placeLine, refineLines, reframeLine, type Line, type Surface } from './lines';
 import { runModel } from './models';
+import { guessAngle } from './skew';
 
 const MAX_LINES = 1500;
-const FIRST_LOOK_PIXELS = +(process.env.DP ?? 750_000);
+const FIRST_LOOK_PIXELS = 750_000;
 const MAX_LOOK_PIXELS = 2_200_000;
 /** Thicknesses of the detector's cores, in its own pixels. Below the least it misses short words. */
-const THICKNESS = { least: +(process.env.MT ?? 4.6), aim: 6 };
+const THICKNESS = { least: 4.6, aim: 6.5 };
+/** A long, thin picture turned askew would need a vast canvas. */
+const MAX_TURNED_PIXELS = 30_000_000;
 const MAX_TILT = 0.2;
 const ORIENT_SIZE = { width: 192, height: 48 };
 
@@ -23,7 +26,7 @@ export interface Layout extends Flattening, Surface {
   angle: number;
 }
 
-function enclose(points: [number, number][], margin: number): Box {
+function enclose(points: Point[], margin: number): Box {
   const [xs, ys] = [points.map(point => point[0]), points.map(point => point[1])];
   return {
     left: findQuantile(xs, 0) - margin,
@@ -36,9 +39,7 @@ function enclose(points: [number, number][], margin: number): Box {
 function arrange(picture: Raster, blobs: Blob[], angle: number): Layout {
   if (blobs.length > MAX_LINES) throw new UnreadableError(PROBLEMS.tooMuchText);
   const flattening = fitFlattening(blobs, angle, picture);
-  const corners = [0, picture.width].flatMap(x =>
-    [0, picture.height].map(y => flattening.toFlat(x, y))
-  );
+  const corners = listCorners(picture).map(corner => flattening.toFlat(...corner));
   return {
     ...flattening,
     picture,
@@ -57,51 +58,79 @@ async function isUpsideDown(layout: Layout): Promise<boolean> {
     const start = reframeLine(line, line.left, Math.min(line.right, line.left + line.height * 5));
     const strip = cutLine(layout, start, ORIENT_SIZE.width, ORIENT_SIZE.height);
     // Asking both ways round cancels the model's leaning towards one answer.
-    const [asItIs, turned] = [
-      await runModel('orient', strip),
-      await runModel('orient', { ...strip, data: strip.data.toReversed() }),
-    ];
-    votes += (asItIs[1] ?? 0) - (turned[1] ?? 0);
+    const [asItIs, turned] = await runModel('orient', [
+      strip,
+      { ...strip, data: strip.data.toReversed() },
+    ]);
+    votes += (asItIs?.[1] ?? 0) - (turned?.[1] ?? 0);
     if (Math.abs(votes) > 5) break;
   }
   return votes > 0;
 }
 
-/** Detects again on the straightened text alone, at the size that suits the detector. */
-async function lookCloser(picture: Raster, blobs: Blob[], angle: number): Promise<Blob[]> {
+/** Detects in the part of the picture around `points`, turned so that `angle` is level. */
+function detectTurned(
+  picture: Raster,
+  points: Point[],
+  angle: number,
+  margin: number,
+  findPixels: (area: number) => number
+): Promise<Blob[]> {
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
-  const thickness = findMedian(blobs.map(blob => blob.thickness));
-  const area = enclose(
-    blobs.flatMap(blob =>
-      blob.points.map(([x, y]): [number, number] => [x * cos + y * sin, y * cos - x * sin])
-    ),
-    thickness * 6
+  const { left, top, right, bottom } = enclose(
+    points.map(([x, y]) => [x * cos + y * sin, y * cos - x * sin]),
+    margin
   );
-  const [width, height] = [Math.ceil(area.right - area.left), Math.ceil(area.bottom - area.top)];
   const toPicture: Mapping = (x, y) => [
-    (x + area.left) * cos - (y + area.top) * sin,
-    (x + area.left) * sin + (y + area.top) * cos,
+    (x + left) * cos - (y + top) * sin,
+    (x + left) * sin + (y + top) * cos,
   ];
-  const pixels = Math.min(MAX_LOOK_PIXELS, width * height * (THICKNESS.aim / thickness) ** 2 * 1.2);
-  return detectText(resample(picture, width, height, toPicture), pixels, toPicture);
+  const [width, height] = [Math.ceil(right - left), Math.ceil(bottom - top)];
+  if (width * height > MAX_TURNED_PIXELS) return detectText(picture, MAX_LOOK_PIXELS);
+  return detectText(
+    resample(picture, width, height, toPicture),
+    Math.min(MAX_LOOK_PIXELS, findPixels(width * height)),
+    toPicture
+  );
 }
+
+const listCorners = ({ width, height }: Raster): Point[] =>
+  [0, width].flatMap(x => [0, height].map((y): Point => [x, y]));
 
 /** Finds where the text of a grey picture is, and which way up. */
 export async function findLayout(picture: Raster): Promise<Layout> {
-  let blobs = await detectText(picture, FIRST_LOOK_PIXELS);
+  const guess = await guessAngle(picture);
+  const firstAngle = Math.abs(guess) > MAX_TILT ? guess : 0;
+  const look = (pixels: number): Promise<Blob[]> =>
+    firstAngle
+      ? detectTurned(
+          picture,
+          listCorners(picture),
+          firstAngle,
+          0,
+          area => (pixels * area) / picture.data.length
+        )
+      : detectText(picture, pixels);
+  let blobs = await look(FIRST_LOOK_PIXELS);
   // A long screenshot can shrink so far that nothing shows.
-  if (blobs.length < 3) blobs = await detectText(picture, MAX_LOOK_PIXELS);
+  if (blobs.length < 3) blobs = await look(MAX_LOOK_PIXELS);
+
   let layout = arrange(picture, blobs, findTextAngle(blobs));
   const angle = layout.angle + ((await isUpsideDown(layout)) ? Math.PI : 0);
   const isFine = findMedian(blobs.map(blob => blob.thickness / blob.grain)) < THICKNESS.least;
-  if (process.env.DBG)
-    console.log(
-      'thick',
-      findMedian(blobs.map(blob => blob.thickness / blob.grain)).toFixed(1),
-      angle.toFixed(2)
+  if (blobs.length && (isFine || Math.cos(angle - firstAngle) < Math.cos(MAX_TILT * 1.5))) {
+    const thickness = findMedian(blobs.map(blob => blob.thickness));
+    blobs = await detectTurned(
+      picture,
+      blobs.flatMap(blob => blob.points),
+      angle,
+      thickness * 6,
+      area => area * (THICKNESS.aim / thickness) ** 2
     );
-  if (blobs.length && (isFine || Math.abs(angle) > MAX_TILT))
-    layout = arrange(picture, await lookCloser(picture, blobs, angle), angle);
+    layout = arrange(picture, blobs, angle);
+  } else if (angle !== layout.angle) {
+    layout = arrange(picture, blobs, angle);
+  }
   return { ...layout, lines: refineLines(layout, layout.lines) };
 }
 

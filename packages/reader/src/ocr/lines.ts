@@ -1,10 +1,10 @@
 import { clamp, findMedian, findQuantile, sum } from '../numbers';
-import { resample, type Mapping, type Raster } from '../picture/raster';
+import { findTones, resample, type Mapping, type Raster } from '../picture/raster';
 import type { Blob } from './detect';
 import { isLong } from './flatten';
 
 /** The detector was trained on boxes shrunk by a share of their area over their perimeter. */
-const UNSHRINK = +(process.env.UC ?? 1.7);
+const UNSHRINK = 1.5;
 const PROBE_HEIGHT = 32;
 const INK = 150;
 
@@ -44,14 +44,9 @@ export function cutLine(
     const flatX = line.left + (x / width) * (line.right - line.left);
     return toPicture(flatX, findLevel(line, flatX) + (y / height - 0.5) * line.height);
   });
-  const sorted = strip.data.slice().sort();
-  const [darkest = 0, paper = 0, lightest = 0] = [0.01, 0.5, 0.99].map(
-    share => sorted[Math.floor(sorted.length * share)]
-  );
+  const [darkest = 0, paper = 0, lightest = 0] = findTones(strip, [0.01, 0.5, 0.99]);
   const isInverted = lightest - paper > (paper - darkest) * 1.5;
-  const [ink, white] = isInverted
-    ? [lightest, darkest]
-    : [darkest, paper + (lightest - paper) * +(process.env.WH ?? 1)];
+  const [ink, white] = isInverted ? [lightest, darkest] : [darkest, lightest];
   const span = (isInverted ? -1 : 1) * Math.max(40, Math.abs(white - ink));
   const tones = Uint8ClampedArray.from(
     { length: 256 },
@@ -159,7 +154,7 @@ function fitToInk(surface: Surface, line: Line): Line {
       x += step
     )
       if (isPrint(x)) end = x;
-    return wide.left + (end + 0.5) / scale + step * line.height * +(process.env.PAD ?? 0.18);
+    return wide.left + (end + 0.5) / scale + step * line.height * 0.18;
   };
   return reframeLine(line, reach(first, -1), reach(last, 1));
 }

@@ -4,6 +4,7 @@ import { readAlphabet, runModel } from './models';
 
 /** The recogniser gives one frame of probabilities for this many pixels of a strip. */
 export const FRAME_WIDTH = 8;
+const BATCH_WIDTH = 1000;
 
 /** A character, with what the recogniser thought possible between it and the one before. */
 export interface Letter {
@@ -71,7 +72,7 @@ const KIN: Record<string, string> = {
   I: '1',
 };
 /** The recogniser leans towards the point, so a comma needs less evidence. */
-const COMMA_SHARE = +(process.env.CS ?? 0.3);
+const COMMA_SHARE = 0.3;
 
 interface Frame {
   text: string;
@@ -104,10 +105,8 @@ function readFrame(scores: Float32Array, { classes }: Alphabet): Frame {
   return { text, score: pool(KIN[text] ?? text), space, point };
 }
 
-/** Reads a strip of one line. A character lasts while frames repeat it, and a blank frame ends it. */
-export async function recogniseStrip(strip: Raster): Promise<Letter[]> {
-  const known = await (alphabet ??= loadAlphabet());
-  const scores = await runModel('recognise', strip);
+/** A character lasts while frames repeat it, and a blank frame ends it. */
+function decodeLetters(scores: Float32Array, known: Alphabet): Letter[] {
   const letters: Letter[] = [];
   let [previous, spaceBefore, pointBefore] = ['', 0, 0];
   for (let index = 0; index < scores.length / known.size; index++) {
@@ -133,4 +132,29 @@ export async function recogniseStrip(strip: Raster): Promise<Letter[]> {
     previous = text;
   }
   return letters;
+}
+
+/** Groups strips of about one width, as a batch costs as much as its widest member times their number. */
+function batchByWidth(strips: Raster[]): Raster[][] {
+  const batches: Raster[][] = [];
+  for (const strip of strips.toSorted((a, b) => b.width - a.width)) {
+    const batch = batches.at(-1) ?? [];
+    const widest = batch[0]?.width ?? Infinity;
+    if (strip.width >= widest * 0.88 && widest * (batch.length + 1) <= BATCH_WIDTH)
+      batch.push(strip);
+    else batches.push([strip]);
+  }
+  return batches;
+}
+
+/** Reads strips of one line each. */
+export async function recogniseStrips(strips: Raster[]): Promise<Letter[][]> {
+  const known = await (alphabet ??= loadAlphabet());
+  const letters = new Map<Raster | undefined, Letter[]>();
+  for (const batch of batchByWidth(strips)) {
+    (await runModel('recognise', batch)).forEach((scores, index) =>
+      letters.set(batch[index], decodeLetters(scores, known))
+    );
+  }
+  return strips.map(strip => letters.get(strip) ?? []);
 }

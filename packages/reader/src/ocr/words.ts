@@ -1,20 +1,22 @@
-import { findMedian } from '../numbers';
+import { clamp, findMedian } from '../numbers';
 import type { Word } from '../page';
+import type { Raster } from '../picture/raster';
 import { cutLine, findLevel, measureColumns, reframeLine, type Line, type Surface } from './lines';
-import { FOREIGN, FRAME_WIDTH, recogniseStrip, type Letter } from './recognise';
+import { FOREIGN, FRAME_WIDTH, recogniseStrips, type Letter } from './recognise';
 
 const STRIP_HEIGHT = 48;
 const MAX_STRIP_WIDTH = 2400;
 /** The share of a line's height, margin included, that the size of its type takes. */
-const TYPE_SHARE = 0.68;
+const TYPE_SHARE = 0.72;
 const SURE = 0.9;
 /** The confidence of a number that read differently the second time. */
-const DISPUTED = 0.4;
+export const DISPUTED = 0.4;
 const NUMBER = /^[<>]?\d+(?:[.,]\d+)*$/;
 
-interface Reading extends Word {
-  /** Two of its digits stand far enough apart to have had a point between them. */
-  mayHidePoint: boolean;
+interface Reading {
+  word: Word;
+  /** The place of a number that deserves a second reading. */
+  closeUp: Line | null;
 }
 
 const isDigit = (letter: Letter | undefined): boolean => /\d/.test(letter?.text ?? '');
@@ -68,93 +70,144 @@ function splitAtSpaces(letters: Letter[], gaps: number[]): Letter[][] {
 function mendSpelling(text: string): string {
   if (/^[<>]?(?=.*[\dOo])[\dOo]+(?:[.,][\dOo]+)?$/.test(text) && !/^[Oo]\d$|^[Oo]{2}/.test(text))
     return text.replace(/o/gi, '0');
-  return text.replace(/mo[1I|](?=\/|$)/g, 'mol');
+  return text
+    .replace(/mo[1I|](?=\/|$)/g, 'mol')
+    .replace(/moU(?=[Ll]$|mol)/, 'mol/')
+    .replace(/10~(?=\d)/, '10^');
 }
 
-/** Reads a line with its print drawn `stretch` times as wide as it is. */
-async function readOnce(surface: Surface, line: Line, stretch: number): Promise<Reading[]> {
-  const length = line.right - line.left;
-  const width = Math.min(
-    MAX_STRIP_WIDTH,
-    Math.max(3, Math.round((stretch * length * STRIP_HEIGHT) / line.height / FRAME_WIDTH)) *
-      FRAME_WIDTH
+/** Whether digits stand as they would if a point, or one of several equal digits, had been skipped. */
+function looksShort(word: Letter[], upperGaps: number[]): boolean {
+  const steps = word.flatMap((letter, index) =>
+    isDigit(letter) && isDigit(word[index - 1])
+      ? [{ letter, pitch: letter.x - (word[index - 1]?.x ?? 0), gap: upperGaps[index] ?? 0 }]
+      : []
   );
-  const strip = cutLine(surface, line, width, STRIP_HEIGHT);
-  const [scale, size] = [length / width, line.height * TYPE_SHARE];
-  const letters = await recogniseStrip(strip);
-  const toSizes = (gaps: number[]): number[] => gaps.map(gap => (gap * scale) / size);
+  if (/(\d)\1/.test(spell(word)) && findMedian(steps.map(step => step.pitch)) < FRAME_WIDTH * 2.4)
+    return true;
+  const pitches = steps.map(step => step.pitch);
+  if (Math.max(...pitches) > Math.min(...pitches) * 1.9) return true;
+  return (
+    !word.some(isPoint) && steps.some(({ letter, gap }) => letter.pointBefore > 0.002 || gap > 0.24)
+  );
+}
+
+function collectWords(line: Line, strip: Raster, letters: Letter[]): Reading[] {
+  const [scale, size] = [(line.right - line.left) / strip.width, line.height * TYPE_SHARE];
+  const findGaps = (some: Letter[], ink: number[]): number[] =>
+    measureGaps(some, ink).map(gap => (gap * scale) / size);
+  const place = (letter: Letter | undefined, fallback: number): number =>
+    letter ? line.left + letter.x * scale : fallback;
   const upperInk = measureColumns(strip, 0.25, 0.55);
-  return splitAtSpaces(
-    letters,
-    toSizes(measureGaps(letters, measureColumns(strip, 0.22, 0.8)))
-  ).map(word => {
-    const left = line.left + (word[0]?.x ?? 0) * scale - size * 0.28;
-    const right = line.left + (word.at(-1)?.x ?? 0) * scale + size * 0.28;
-    const middle = findLevel(line, (left + right) / 2);
-    const upperGaps = toSizes(measureGaps(word, upperInk));
-    const followsDigit = (index: number): boolean =>
-      isDigit(word[index]) && isDigit(word[index - 1]);
-    return {
-      text: mendSpelling(spell(word)),
-      left,
-      top: middle - size / 2,
-      right,
-      bottom: middle + size / 2,
-      confidence: Math.min(
-        1,
-        ...word.map((letter, index) =>
-          Math.min(letter.confidence, followsDigit(index) ? 1 - letter.pointBefore : 1)
+  return splitAtSpaces(letters, findGaps(letters, measureColumns(strip, 0.22, 0.8))).map(
+    (word, index, words) => {
+      const [first, last] = [place(word[0], 0), place(word.at(-1), 0)];
+      const middle = findLevel(line, (first + last) / 2);
+      const confidences = word.map((letter, at) =>
+        Math.min(
+          letter.confidence,
+          isDigit(letter) && isDigit(word[at - 1]) ? 1 - letter.pointBefore : 1
         )
+      );
+      const text = mendSpelling(spell(word));
+      const confidence = Math.min(1, ...confidences);
+      const isSuspect =
+        NUMBER.test(text) &&
+        text.length <= 8 &&
+        (confidence < SURE || looksShort(word, findGaps(word, upperInk)));
+      const left = Math.max(
+        line.left,
+        first - size * 0.8,
+        (first + place(words[index - 1]?.at(-1), -Infinity)) / 2
+      );
+      const right = Math.min(
+        line.right,
+        last + size * 0.8,
+        (last + place(words[index + 1]?.[0], Infinity)) / 2
+      );
+      return {
+        word: {
+          text,
+          left: first - size * 0.28,
+          top: middle - size / 2,
+          right: last + size * 0.28,
+          bottom: middle + size / 2,
+          confidence,
+        },
+        closeUp: isSuspect
+          ? { ...reframeLine(line, left, right), height: line.height * 0.9 }
+          : null,
+      };
+    }
+  );
+}
+
+/** Reads each line with its print drawn `findStretch` times as wide as it is. */
+async function readLines(
+  surface: Surface,
+  lines: Line[],
+  findStretch: (aspect: number) => number
+): Promise<Reading[][]> {
+  const cuts = lines.map(line => {
+    const aspect = (line.right - line.left) / line.height;
+    const frames = Math.round((findStretch(aspect) * aspect * STRIP_HEIGHT) / FRAME_WIDTH);
+    return {
+      line,
+      strip: cutLine(
+        surface,
+        line,
+        clamp(frames * FRAME_WIDTH, STRIP_HEIGHT / 2, MAX_STRIP_WIDTH),
+        STRIP_HEIGHT
       ),
-      mayHidePoint:
-        !word.some(isPoint) &&
-        word.some(
-          (letter, index) =>
-            followsDigit(index) && (letter.pointBefore > 0.005 || (upperGaps[index] ?? 0) > 0.3)
-        ),
     };
   });
+  const letters = await recogniseStrips(cuts.map(cut => cut.strip));
+  return cuts.map(({ line, strip }, index) => collectWords(line, strip, letters[index] ?? []));
 }
 
-/** A lost decimal point comes with high confidence, so a suspect number is read again, alone and wider. */
-async function confirmNumber(
-  surface: Surface,
-  line: Line,
-  { mayHidePoint, ...word }: Reading
-): Promise<Word> {
-  if (!NUMBER.test(word.text) || word.text.length > 8 || (word.confidence >= SURE && !mayHidePoint))
-    return word;
-  const margin = line.height * 0.2;
-  const alone = reframeLine(
-    line,
-    Math.max(line.left, word.left - margin),
-    Math.min(line.right, word.right + margin)
-  );
-  const second = (await readOnce(surface, { ...alone, height: line.height * 0.9 }, 1.35)).filter(
-    reading => /\d/.test(reading.text)
-  );
-  const text = second
-    .map(reading => reading.text)
-    .join('')
-    .replace(/^[^\d<>]+|\D+$/g, '');
-  const confidence = Math.min(1, ...second.map(reading => reading.confidence));
-  const digits = (number: string): string => number.replace(/[<>]/g, '').replaceAll(',', '.');
-  if (process.env.DBG && digits(text) !== digits(word.text))
-    console.log('   dispute', word.text, word.confidence.toFixed(2), text, confidence.toFixed(2));
-  if (digits(text) === digits(word.text))
+/** Two readings of a number that agree make it surer. If they differ, the likelier is kept and doubted. */
+function reconcile(word: Word, again: Word[]): Word {
+  const second = again.filter(({ text }) => /\d/.test(text));
+  const sign = /^[<>]/.exec(word.text)?.[0] ?? '';
+  const text =
+    sign +
+    second
+      .map(part => part.text)
+      .join('')
+      .replace(/^\D+|\D+$/g, '');
+  const confidence = Math.min(1, ...second.map(part => part.confidence));
+  if (text.replaceAll(',', '.') === word.text.replaceAll(',', '.'))
     return { ...word, confidence: Math.max(word.confidence, confidence) };
-  const foundPoint = digits(text).replace('.', '') === digits(word.text);
-  const isBetter = NUMBER.test(text) && (foundPoint || confidence > word.confidence);
+  const findsPoint = text.replace(/[.,]/, '') === word.text;
+  const losesPoint = word.text.replace(/[.,]/, '') === text;
+  const isLikelier =
+    NUMBER.test(text) &&
+    !losesPoint &&
+    (findsPoint || confidence > Math.min(word.confidence, SURE));
   return {
     ...word,
-    text: isBetter ? (/^[<>]/.exec(word.text)?.[0] ?? '') + text.replace(/^[<>]/, '') : word.text,
+    text: isLikelier ? text : word.text,
     confidence: Math.min(word.confidence, DISPUTED),
   };
 }
 
-export async function readWords(surface: Surface, line: Line): Promise<Word[]> {
-  const words: Word[] = [];
-  for (const reading of await readOnce(surface, line, +(process.env.ST ?? 1)))
-    words.push(await confirmNumber(surface, line, reading));
-  return words;
+/** A lost decimal point comes with high confidence, so suspect numbers are read again, alone and wider. */
+export async function readWords(surface: Surface, lines: Line[]): Promise<Word[]> {
+  // Width costs time and keeps narrow letters apart. Cells get more of it than prose.
+  const readings = (await readLines(surface, lines, aspect => (aspect < 16 ? 1.1 : 0.9))).flat();
+  const suspects = readings.flatMap(({ word, closeUp }) => (closeUp ? [{ word, closeUp }] : []));
+  const again = await readLines(
+    surface,
+    suspects.map(suspect => suspect.closeUp),
+    () => 1.35
+  );
+  return [
+    ...readings.filter(reading => !reading.closeUp).map(reading => reading.word),
+    ...suspects.map(({ word }, index) =>
+      reconcile(
+        word,
+        (again[index] ?? []).map(reading => reading.word)
+      )
+    ),
+  ];
 }

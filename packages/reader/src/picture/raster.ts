@@ -38,3 +38,14 @@ export function resample(source: Raster, width: number, height: number, locate: 
   }
   return { data, width, height, channels: 1 };
 }
+
+/** For each share, the grey level that so many of the pixels are darker than. */
+export function findTones({ data }: Raster, shares: number[]): number[] {
+  const counts = new Uint32Array(256);
+  for (let index = 0; index < data.length; index++)
+    counts[data[index] ?? 0] = (counts[data[index] ?? 0] ?? 0) + 1;
+  return shares.map(share => {
+    let seen = 0;
+    return counts.findIndex(count => (seen += count) > data.length * share);
+  });
+}
