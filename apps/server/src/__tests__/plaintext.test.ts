@@ -8,6 +8,8 @@ import { startTestServer } from './harness';
 
 /** The free-form columns of members' tables that may stay readable, as none holds their data. */
 const READABLE = [
+  'wallets.referral_code',
+  'orders.payment_ref',
   'audit_entries.action',
   'body_views.key',
   'coach_exchanges.id',
