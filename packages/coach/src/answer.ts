@@ -275,7 +275,10 @@ export function answer({ text, member, recentTurns }: CoachRequest): CoachReply 
       !substantial.includes(question) &&
       substantial.length > 0 &&
       (question.operation !== 'general' || !findTopic(question.rest));
-    if (!filler) answerQuestion(composer, question);
+    const repeated =
+      question.operation === 'medicine' &&
+      question !== questions.find(({ operation }) => operation === 'medicine');
+    if (!filler && !repeated) answerQuestion(composer, question);
   }
   acknowledge(composer, update, composer.isEmpty);
   composer.say(

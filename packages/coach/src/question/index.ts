@@ -88,6 +88,8 @@ function leansOnEarlier(parsed: Parsed, near: boolean): boolean {
   if (STANDS_ALONE.includes(readOtherOperation(parsed)) || isSmallTalk(parsed)) return false;
   if (ABOUT_ALL.test(text) && !hasCue(text, 'pointer')) return false;
   if (near) return true;
+  if (hasCue(text, 'workout') && !hasCue(text, 'pointer', 'influence', 'continuation'))
+    return false;
   const strangers = countStrangers(parsed);
   if (!strangers) return true;
   if (hasCue(text, 'influence', 'cause') && hasCue(text, 'pointer')) return true;

@@ -182,10 +182,6 @@ const READERS = (
       ({ span }, today) => lastDays(daysIn('1', span), today),
     ],
     ['(?<count>7|14|30)d', ({ count }, today) => lastDays(Number(count), today)],
-    [
-      'ever|all time|on record|jemals|je',
-      (_, today) => ({ from: addDays(today, -LONGEST_DAYS), to: today, label: 'in all your data' }),
-    ],
   ] satisfies [string, Reader][]
 ).map(([source, read]) => ({ pattern: phrases(source, 'g'), read }));
 

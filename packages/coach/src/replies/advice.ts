@@ -71,8 +71,17 @@ function adviseOnMarker(composer: Composer, question: Question, subject: MarkerS
     ...pickActions(composer, habits, aboutFood || settled ? 2 : 3),
     ...actions.filter(({ kind }) => kind === 'medical').slice(0, 1),
   ];
-  if (offered.length) sayActions(composer, `What helps your ${nameOf(series)}:`, offered);
-  else if (!foods) composer.say(omitAvoided(composer, about.movedBy));
+  sayActions(
+    composer,
+    `What helps your ${nameOf(series)}:`,
+    offered.filter(({ kind }) => kind !== 'medical')
+  );
+  composer.say(foods?.tip, !foods && !habits.length && omitAvoided(composer, about.movedBy));
+  sayActions(
+    composer,
+    '',
+    offered.filter(({ kind }) => kind === 'medical')
+  );
   composer.cite(...(offered.length ? [] : about.evidenceIds.slice(0, 1)));
   notePregnancy(composer, `your ${nameOf(series)}`);
   const referred = offered.some(({ kind }) => kind === 'medical');

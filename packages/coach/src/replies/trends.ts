@@ -110,7 +110,7 @@ function sayTrend(
       describeChange(first, last, scale),
       ...judgeMove(composer, first, last),
       between &&
-        `On ${formatDay(previous.drawnAt)} it was ${amountOf(previous, scale)}${(previous.comparator ?? last.comparator) ? '' : `, and since then it ${describeMove(previous, last, scale)}`}.`,
+        `On ${formatDay(previous.drawnAt)} it was ${amountOf(previous, scale)}${(previous.comparator ?? last.comparator) ? '' : `, and since then it ${describeMove(previous, last, scale)}${judgeChange(series, previous, last, composer.member.profile.sex).verdict === 'within_noise' ? ', which by itself is within normal variation' : ''}`}.`,
       standing,
     ]
       .filter(Boolean)

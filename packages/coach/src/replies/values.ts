@@ -213,7 +213,7 @@ function answerEarlier(composer: Composer, question: Question, latest: MarkerPoi
 export function answerValue(composer: Composer, question: Question): void {
   if (answerQuoted(composer, question)) return;
   const latest = collectLatest(composer, question.markers);
-  if (question.draws.length || question.periods.some(({ label }) => !/all your data/.test(label))) {
+  if (question.draws.length || question.periods.length) {
     answerEarlier(composer, question, latest);
     return;
   }

@@ -22,6 +22,7 @@ import { daysBefore, lastDays, NUMBER, readNumber, type Period } from '../questi
 const BEFORE_DRAW = phrases(
   '(?:before|leading up to|around|vor) (?:my|the|meinem|meiner|dem|der) ~ (?:test|draw|bloods|bluttest|blutabnahme)'
 );
+const EVER = phrases('ever|all time|on record|jemals|je');
 const LATEST = phrases('latest|most recent|current(?:ly)?|right now|last reading|aktuell*');
 
 function findPeriod({ member }: Composer, { text, periods }: Question, days: number): Period {
@@ -53,7 +54,13 @@ function findPeriod({ member }: Composer, { text, periods }: Question, days: num
       to: period.to,
       label: `from ${formatDay(earlier.from)} to ${formatDay(period.to)}`,
     };
-  return period ?? lastDays(days, member.today);
+  const oldest = EVER.test(text) && member.wearables?.[0]?.date;
+  return (
+    period ??
+    (oldest
+      ? { from: oldest, to: member.today, label: 'in all your data' }
+      : lastDays(days, member.today))
+  );
 }
 
 /** A night is filed under the day that it ends on, so "last night" is today's where that has arrived. */

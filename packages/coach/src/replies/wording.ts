@@ -38,7 +38,7 @@ export function scaleFor(
 }
 
 export function withUnit(amount: string, unit: string): string {
-  return unit === '%' ? `${amount}%` : `${amount} ${unit}`.trim();
+  return unit === '%' ? `${amount}%` : `${amount} ${unit.replace(/^10/, '× 10')}`.trim();
 }
 
 /** The digits that the app's screens show for a result, in any unit. */
@@ -115,7 +115,7 @@ export function stateResult(
     amountOf(point, scale) + (scale.unit === usual.unit ? '' : ` (${amountOf(point, usual)})`);
   composer.show(series);
   return [
-    `Your ${point.calculated ? 'calculated ' : ''}${nameOf(series)} ${isPlural(series) ? 'were' : 'was'} ${amount} on ${formatDay(drawnAt)}${status ? `, which is ${status}` : ''}.`,
+    `Your ${point.calculated ? 'calculated ' : ''}${nameOf(series)} ${isPlural(series) ? 'were' : 'was'} ${amount} on ${formatDay(drawnAt)}${status ? `, which ${isLatest ? 'is' : 'was'} ${status}` : ''}.`,
     !status && point.range.note,
     ...(isLatest ? warnAbout(composer, point) : []),
     isLatest &&

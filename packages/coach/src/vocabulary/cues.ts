@@ -137,7 +137,7 @@ export const CUES = {
     'what (can|do) you (do|help)|what can i ask|how (can|do) you (help|work)|who are you|what are you|are you (a|an) (doctor|human|bot|ai|real)|^help$|was kannst du|wer bist du|^hilfe$'
   ),
   pointer: phrases(
-    'it|its|that|thats|this|they|them|those|these|mine|both|das|es|dies*|er|sie|der|dagegen|dafür|davon|damit|daran|meiner|meins'
+    'it|its|that|thats|this(?! (week|month|year|morning|evening))|they|them|those|these|mine|both|das|es|dies*(?! (woche|monat|jahr))|er|sie|dagegen|dafür|davon|damit|daran|meiner|meins'
   ),
   continuation: phrases(
     '^((ok|okay|thanks|great|cool|danke|gut) )?(and|also|plus|but|what about|how about|same|now|then|und|auch|was ist mit|wie ist es mit|wie siehts mit)|too$|as well$|auch$'

@@ -79,7 +79,7 @@ export const FOOD_LISTS: FoodList[] = [
       'vegetables',
       'seeds',
     ],
-    tip: 'They help most when they replace foods high in saturated fat.',
+    tip: 'Cut back on saturated fat, as in pastries, fried foods and coconut oil.',
   },
   {
     purpose: 'for triglycerides',

@@ -13,6 +13,7 @@ import { NUTRIENTS } from './markers/nutrients';
 import { RED_CELLS } from './markers/redCells';
 import { THYROID } from './markers/thyroid';
 import { WHITE_CELLS } from './markers/whiteCells';
+import { EVERYDAY } from './topics/everyday';
 import { FOOD } from './topics/food';
 import { PREPARING } from './topics/preparing';
 import { SLEEP } from './topics/sleep';
@@ -40,4 +41,11 @@ export const MARKER_TEXTS: Record<SeriesCode, MarkerText> = {
   LPA_MASS: LIPIDS.LPA,
 };
 
-export const TOPICS: Topic[] = [...PREPARING, ...FOOD, ...SLEEP, ...TRAINING, ...SUPPLEMENTS];
+export const TOPICS: Topic[] = [
+  ...PREPARING,
+  ...FOOD,
+  ...SLEEP,
+  ...TRAINING,
+  ...SUPPLEMENTS,
+  ...EVERYDAY,
+];
