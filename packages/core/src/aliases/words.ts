@@ -9,7 +9,7 @@ export const QUALIFIERS = {
     'glycated|glycosylated|glykiert|glyque|glicad|glicat|glicosilad|glucosilad|glicosilat|geglyceerd',
   nitrogen: 'nitrogen|stickstoff|n|ureic|azoto',
   bun: 'bun',
-  dhea: 'dhea|dehydroepiandrosteron|deidroepiandrosteron',
+  dhea: 'dhea|dha|dehydroepiandrosteron|deidroepiandrosteron',
   sulfate: 'sulfat|sulfaat|solfat',
   saturation:
     'saturation|sat|sattigung|saettigung|saturacion|saturacao|saturazion|saturatie|verzadiging',
@@ -29,10 +29,10 @@ export type Qualifier = keyof typeof QUALIFIERS;
 
 /** Specimens other than blood. */
 export const OTHER_FLUIDS =
-  'urin|urinary|urinair|urinari|urinalysis|uroanalis|urinaliss|harn|orina|eas|ego|ecbu|csf|liquor|lcr|fluid|liquid|saliv|salivary|salivair|speichel|speeksel|stool|stuhl|feces|fecal|selles|heces|fezes|semen|sperm|seminal|spermogram|pleural|ascit|synovial|dialysat|hair|sediment';
+  'urin|urinary|urinair|urinari|urinalysis|uroanalis|urinaliss|uri|ori|harn|harnbefund|harnstatus|harnanalys|urinstatus|spontanurin|sammelurin|urineonderzoek|orina|eas|ego|ecbu|csf|liquor|lcr|fluid|liquid|saliv|salivary|salivair|speichel|speeksel|stool|stuhl|feces|fecal|selles|heces|fezes|semen|sperm|seminal|spermogram|pleural|ascit|synovial|dialysat|hair|sediment';
 
 export const BLOOD_SPECIMENS =
-  'serum|ser|seric|seriqu|sierico|sierica|siero|suero|soro|plasma|plas|plasmatic|plasmatiqu|ser pl|blood|bld|blut|vollblut|sang|sanguin|sanguine|sangre|sangue|bloed|edta|heparin|naf|fluorid|venous|veneu|veineu|venos|whole';
+  'serum|ser|srm|san|pla|sg|seric|seriqu|sierico|sierica|siero|suero|soro|plasma|plas|plasmatic|plasmatiqu|ser pl|blood|bld|blut|vollblut|sang|sanguin|sanguine|sangre|sangue|bloed|edta|heparin|naf|fluorid|venous|veneu|veineu|venos|whole';
 
 /** Near relatives: a name that holds one of these is none of our markers. */
 export const RELATIVES = [
@@ -43,22 +43,26 @@ export const RELATIVES = [
   'indirect|indirett|unconjugated|unkonjugiert|ongeconjugeerd|neonatal|urobilinogen',
   'unsaturated|uibc|latent|soluble|loslich|solubil|receptor|recepteur|deficient|cdt',
   'mb|isoenzym|bone|knochen|osseu|pancreatic|pancreas|pancreatiqu|acid phosphatas|creatin|lactat|clearance|clairance|aclaramiento|depuracion|klaring',
-  'prealbumin|microalbumin|globulin|electrophores|elektrophores|alpha 1|alpha 2|fraction|myoglobin|methemoglobin|carboxy|oxyhemoglobin|haptoglobin|a 2|a 0|a 1 a|a 1 b|hb f|hb a|hb s|hemoglobin a|hemoglobin f|hemoglobin s|fetal|foetal|protein c|protein s|proteine c|proteine s|proteina c|proteina s',
+  'prealbumin|microalbumin|globulin|electrophores|elektrophores|alpha 1|alpha 2|fraction|myoglobin|methemoglobin|carboxy|oxyhemoglobin|haptoglobin|a 2|a 0|a 1 a|a 1 b|hb f|hb a|hb s|fetal|foetal',
   'reticulocyt|retic|ret|nucleated|nrbc|erythroblast|normoblast|immature|unreif|inmadur|band|bands|stab|stabkernig|staaf|staafkernig|cayad|baston|bastonet|atypical|atypisch|atipic|reactive|reaktiv|variant|blast|giant|pdw|plateletcrit|thrombocrit|lcr|cd 3|cd 4|cd 8|cd 19|esteras|morpholog|hypochrom',
   'antibod|antibody|antibodies|antikorper|anticorp|anticuerp|ab|ak|anti|igg|igm|iga|ige|tpo|thyroglobulin|reverse|revers|rt 3|uptake|captacion|tbg',
   'bioavailable|bioverfugbar|biodisponib|biodisponibl|biodisponivel|dihydrotestosteron|dht|17 oh|17 hydroxy|17 alpha|hydroxyprogesteron|estron|estriol|macroprolactin|proinsulin|growth|like|igf|peptid|resistan|cortison|fpsa',
-  'pco 2|po 2|partial|oxygen|o 2|anion|excretion|ausscheidung|intracellular|intraerythrocytair|erythrocytair|eritrocitari|125|19 9|15 3',
+  'pco 2|po 2|partial|oxygen|o 2|anion|excretion|ausscheidung|intracellular|intraerythrocytair|125|19 9|15 3',
   'target|goal|zielwert|ziel|objectif|objetivo|meta|streefwaarde|desirable|optimal|borderline|previous|vorwert|anterior|anterieur|precedent|dose|tablet|tablets',
 ].join('|');
+
+/** Relatives told by one letter, which in the lists would pass for a word's ending. */
+export const LETTERED_RELATIVES =
+  /\b(?:h(?:a?e|ä|é)moglobin[ea]? [acfs]|prote[ií]n[ea]? [cs])\b(?![ -]?(?:1|r[eé]a))/i;
 
 /** Words that leave a name's meaning as it is: methods, timing, grammar. */
 export const FILLERS = [
   'level|lvl|test|assay|count|cnt|ct|number|no of|value|result|estimation|determination|dosage|dosagem|dosaggio|determinacion|taux|tasa|taxa|numeration|recuento|conteo|contagem|conta|conteggio|zahl|anzahl|aantal|wert|spiegel|gehalt|teneur|contenuto|content|activity|aktivitat|index|indic|coefficient|coeficient|coef|cv|variation',
-  'of|in|by|on|with|without|w|and|or|the|for|if|at|per|pro|de|du|des|d|la|le|l|en|a|au|el|del|della|di|da|do|dos|das|im|i|nach|mit|ohne|van|e|y|et|par|por|selon|s|p|b|sr|f|h|us|as',
+  'of|in|by|on|with|without|w|and|or|the|for|if|at|per|pro|de|du|des|d|la|le|l|en|a|au|el|del|della|di|da|do|dos|das|im|i|nach|mit|ohne|van|e|y|et|par|por|selon|em|com|con|using|based|from|via|segun|sec|dans|sur|bij|s|p|b|sr|f|h|us|as',
   'fasting|fast|nuchtern|nuechtern|nuchter|jeun|ayunas|ayuno|jejum|digiuno|basal|am|morning|morgens|matin|matutin|manha|ochtend|baseline',
   'calc|calculated|calculation|calcule|calculad|calcolat|berechnet|ber|berekend|rechnerisch|estimated|est|estime|estimad|stimat|geschatzt|geschat|measured|mesure|gemessen|formula|formel|formule|equation|friedewald|martin|hopkins|sampson|nih|vermeulen|american|amer|female|male',
   'hs|high sensitivity|high sensitive|highly sensitive|high sens|sensitiv|sensitivity|hochsensitiv|ultra|ultrasensitiv|sensibl|sensibil|sensivel|alta sensibilidad|cardio|cardiac|quantitativ|quant|cuantitativ|qn|generation|gen|3 rd|3 a|3 e|3 eme|third|reflex|standardised|standardized|aligned|iq',
-  'ifcc|ngsp|dcct|hplc|ise|eclia|clia|cmia|cia|eia|elisa|ria|ia|lc|ms|icp|aas|uv|idms|jaffe|enzym|enzymatic|enzymatisch|enzymatiqu|kinetic|photometr|photometry|colorimetr|turbidimetr|immunoassay|chemiluminescen|hexokinas|biuret|bcg|bcp|plp|p 5 p|westergren|wintrobe|auto|automated|automat|manual|method|metod|dialysis|impedance|electrod|roche|abbott|siemens|beckman|si|units|mass|moles|entitic',
+  'ifcc|ngsp|dcct|hplc|ise|eclia|clia|cmia|cia|eia|elisa|ria|ia|lc|ms|icp|aas|uv|idms|jaffe|enzym|enzymatic|enzymatisch|enzymatiqu|kinetic|photometr|photometry|colorimetr|turbidimetr|immunoassay|chemiluminescen|hexokinas|biuret|bcg|bcp|plp|p 5 p|westergren|wintrobe|auto|automated|automat|manual|method|metod|modified|predicted|sq|m|glutamic|observation|typical|tipic|square metres|ise indirect|indirect ise|direct ise|ise direct|ion selective|indirect potentiometry|potentiometrie indirecte|dialysis|impedance|electrod|roche|abbott|siemens|beckman|si|units|mass|moles|entitic',
   'transaminas|aminotransferas|transferas|transpeptidas|amino|hormon|hormoni|hormoon|ormon|antigen|antigeen|ag|vitamin|vit|25|oh|hydroxy|idrossi|3|d 3|d 2 d 3|inorganic|inorganisch|anorganisch|anorg|inorg|ion|rate|vitesse|velocidad|velocita|geschwindigkeit|ritmo|debit|hour|hr|1 st|first|1 ere|1 a|1 h|heure|hora|ora|stunde|uur|na 1 uur',
   'corpuscular|corpusculair|corpuscolar|corp|korpuskular|globular|globulair|cell|cellular|zell|granulocyt|polynucleair|poly|segment|fixation|fijacion|fixacao|ligacao|legante|amplitud|ancho|ampiezza|lipoprotein|differential|diff',
 ].join('|');

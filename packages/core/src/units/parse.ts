@@ -48,8 +48,8 @@ const MULTIPLES: [RegExp, number][] = [
     /^(?:m|mil|mill|millions?|millones|milhoes|milioni|mio|milj|miljoen|mln|1[.,]?000[.,]?000)$/,
     1e6,
   ],
-  [/^(?:g|giga|gpt|mrd)$/, 1e9],
-  [/^(?:t|tera|tpt)$/, 1e12],
+  [/^(?:g|giga|gpt|mrd|bil|billion)$/, 1e9],
+  [/^(?:t|tera|tpt|tril|trillion)$/, 1e12],
 ];
 
 const WHOLE_UNITS: [RegExp, Dimension, number][] = [
@@ -59,6 +59,7 @@ const WHOLE_UNITS: [RegExp, Dimension, number][] = [
   [/^(?:fl|u(?:m)?\^?3|cumicrons?|femtolit(?:re|er)s?)$/, 'cellVolume', 1],
   [/^(?:pg|picograms?|uug)(?:\/(?:cell|ery|zelle))?$/, 'cellMass', 1],
   [/^fmol(?:\/(?:cell|ery))?$/, 'cellMoles', 1],
+  [/^umol\/(?:s[/*·x]?l|l[/*·x]?s)$/, 'katals', 1e-6],
   [/^amol$/, 'cellMoles', 1e-3],
   [
     /^mm(?:nw|(?:\/|in|at)?(?:1(?:st|a|e|ere)?|first)?(?:h|hr|hrs|hour|std|u|uur|hora|heure|ora))?$/,

@@ -1,5 +1,5 @@
 import type { Day } from '@vena/core/dates';
-import type { MarkerCode } from '@vena/core/markers';
+import { MARKERS, type MarkerCode } from '@vena/core/markers';
 import { MAX_OTHER_RESULTS } from '@vena/core/results';
 import type { ReportReading, UnreadRow } from '@vena/core/uploads';
 
@@ -15,6 +15,7 @@ import { keepNewest, readHeadings, stackHeadings, type Column } from './layout/c
 import { splitEntries } from './layout/entries';
 import { FindingList, type Finding } from './layout/findings';
 import { castVotes, listMeasures } from './layout/measures';
+import { keepNewestRows } from './layout/series';
 import { findSexOfPatient } from './patient';
 import type { Conventions } from './meaning/ranges';
 import { couldBeReal, resolveMeasure, type Result } from './meaning/results';
@@ -65,7 +66,7 @@ const BLOOD_ONLY: MarkerCode[] = [
   'IRON',
 ];
 
-function collectFindings(lines: TokenLine[], order: DayOrder): Finding[] {
+function collectFindings(lines: TokenLine[], order: DayOrder, drawDays: Day[]): Finding[] {
   const list = new FindingList();
   let headings: Column[] = [];
   let columns: Column[] = [];
@@ -74,7 +75,7 @@ function collectFindings(lines: TokenLine[], order: DayOrder): Finding[] {
     const found = readHeadings(tokens, index - headedAt === 1);
     if (found.length) {
       headings = index - headedAt <= HEADING_LINES ? stackHeadings(headings, found) : found;
-      columns = keepNewest(headings, order);
+      columns = keepNewest(headings, order, drawDays);
       headedAt = index;
       return;
     }
@@ -85,14 +86,28 @@ function collectFindings(lines: TokenLine[], order: DayOrder): Finding[] {
   return list.findings.filter(({ values }) => values.length);
 }
 
+/** Other markers are seldom too low or high to measure, so their bare "< 2" is a target. */
+const isOftenBeyondLimits = (code: MarkerCode): boolean =>
+  MARKERS[code].category === 'hormones' ||
+  ['CRP', 'EGFR', 'LPA', 'ESR', 'BILI_DIRECT', 'FOLATE', 'VIT_B12', 'HOLO_TC'].includes(code);
+
 /** Words, a number and a unit in one run of a sentence, with no range or colon, are prose. */
-function isProse({ identity, measure, finding, range, unitSource }: Result): boolean {
+function isProse({
+  code,
+  comparator,
+  identity,
+  measure,
+  finding,
+  range,
+  unitSource,
+}: Result): boolean {
   const { name, rest } = finding.head;
   const isRunOn =
     measure.entry === finding.head &&
     name.at(-1)?.cell === measure.value.cell &&
     !rest.some(({ kind }) => kind === 'colon');
   if (range.printed) return false;
+  if (comparator && !isOftenBeyondLimits(code)) return true;
   const hasTail = rest.some(
     ({ kind, text, cell }) =>
       kind === 'text' && cell === measure.value.cell && text.split(' ').length > 2
@@ -106,6 +121,7 @@ function isProse({ identity, measure, finding, range, unitSource }: Result): boo
 
 function resolveFindings(
   findings: Finding[],
+  earlier: Set<Finding>,
   conventions: Conventions,
   pages: Page[]
 ): { results: Result[]; unread: UnreadRow[] } {
@@ -121,7 +137,7 @@ function resolveFindings(
       .filter(cast => cast !== votes[index]);
     const measures = listMeasures(finding, around.flat());
     const resolved = measures
-      .flatMap(measure => resolveMeasure(finding, measure, conventions, measures.length > 1) ?? [])
+      .flatMap(measure => resolveMeasure(finding, measure, conventions) ?? [])
       .filter(
         (result, place, all) =>
           !isProse(result) && all.findIndex(({ unit }) => unit === result.unit) === place
@@ -135,7 +151,7 @@ function resolveFindings(
             result.unitSource === 'printed' &&
             couldBeReal(result)
         ));
-    if (resolved.length && (!finding.isInOtherFluid || isBackInBlood)) {
+    if (resolved.length && !earlier.has(finding) && (!finding.isInOtherFluid || isBackInBlood)) {
       results.push(...resolved);
       return;
     }
@@ -150,12 +166,21 @@ export function interpretPages(pages: Page[], { today, country }: Hints): Report
   const lines = pages.flatMap(findLines).map(line => ({ line, tokens: tokenise(line, today) }));
   const days = listDays(lines);
   const order = chooseDayOrder(days, lines.map(({ line }) => line.text).join('\n'), today, country);
-  const findings = collectFindings(lines, order ?? 'dayFirst');
+  const labelledDays = chooseDrawDays(
+    days.filter(({ label }) => label === 'collected'),
+    order,
+    today
+  );
+  const { findings, earlier, newest } = keepNewestRows(
+    collectFindings(lines, order ?? 'dayFirst', labelledDays),
+    order ?? 'dayFirst'
+  );
   const figures = findings.flatMap(({ values }) =>
     values.flatMap(({ rest }) => pickTokens(rest, 'number').map(({ figure }) => figure))
   );
   const { results, unread } = resolveFindings(
     findings,
+    earlier,
     { mark: chooseDecimalMark(figures), sex: findSexOfPatient(lines) },
     pages
   );
@@ -164,7 +189,11 @@ export function interpretPages(pages: Page[], { today, country }: Hints): Report
     ({ role, readings }): PrintedDay[] =>
       role === 'result' && readings ? [{ readings, label: 'column' }] : []
   );
-  const drawDays = chooseDrawDays([...days, ...columnDays], order, today);
+  const drawDays = chooseDrawDays(
+    [...days, ...columnDays, ...(newest ? [{ readings: newest, label: 'column' as const }] : [])],
+    order,
+    today
+  );
   return {
     drawnAt: drawDays.length === 1 ? (drawDays[0] ?? null) : null,
     dateChoices: drawDays.length > 1 ? drawDays : [],

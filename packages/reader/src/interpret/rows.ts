@@ -54,9 +54,9 @@ function rank(result: Result): number {
   );
 }
 
-/** A bare limit or a number with no unit, beside a full result, is a target or a remark. */
+/** Beside a sound, exact result, a limit or a number with no unit is a target or a remark. */
 const isRemark = ({ comparator, range, unitSource }: Result): boolean =>
-  !range.printed && (comparator !== null || unitSource === 'guessed');
+  comparator !== null || (!range.printed && unitSource === 'guessed');
 
 /** One row for each marker, with any differing values as its alternatives. */
 export function buildRows(results: Result[], pages: Page[]): ReadRow[] {
@@ -65,9 +65,10 @@ export function buildRows(results: Result[], pages: Page[]): ReadRow[] {
   );
   for (const result of results) bySeries.get(result.conversion.series)?.push(result);
   const groups = [...bySeries.values()].map(group =>
-    (group.every(isRemark) ? group : group.filter(result => !isRemark(result))).sort(
-      (a, b) => rank(a) - rank(b)
-    )
+    (group.some(result => !isRemark(result) && !findDoubt(result))
+      ? group.filter(result => !isRemark(result))
+      : group
+    ).sort((a, b) => rank(a) - rank(b))
   );
   const clashes = findClashes(groups.flatMap(group => group.slice(0, 1)));
   return groups.flatMap(([best, ...others]): ReadRow[] => {

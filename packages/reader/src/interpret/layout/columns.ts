@@ -38,7 +38,8 @@ function findColumns(token: Token): { columns: Column[]; covered: number } {
 }
 
 function readWordHeadings(tokens: Token[]): Column[] {
-  const texts = pickTokens(tokens, 'text');
+  // A sentence beside the headings is a note in the margin.
+  const texts = pickTokens(tokens, 'text').filter(({ text }) => !/(?:\b\p{Ll}+ ){3}/u.test(text));
   const found = texts.map(findColumns);
   const covered = found.reduce((total, part) => total + part.covered, 0);
   if (covered < MIN_COVER * texts.reduce((total, { text }) => total + text.length, 0)) return [];
@@ -55,7 +56,19 @@ function readWordHeadings(tokens: Token[]): Column[] {
 /** The columns that a line heads: by words, by dates, or both. Empty for any other line. */
 export function readHeadings(tokens: Token[], isUnderHeadings: boolean): Column[] {
   if (
-    tokens.some(({ kind, isBracketed }) => (kind === 'number' || kind === 'range') && !isBracketed)
+    tokens.some(
+      ({ kind, isBracketed }, index) =>
+        (kind === 'number' || kind === 'range') &&
+        !isBracketed &&
+        tokens[index + 1]?.cell !== tokens[index]?.cell
+    )
+  )
+    return [];
+  if (
+    tokens.some(
+      ({ kind }, index) =>
+        kind === 'unit' && ['number', 'range'].includes(tokens[index - 1]?.kind ?? '')
+    )
   )
     return [];
   const columns = readWordHeadings(tokens);
@@ -71,12 +84,16 @@ export function readHeadings(tokens: Token[], isUnderHeadings: boolean): Column[
     dates.length > 1 &&
     new Set(dates.map(({ cell }) => cell)).size > 1 &&
     tokens.slice(firstDate).every(({ kind }) => kind !== 'text');
+  const isRowOfUnits =
+    new Set(pickTokens(tokens, 'unit').map(({ text }) => text)).size > 1 &&
+    tokens.every(({ cell }, index) => cell !== tokens[index - 1]?.cell) &&
+    pickTokens(tokens, 'text').length <= 1 + roles.size;
   const isLabelled = tokens.some(({ kind }) => kind === 'colon') && roles.size < 3;
   const isSecondLine =
     isUnderHeadings &&
     dates.length > 0 &&
     tokens.every(({ kind }) => kind === 'date' || kind === 'time');
-  if (!(isTable && !isLabelled) && !isRowOfDates && !isSecondLine) return [];
+  if (!(isTable && !isLabelled) && !isRowOfDates && !isSecondLine && !isRowOfUnits) return [];
   for (const { left, right, readings, cell } of dates) {
     const label = tokens.find(token => token.kind === 'text' && token.cell === cell);
     const named =
@@ -90,7 +107,7 @@ export function readHeadings(tokens: Token[], isUnderHeadings: boolean): Column[
   }
   for (const unit of pickTokens(tokens, 'unit')) {
     const owner = columns.findLast(column => column.left <= unit.left);
-    if (owner?.role === 'result') owner.unit = unit;
+    if (owner?.role === 'result' && !owner.unit) owner.unit = unit;
     else columns.push({ role: 'result', left: unit.left, right: unit.right, unit });
   }
   return columns.sort((a, b) => a.left - b.left);
@@ -109,7 +126,7 @@ export function stackHeadings(upper: Column[], lower: Column[]): Column[] {
 }
 
 /** Of several dated columns of results only the newest is this report's. */
-export function keepNewest(columns: Column[], order: DayOrder): Column[] {
+export function keepNewest(columns: Column[], order: DayOrder, drawDays: Day[]): Column[] {
   const dayOf = ({ readings }: Column): Day | null =>
     readings?.[order] ?? readings?.dayFirst ?? readings?.monthFirst ?? null;
   const results = columns.filter(({ role }) => role === 'result');
@@ -120,7 +137,9 @@ export function keepNewest(columns: Column[], order: DayOrder): Column[] {
     .at(-1);
   const hasUndated = results.some(column => !column.readings);
   return columns.map(column =>
-    column.role === 'result' && column.readings && (hasUndated || dayOf(column) !== newest)
+    column.role === 'result' &&
+    column.readings &&
+    (dayOf(column) !== newest || (hasUndated && !drawDays.includes(newest)))
       ? { ...column, role: 'previous' }
       : column
   );

@@ -43,7 +43,7 @@ function isInName(tokens: Token[], index: number): boolean {
     .some(other => other.kind === 'number' && !other.isBracketed);
   if (
     joinsRight &&
-    /^(?:-?oh|h[iy]dro|idro|di-?h|beta|alpha|h\b|hr|hour|hora|heure|ora|std|stunde|uur|min)/i.test(
+    /^(?:-?oh|h[iy]dro|idro|di-?h|beta|alpha|h\b|hr|hour|hora|heure|ora|std|stunde|uur|min|sq|m\^?2)/i.test(
       after?.text ?? ''
     )
   )
@@ -94,6 +94,7 @@ function absorbNumbers(tokens: Token[]): Token[] {
   return joined;
 }
 
+const HEADS_RANGE = /^(?:normal|reference) /i;
 const namesMarker = (token: Token): boolean =>
   token.kind === 'text' &&
   !token.isBracketed &&
@@ -117,7 +118,13 @@ function startsEntry(tokens: Token[], index: number, current: Entry): boolean {
       (startsCell && token.text.length > 4 && !ahead.length && !current.name.length)
     );
   if (isLabel(token.text))
-    return startsCell && current.name.some(({ text }) => text === token.text);
+    return (
+      startsCell &&
+      current.name.some(
+        ({ text }) =>
+          text === token.text || (HEADS_RANGE.test(text) && HEADS_RANGE.test(token.text))
+      )
+    );
   if (saysBand(token.text) || isFragment(token.text) || token.text.length < 3) return false;
   const [first, second] = ahead;
   return (
@@ -151,7 +158,7 @@ export function splitEntries(line: Line, printed: Token[]): Entry[] {
       tokens[index - 1]?.kind !== 'colon' &&
       token.kind === 'text' &&
       !token.isBracketed &&
-      token.left - (tokens[index - 1]?.right ?? 0) > 3 * line.height &&
+      (token.left - (tokens[index - 1]?.right ?? 0) > 3 * line.height || namesMarker(token)) &&
       !endsName(token);
     if (isNewHeading || (isNamed && startsEntry(tokens, index, current))) {
       current = { line, name: [], rest: [] };

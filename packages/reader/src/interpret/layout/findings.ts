@@ -6,6 +6,7 @@ import {
   isEarlierLabel,
   isRangeLabel,
   isResultLabel,
+  isUnitLabel,
   isWordResult,
   saysBand,
   saysPending,
@@ -35,14 +36,19 @@ export interface Finding {
 /** In lines below the name: a labelled result may come after method and specimen lines. */
 const REACH = { bare: 4, labelled: 9 };
 const MAX_HEADING_WORDS = 8;
+const MAX_LIST = 100;
 
 const hasNumber = ({ rest }: Entry): boolean => rest.some(token => token.kind === 'number');
 const hasKind = (entries: Entry[], kind: 'unit' | 'range'): boolean =>
   entries.some(({ rest }) => rest.some(token => token.kind === kind));
 const isClosed = ({ rest }: Entry): boolean =>
   rest.some(({ kind, text }) => kind === 'text' && (saysPending(text) || isWordResult(text)));
+const isDatedLine = ({ name, rest }: Entry): boolean => !name.length && rest[0]?.kind === 'date';
 const leftOf = ({ name, rest, line }: Entry): number =>
-  Math.min(name[0]?.left ?? line.right, rest[0]?.left ?? line.right);
+  Math.min(
+    name[0]?.left ?? line.right,
+    rest.find(({ kind }) => kind !== 'date')?.left ?? line.right
+  );
 export const writeName = ({ main, asides }: PrintedName): string =>
   [main, ...asides.map(aside => `(${aside})`)].join(' ').trim();
 const joinNames = (a: PrintedName, b: PrintedName): PrintedName => ({
@@ -53,6 +59,14 @@ const joinNames = (a: PrintedName, b: PrintedName): PrintedName => ({
 function chooseName(entry: Entry): { name: PrintedName; identity: Identity | null } {
   const [first = { main: '', asides: [] }, ...later] = listNames(entry);
   const identity = identify(first);
+  if (later.length && !identity) {
+    const whole = {
+      main: [first, ...later].map(({ main }) => main).join(' '),
+      asides: first.asides.filter(aside => later.every(({ main }) => main !== aside)),
+    };
+    const joined = identify(whole);
+    if (joined?.strangers === 0) return { name: whole, identity: joined };
+  }
   if (mentions(writeName(first), 'fluid')) return { name: first, identity };
   // A panel's name may stand in a cell before the marker's.
   for (const name of later) {
@@ -73,6 +87,26 @@ function chooseName(entry: Entry): { name: PrintedName; identity: Identity | nul
 const isNextLine = (upper: Line, lower: Line): boolean =>
   upper.page === lower.page && lower.top - upper.bottom < 1.1 * lower.height;
 
+/** Cuts a line with no name of its own where it runs under several names set side by side. */
+function splitByZones(entry: Entry, above: Finding[]): Entry[] {
+  const last = above.at(-1);
+  if (entry.name.length || !last) return [entry];
+  const dates = isDatedLine(entry) ? entry.rest.slice(0, 1) : [];
+  const parts = above
+    .filter(({ head }) => head.line === last.head.line)
+    .map(({ zone }) => ({
+      ...entry,
+      rest: [
+        ...dates,
+        ...entry.rest
+          .slice(dates.length)
+          .filter(({ left }) => left >= zone.left && left < zone.right),
+      ],
+    }))
+    .filter(({ rest }) => rest.length > dates.length);
+  return parts.length > 1 && parts.every(hasNumber) ? parts : [entry];
+}
+
 /** Gathers entries into findings, line by line, as the eye goes down the page. */
 export class FindingList {
   readonly findings: Finding[] = [];
@@ -80,44 +114,56 @@ export class FindingList {
   /** The last full name, which rows such as "Total" and "Direct" hang from. */
   private parent: PrintedName | null = null;
   private isInOtherFluid = false;
+  /** Under a heading such as "Normal ranges", which names the markers a second time. */
+  private isInRangeList = false;
 
   addLine(entries: Entry[], columns: Column[]): void {
     for (const finding of this.open) finding.linesBelow++;
     this.open = this.open.filter(({ linesBelow }) => linesBelow <= REACH.labelled);
     const above = [...this.open];
-    entries.forEach((entry, index) => {
-      const slack = 2 * entry.line.height;
-      const next = entries[index + 1];
-      const zone = {
-        left: index ? leftOf(entry) - slack : -Infinity,
-        right: next ? leftOf(next) - slack : Infinity,
-      };
+    for (const entry of entries.flatMap(whole => splitByZones(whole, above))) {
       const x = leftOf(entry);
-      const owners = above.filter(other => x >= other.zone.left && x < other.zone.right);
-      // Words beside a name, such as its method, do not take the lines below away from it.
-      const owner = owners.at(-1);
-      const neighbour =
-        owner &&
-        !owner.identity &&
-        !owner.values.length &&
-        above.findLast(
-          other =>
-            other.head.line === owner.head.line &&
-            other.identity &&
-            other.zone.left < owner.zone.left &&
-            isDetailLabel(owner.name.main)
-        );
-      this.addEntry(entry, neighbour || owner, columns, zone);
-    });
+      this.addEntry(
+        entry,
+        above.findLast(({ zone }) => x >= zone.left && x < zone.right),
+        columns
+      );
+    }
   }
 
-  private addEntry(entry: Entry, owner: Finding | undefined, columns: Column[], zone: Span): void {
+  private addEntry(entry: Entry, owner: Finding | undefined, columns: Column[]): void {
     let { name, identity } = chooseName(entry);
     const hasFigures = entry.rest.some(isFigure) || isClosed(entry);
     if (!hasFigures) this.noteSpecimen(entry);
+    if (!hasFigures && entry.name.length)
+      this.isInRangeList = isRangeLabel(name.main) && name.main.includes(' ');
+    const listed =
+      this.isInRangeList &&
+      identity &&
+      pickTokens(entry.rest, 'number').every(({ comparator }) => comparator) &&
+      this.findings
+        .slice(-MAX_LIST)
+        .find(other => other.identity?.code === identity?.code && other.values.length);
+    if (listed) {
+      listed.notes.push({ ...entry, name: [] });
+      return;
+    }
     if (owner && !identity && this.attach(entry, name, owner)) return;
     if (!hasFigures && owner && this.extendName(entry, name, owner)) return;
-    if (!entry.name.length || (!identity && isDetailLabel(name.main))) return;
+    const last = this.findings.at(-1);
+    const sibling = last?.head.line === entry.line ? last : undefined;
+    if (
+      !entry.name.length ||
+      (!identity &&
+        (isDetailLabel(name.main) ||
+          (sibling && !hasFigures && isFragment(name.main) && !mentions(name.main, 'relative'))))
+    )
+      return;
+    const zone = {
+      left: sibling ? leftOf(entry) - 2 * entry.line.height : -Infinity,
+      right: Infinity,
+    };
+    if (sibling) sibling.zone.right = zone.left;
     if (!identity && this.parent && isFragment(name.main) && hasFigures && owner) {
       const joined = joinNames(this.parent, name);
       identity = identify(joined);
@@ -159,11 +205,16 @@ export class FindingList {
   /** Gives the owner a line that has no name of its own: its value, a second unit, or a range. */
   private attach(entry: Entry, name: PrintedName, owner: Finding): boolean {
     const label = writeName(name);
-    if (
-      isEarlierLabel(label) ||
-      (entry.rest[0]?.kind === 'date' && !entry.name.length && owner.values.length)
-    )
+    if (isEarlierLabel(label)) return true;
+    if (isUnitLabel(label)) return owner.notes.push(entry) > 0;
+    if (isDatedLine(entry)) {
+      // A series under the name; below an undated result, such lines are its history.
+      if (hasNumber(entry) && owner.values.every(isDatedLine)) {
+        owner.values.push(entry);
+        owner.linesBelow = 0;
+      }
       return true;
+    }
     const numbers = pickTokens(entry.rest, 'number');
     const isLabelled = isResultLabel(name.main);
     const hasPlainNumber = numbers.some(({ comparator }) => !comparator);

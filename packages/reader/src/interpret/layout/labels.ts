@@ -45,6 +45,7 @@ export const isEarlierLabel = matcher(`\\b(?:${WORDS.previous}|was)\\b`);
 export const isResultLabel = matcher(
   `^\\W*(?:${WORDS.result}|soit|ou|or|d\\.?h|entspricht|equivale\\w*)\\W*$`
 );
+export const isUnitLabel = matcher(`^(?:${WORDS.unit})\\W*$`);
 export const isNameLabel = matcher(`^(?:${WORDS.name})\\W*$`);
 export const isDetailLabel = matcher(
   '^\\W*(?:m[e]th?od\\w*|materia\\w+|specimen|sample|amostra|muestra|campione|te[ck]h?ni\\w+|colet\\w+|collected|liberado|status|view trends?)\\b'

@@ -1,3 +1,5 @@
+import { SHARE_OF } from '@vena/core/aliases';
+
 import { findColumn, type Column } from './columns';
 import type { Entry } from './entries';
 import type { Finding } from './findings';
@@ -9,6 +11,7 @@ import {
   saysHealthy,
   saysPending,
 } from './labels';
+import { readFigure } from '../text/figures';
 import type { Limits } from '../text/limits';
 import { measureGap, type Span } from '../text/lines';
 import { pickTokens, type PrintedFlag, type Token, type TokenOf } from '../text/tokens';
@@ -20,6 +23,8 @@ export interface PrintedRange extends Limits {
   unit: Token | undefined;
   /** The words beside it, such as "Women" or "Borderline". */
   label: string;
+  /** Printed where it could belong to the value in either of two units. */
+  isShared?: boolean;
 }
 
 /** One value of a finding, with what was printed for it. */
@@ -75,6 +80,14 @@ function listCandidates(entry: Entry): NumberToken[] {
     const [before, after] = [findNeighbour(entry, token, -1), findNeighbour(entry, token, 1)];
     if (stop >= 0 && entry.rest.indexOf(token) > stop && !(before && isResultLabel(before.text)))
       return false;
+    if (
+      index > 0 &&
+      after?.kind === 'text' &&
+      after.cell === token.cell &&
+      after.text.includes(' ') &&
+      !token.comparator
+    )
+      return false;
     if (token.isBracketed)
       return !token.comparator && index > 0 && after?.kind === 'unit' && before?.kind === 'unit';
     if (
@@ -125,9 +138,16 @@ function chooseByPosition(
   return { value, hasRival: Boolean(isSideBySide && count(value) < 2) };
 }
 
+/** A white cell's count per microlitre, printed with no unit of its own after its percentage. */
+function isCountOf(share: NumberToken, count: NumberToken): boolean {
+  const times =
+    Math.max(...readFigure(count.figure, null)) / Math.min(...readFigure(share.figure, null));
+  return count.left > share.left && times >= 15 && times <= 400;
+}
+
 function chooseValues(
   entry: Entry,
-  columns: Column[],
+  { columns, identity }: Finding,
   votes: Votes
 ): { values: NumberToken[]; hasRival: boolean } {
   const hasHeadings = columns.some(({ role }) => role === 'result');
@@ -163,7 +183,32 @@ function chooseValues(
     if (isNew) units.add(unit);
     return isNew;
   });
+  const count =
+    identity &&
+    SHARE_OF[identity.code] &&
+    !inOtherUnits.length &&
+    numbers.find(token => isCountOf(value, token));
+  if (count) inOtherUnits.push(count);
   return { values: [value, ...inOtherUnits], hasRival: hasRival && !inOtherUnits.length };
+}
+
+/** `-200` and `40-`: a range with one end left open. */
+function listOpenRanges({ rest }: Entry, values: Token[]): PrintedRange[] {
+  return rest.flatMap((token, index): PrintedRange[] => {
+    const isDash = (other: Token | undefined): boolean =>
+      other?.text === '-' && other.cell === token.cell;
+    const [isTop, isBottom] = [isDash(rest[index - 1]), isDash(rest[index + 1])];
+    if (token.kind !== 'number' || values.includes(token) || isTop === isBottom) return [];
+    return [
+      {
+        low: isBottom ? token.figure : null,
+        high: isTop ? token.figure : null,
+        token,
+        unit: undefined,
+        label: '',
+      },
+    ];
+  });
 }
 
 function listRanges(
@@ -193,12 +238,11 @@ function listRanges(
     const unit = findUnitAfter(entry, token);
     const before = findNeighbour(entry, token, -1) ?? (isNote ? entry.name.at(-1) : undefined);
     const after = findNeighbour(entry, unit ?? token, 1);
+    const trailing = after?.kind === 'text' && after.cell === token.cell ? after : undefined;
+    const leading =
+      before?.kind === 'text' && !(before.isBracketed && !token.isBracketed) ? before : undefined;
     const label =
-      before?.kind === 'text'
-        ? before.text
-        : after?.kind === 'text' && after.cell === token.cell
-          ? after.text
-          : '';
+      (trailing?.isBracketed && !token.isBracketed ? trailing : (leading ?? trailing))?.text ?? '';
     return [{ low: limits.low, high: limits.high, token, unit, label }];
   });
   const [low, high] = (['low', 'high'] as const).map(role =>
@@ -207,6 +251,11 @@ function listRanges(
     )
   );
   const token = low ?? high;
+  const underHeading = ranges.filter(
+    range => findColumn(columns, range.token, entry.line)?.role !== 'other'
+  );
+  if (!token && underHeading.length) return underHeading;
+  if (!token && !ranges.length) return listOpenRanges(entry, values);
   return token && !isNote
     ? [
         { low: low?.figure ?? null, high: high?.figure ?? null, token, unit: undefined, label: '' },
@@ -218,6 +267,7 @@ function listRanges(
 /** A limit with a band's name and nothing else, as in "LDL <100 optimal", is advice. */
 function isAdvice(entry: Entry, value: NumberToken): boolean {
   const words = entry.rest.filter(({ kind }) => kind === 'text');
+  if (value.comparator && pickTokens(entry.rest, 'range').length > 1 && !words.length) return true;
   return (
     value.comparator !== null &&
     pickTokens(entry.rest, 'range').length + pickTokens(entry.rest, 'number').length === 1 &&
@@ -226,14 +276,12 @@ function isAdvice(entry: Entry, value: NumberToken): boolean {
 }
 
 /** Tells a finding's values from its ranges, earlier results and codes. */
-export function listMeasures(
-  { values: entries, notes, columns }: Finding,
-  votes: Votes
-): Measure[] {
+export function listMeasures(finding: Finding, votes: Votes): Measure[] {
+  const { values: entries, notes, columns } = finding;
   const noteRanges = notes.flatMap(note => listRanges(note, columns, [], true));
   const noteUnits = notes.flatMap(({ rest }) => pickTokens(rest, 'unit'));
   return entries.flatMap((entry, entryIndex) => {
-    const { values, hasRival } = chooseValues(entry, columns, votes);
+    const { values, hasRival } = chooseValues(entry, finding, votes);
     const ranges = listRanges(entry, columns, values, false);
     const inOrder = values.toSorted((a, b) => a.left - b.left);
     return values
@@ -242,7 +290,8 @@ export function listMeasures(
         const end = inOrder[inOrder.indexOf(value) + 1]?.left ?? Infinity;
         const isOwn = (token: Token): boolean =>
           token.left < end && (value === inOrder[0] || token.left > value.left);
-        const own = findUnitAfter(entry, value) ?? findColumn(columns, value, entry.line)?.unit;
+        const own = findUnitAfter(entry, value);
+        const heading = findColumn(columns, value, entry.line)?.unit;
         const near = pickTokens(entry.rest, 'unit').sort(
           (a, b) => measureGap(a, value) - measureGap(b, value)
         );
@@ -259,14 +308,19 @@ export function listMeasures(
         return {
           entry,
           value,
-          units:
-            own && values.length > 1
-              ? [own]
-              : [...(own ? [own] : []), ...near, ...(entryIndex ? [] : noteUnits)],
+          units: (values.length > 1
+            ? [own ?? heading ?? near.find(unit => isOwn(unit) || value === values[0])]
+            : [own, ...near, ...(entryIndex ? [] : noteUnits), heading]
+          ).filter(unit => unit !== undefined),
           ranges: [
-            ...ranges.filter(({ token }) => isOwn(token)),
-            ...ranges.filter(({ token }) => !isOwn(token)),
-            ...noteRanges,
+            ...[
+              ...ranges.filter(({ token }) => isOwn(token)),
+              ...ranges.filter(({ token }) => !isOwn(token)),
+            ].map(range => ({ ...range, isShared: values.length > 1 })),
+            ...noteRanges.map(range => ({
+              ...range,
+              isShared: values.length + entries.length > 2,
+            })),
           ],
           flag: flag?.flag ?? null,
           hasRival,

@@ -105,8 +105,9 @@ const PARTS: [MarkerCode, MarkerCode][] = [
   ['LDL', 'CHOL'],
   ['ALBUMIN', 'PROTEIN_TOTAL'],
 ];
-/** Typed digits are not misread, so only a slip of unit or column is looked for there. */
-const TYPED_TOLERANCE = 1.5;
+/** Where every digit is sure, only a slip of unit, column or decimal point is looked for. */
+const WIDE_TOLERANCE = 1.5;
+const SURE = 0.95;
 /** Small counts are printed to one decimal, which is most of their size. */
 const COUNT_ROUNDING = 0.1;
 
@@ -122,7 +123,8 @@ export function findClashes(results: Result[]): Set<MarkerCode> {
     if (rows.length < codes.length || actual === undefined) continue;
     const expected = expect(...others);
     const slack =
-      Math.min(actual, expected) * (rows.some(isScanned) ? tolerance : TYPED_TOLERANCE) +
+      Math.min(actual, expected) *
+        (rows.some(({ measure }) => measure.value.confidence < SURE) ? tolerance : WIDE_TOLERANCE) +
       (codes.includes('WBC') ? COUNT_ROUNDING : 0);
     for (const code of codes) (Math.abs(actual - expected) > slack ? clashing : cleared).add(code);
   }

@@ -1,5 +1,5 @@
-import { combineParts, type Meaning } from '@vena/core/aliases';
-import { isMarkerCode, type MarkerCode } from '@vena/core/markers';
+import { combineParts, LETTERED_RELATIVES, type Meaning } from '@vena/core/aliases';
+import { isMarkerCode, MARKERS, type MarkerCode } from '@vena/core/markers';
 
 import { findExactPhrases, findPhrases, type Phrase } from './phrases';
 
@@ -30,6 +30,7 @@ const DECISIVE = new Set<Meaning>([
 ]);
 const LIPID_RATIO =
   /(?:chol\p{L}*|tc|ct|total|tg|trig\p{L}*)\.? ?[/:] ?(?:c-?|chol\p{L}*\.? ?)?[hl]dl|[hl]dl\S* ?\/ ?(?:total|chol)/iu;
+const FOLLOW_UP = /\b(?:reflex|rflx?|rfx)\b.*/i;
 const AFTER_A_LOAD =
   /\b(?:[12] ?(?:h|hrs?|hours?|std|horas?|heures?|ore)|(?:30|60|90|120) ?(?:min\w*|'))(?!\w)/i;
 
@@ -51,8 +52,8 @@ function combine(phrases: Phrase[]): MarkerCode | null {
 /** The marker that a printed name means. White cells come back as their count. */
 export function identify({ main, asides }: PrintedName): Identity | null {
   const whole = [main, ...asides].join(' ');
-  if (LIPID_RATIO.test(whole)) return null;
-  const phrases = findPhrases(main);
+  if (LIPID_RATIO.test(whole) || LETTERED_RELATIVES.test(main)) return null;
+  const phrases = findPhrases(main.replace(FOLLOW_UP, ''));
   const beside = asides.flatMap(findExactPhrases);
   const all = [...phrases, ...beside];
   let code = combine(all.filter(phrase => phrase.meaning || phrases.includes(phrase)));
@@ -61,6 +62,7 @@ export function identify({ main, asides }: PrintedName): Identity | null {
   const strangers = phrases.filter(isStranger).length;
   if (!code || strangers > MAX_STRANGERS) return null;
   if ((code === 'GLUCOSE' || code === 'INSULIN') && AFTER_A_LOAD.test(whole)) return null;
+  if (MARKERS[code].category === 'hormones' && /\b(?:index|[ií]ndice)\b/i.test(whole)) return null;
   if (code === 'ESR' && /\b(?:2|second|zweite)/i.test(whole)) return null;
   if (code === 'VIT_D' && /\bd ?2\b/i.test(whole) && !/d ?3|total/i.test(whole)) return null;
   // An abbreviation in brackets vouches for a long name that we know only in part.

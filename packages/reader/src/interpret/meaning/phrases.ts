@@ -13,7 +13,9 @@ export interface Phrase {
   slips: number;
 }
 
-const ENDINGS = /^(?:e|a|o|i|s|n|es|en|as|os|er|ie|ia|ne|is|emi[ae]?)$/;
+const ENDINGS = /^(?:e|a|o|i|s|n|es|en|as|os|er|ie|ia|ne|is|eos|emi[ae]?)$/;
+/** What joins the parts of a German or Dutch compound. */
+const LINKS = ['e', 'en', 's'];
 const SHORTEST_STEM = 4;
 const SHORTEST_MISSPELT = 7;
 const LONGEST_PHRASE = 48;
@@ -33,17 +35,20 @@ const guessPhrase = remember((text: string): Phrase | null => {
   const lexicon = getLexicon();
   const lookalike = lexicon.get(text.replace(/rn/g, 'm'));
   if (lookalike) return { meaning: lookalike, text, slips: 1 };
-  const allowed = text.length >= 11 ? 2 : text.length >= SHORTEST_MISSPELT ? 1 : 0;
+  const allowed = text.length >= 11 ? 2 : text.length >= SHORTEST_MISSPELT - 1 ? 1 : 0;
   const stem = text.replace(/(?:e|a|o|es|en|os|s)$/, '');
   let nearest: Phrase[] = [];
   for (const [key, meaning] of lexicon) {
-    if (key.length < SHORTEST_MISSPELT - 1) continue;
+    if (Math.max(key.length, text.length) < SHORTEST_MISSPELT || key.length < SHORTEST_MISSPELT - 1)
+      continue;
     const isCutOff =
       text.length >= 5 &&
       key.length - text.length <= 6 &&
       key.startsWith(text) &&
       isMarkerCode(meaning);
     if (!isCutOff && (!allowed || Math.abs(key.length - text.length) > allowed + 2)) continue;
+    // A first letter can be misread, but one more or less makes another word: ALKALINE, F. ALCALINA.
+    if (key[0] !== text[0] && key[1] !== text[1]) continue;
     const slips = isCutOff ? 1 : Math.min(distance(key, text), distance(key, stem));
     if (!isCutOff && slips > allowed) continue;
     if (slips < (nearest[0]?.slips ?? Infinity)) nearest = [];
@@ -83,10 +88,14 @@ function cover(words: string[], mayGuess: boolean): Path {
       const phrase = { meaning, text: key, slips: 0 };
       const isWhole = isEdge(start) && isEdge(end);
       if (isWhole || key.length >= (meaning === 'filler' ? SHORTEST_STEM : 3))
-        extend(end, isWhole ? 1 : 1.2, phrase);
+        extend(end, (isWhole ? 1 : 1.2) + (meaning === 'filler' ? 0.05 : 0), phrase);
       const wordEnd = wordEnds.find(edge => edge > end) ?? end;
-      if (key.length >= SHORTEST_STEM && !isEdge(end) && ENDINGS.test(text.slice(end, wordEnd)))
-        extend(wordEnd, 1.1, phrase);
+      if (key.length < SHORTEST_STEM || isEdge(end)) continue;
+      if (ENDINGS.test(text.slice(end, wordEnd)))
+        extend(wordEnd, meaning === 'filler' ? 1.15 : 1.1, phrase);
+      for (const link of LINKS)
+        if (text.startsWith(link, end) && end + link.length < wordEnd)
+          extend(end + link.length, 1.4, phrase);
     }
     if (!isEdge(start)) continue;
     wordEnds

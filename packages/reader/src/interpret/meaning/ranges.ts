@@ -62,15 +62,14 @@ export function chooseRange(
   all: PrintedRange[],
   unit: string | null,
   conversion: Conversion | null,
-  { mark, sex }: Conventions,
-  isShared: boolean
+  { mark, sex }: Conventions
 ): ChosenRange {
   const ranges = all
     .filter(range => !range.unit || !unit || isSameUnit(range.unit.text, unit))
     .flatMap(range => readRange(range, conversion, mark) ?? [])
     .filter(
       range =>
-        !isShared ||
+        !range.printed?.isShared ||
         !conversion ||
         range.printed?.unit ||
         measureRangeOddness(range, conversion) < 2

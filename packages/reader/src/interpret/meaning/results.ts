@@ -49,8 +49,7 @@ function rate(result: Result): number {
 export function resolveMeasure(
   finding: Finding,
   measure: Measure,
-  conventions: Conventions,
-  isShared: boolean
+  conventions: Conventions
 ): Result | null {
   const { identity } = finding;
   const { comparator, figure } = measure.value;
@@ -65,8 +64,7 @@ export function resolveMeasure(
       measure.ranges,
       unitSource === 'printed' ? unit : null,
       conversion,
-      conventions,
-      isShared
+      conventions
     );
     const real = readings.filter(value =>
       couldBeReal({ conversion, comparator, siValue: toSi(value, conversion) })
@@ -108,7 +106,7 @@ export function resolveMeasure(
     ),
     'mended'
   );
-  if (mended && rate(mended) < 3) return mended;
+  if (mended && rate(mended) < (printed ? 3 : FOREIGN_RANGE)) return mended;
   if (printed) return printed;
   // A sound unit of another kind means another quantity under the same name.
   if (units.some(unit => parseUnit(unit).length)) return null;
@@ -121,5 +119,6 @@ export function resolveMeasure(
       other =>
         (other.code === best.code && other.siValue === best.siValue) || rate(other) > 2 * rate(best)
     );
-  return isOnlyFit && best.range.printed ? best : { ...best, unitSource: 'guessed' };
+  const isKnown = best.code === 'EGFR' || (best.range.printed && !units.length);
+  return isOnlyFit && isKnown ? best : { ...best, unitSource: 'guessed' };
 }

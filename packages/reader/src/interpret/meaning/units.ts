@@ -47,6 +47,9 @@ function blur(unit: string): string {
     .replace(/[µμ]/g, 'u');
 }
 
+/** Thin strokes are the first to be lost. */
+const strip = (blurred: string): string => blurred.replace(/[l/]/g, '');
+
 const COMMON_UNITS = [
   ...['g', 'mg', 'µg', 'ng', 'pg'].flatMap(mass =>
     ['L', 'dL', 'mL'].map(volume => `${mass}/${volume}`)
@@ -116,7 +119,10 @@ export function listLookalikes(identity: Identity, printed: string): UnitChoice[
         .replace(/^[^/]*\/[pyjh]?(?=l$)/, match => (/\/$/.test(match) ? '' : 'u'))
         .replace(/^[^/]*\//, '') === blurred.replace(/^[^/]*\//, '');
     return (
-      blurred === seen || micro || power || (unit.startsWith('mL/min') && seen.startsWith('ml/mln'))
+      strip(blurred) === strip(seen) ||
+      micro ||
+      power ||
+      (unit.startsWith('mL/min') && seen.startsWith('ml/mln'))
     );
   };
   return COMMON_UNITS.filter(isAlike).flatMap(unit => fitUnit(identity, unit));
@@ -134,7 +140,7 @@ export function listPossibleUnits(identity: Identity, values: number[]): UnitCho
         )
     )
     .flatMap(code =>
-      unitChoices(code).flatMap(
+      [...unitChoices(code), ...(code.endsWith('_PCT') ? ['fraction'] : [])].flatMap(
         unit => fit(identity, code, unit.replace(/ (?:bun|urea)$/i, '')) ?? []
       )
     )

@@ -24,17 +24,19 @@ const BETWEEN = [
     'iy'
   ),
 ];
-const OR_EQUAL = String.raw`(?: (?:or equal to|ou [ée]gale?s?|o[u]? igual|o uguale|oder gleich))?(?: ?(?:than|to|à|a|als|dan|que|de|di|al))?`;
+const OR_EQUAL = String.raw`(?: (?:or equal to|ou [ée]gale?s?|o[u]? igual|o uguale|oder gleich))?(?: (?:than|to|à|a|als|dan|que|de|di|al))?`;
 const BELOW = String.raw`up ?to|less|below|under|bis(?: zu)?|unter|kleiner|inf(?:[ée]rieure?s?|erior(?:e|es)?)?|jusqu'?[àa]|hasta|menor(?:es)?|menos|fino|minore|at[ée]|abaixo|tot|max`;
 const ABOVE = String.raw`greater|more|above|over|ab|[üu]ber|gr[öo](?:ss|ß)er|sup(?:[ée]rieure?s?|erior(?:e|es)?)?|mayor(?:es)?|maior|acima|maggiore|oltre|groter|vanaf`;
 const WORDED = new RegExp(
-  String.raw`(?:(${BELOW})|${ABOVE})\.?${OR_EQUAL}:?\s?${ANY_FIGURE}${END}`,
+  String.raw`(?:(${BELOW})|${ABOVE})\.?${OR_EQUAL}:? ?${ANY_FIGURE}${END}`,
   'iy'
 );
 const SIGNED = new RegExp(
   String.raw`=?([<>≤≥⩽⩾])(?: ?(?:or|ou|o|/) ?=| ?=)?\s*${ANY_FIGURE}${END}`,
   'iy'
 );
+/** Unlike "up to", these words are also used for results. */
+const STRICT = /^(?:less|greater|inf|sup|menor|mayor|maior|minore|maggiore|kleiner|gr[oö])/i;
 const FURTHER_DASH = /^\s*-\s*\d/;
 
 function matchAt(pattern: RegExp, text: string, index: number): RegExpExecArray | null {
@@ -72,6 +74,6 @@ export function matchLimits(text: string, index: number): LimitsMatch | null {
     low: isBelow ? null : match[2],
     high: isBelow ? match[2] : null,
     length: match[0].length,
-    comparator: signed ? (isBelow ? '<' : '>') : null,
+    comparator: signed || STRICT.test(match[0]) ? (isBelow ? '<' : '>') : null,
   };
 }

@@ -1,4 +1,4 @@
-import { findMedian } from '../../numbers';
+import { findMedian, sum } from '../../numbers';
 import type { Box, Page, Word } from '../../page';
 
 /** One printed line. A tab in `text` is a gap between cells. */
@@ -18,6 +18,8 @@ const WATERMARK = 2.6;
 /** No result is this long, and the patterns need not face more. */
 const LONGEST_LINE = 600;
 
+/** A space beside a decimal mark, as in `4. 4`, which OCR and wide letter spacing leave. */
+const SPLIT_NUMBER = /(?:^|[\s(<>])\d+(?:[.,] \d[^\s\p{L}]*| [.,]\d\S*)$/u;
 const SUPERSCRIPTS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 const heightOf = (box: Box): number => box.bottom - box.top;
 const middleOf = (box: Box): number => (box.top + box.bottom) / 2;
@@ -36,7 +38,9 @@ function cleanText(text: string): string {
       match.endsWith('·') ? `${digit}.` : digit
     )
     .replace(/(\d)·(?=\d\d?\b(?![\^/]))/g, '$1.')
-    .replace(/\(\s?(a|oh)\s?\)/gi, ' $1 ')
+    .replace(/\( ?a ?\)/gi, ' a')
+    .replace(/\(oh\)/gi, 'OH')
+    .replace(/(?<=10)[~'"”°^]+(?=\d)/g, '^')
     .replace(/\.{2,}(?!\d)|\.{3,}|_{2,}|-{4,}|[|│]/g, '\t')
     .replace(/[\u0400-\u1dff\u2e80-\ud7ff\ue000-\uf8ff\u200b-\u200f]+/g, '')
     .replace(/^ +| +$/g, '');
@@ -49,21 +53,32 @@ function mendFigures(text: string): string {
     /\d/.test(text) &&
     !/^[Oo]2$/.test(text);
   if (isFigure) return text.replace(/o/gi, '0').replace(/[Il]/g, '1');
-  return text.replace(/^(\p{L}{3,})(\d+[.,]\d+|\d{2,}$)/u, (whole, name: string, figure: string) =>
-    /b$/i.test(name) && figure === '12' ? whole : `${name} ${figure}`
-  );
+  return text
+    .replace(/(?<=\p{L}\/[dmuµμ]?)[1I|]$/u, 'l')
+    .replace(/^l(?=[eè]re$|st$)/, '1')
+    .replace(/^(\p{L}{3,})(\d+[.,]\d+|\d{2,}$)/u, (whole, name: string, figure: string) =>
+      /b$/i.test(name) && figure === '12' ? whole : `${name} ${figure}`
+    );
 }
 
 function joinWords(words: Word[], page: number, source: Page['source']): Line {
   words.sort((a, b) => a.left - b.left);
   const height = findMedian(words.map(heightOf));
+  const letterWidth =
+    sum(words.map(word => word.right - word.left)) / sum(words.map(word => word.text.length));
+  // OCR's boxes are tight, which makes a typewriter's single space look wide.
+  const cellGap = Math.max(CELL_GAP * height, source === 'ocr' ? 1.9 * letterWidth : 0);
   const owners: Line['owners'] = [];
   let text = '';
   let right = -Infinity;
   for (const word of words) {
     if (text.length + word.text.length > LONGEST_LINE) break;
-    const owner = { word, start: text.length + (text ? 1 : 0) };
-    if (text) text += word.left - right > CELL_GAP * height ? '\t' : ' ';
+    const isSplitNumber =
+      word.left - right < cellGap &&
+      SPLIT_NUMBER.test(`${text.slice(-8)} ${word.text.slice(0, 3)}`);
+    const isSpaced = text !== '' && !isSplitNumber;
+    const owner = { word, start: text.length + (isSpaced ? 1 : 0) };
+    if (isSpaced) text += word.left - right > (word.text === '000' ? 2 : 1) * cellGap ? '\t' : ' ';
     text += word.text;
     while (owners.length < text.length) owners.push(owner);
     right = word.right;

@@ -70,6 +70,7 @@ function matchFlag(
   startsCell: boolean
 ): Match | null {
   const after = rest.slice(word.length);
+  if (after.startsWith(':')) return null;
   const isSign = !/[\p{L}\d]/u.test(word);
   const followsValue =
     before &&
@@ -93,6 +94,7 @@ function matchNumber(rest: string, startsCell: boolean): Match | null {
   const figure = isOneNumber ? spaced : PLAIN_NUMBER.exec(rest)?.[0];
   if (!figure) return null;
   const after = rest.slice(figure.length);
+  if (/^10[^\s\d]{1,2}\//.test(rest) && !/^10[\p{L}]+\//u.test(rest)) return null;
   // Letters run into a number make it part of a name (25-OH, 3rd), unless they are a unit or a flag.
   const isName =
     /^-?\p{L}|^-\(|^\/\d/u.test(after) &&
@@ -137,7 +139,7 @@ function matchToken(
     before.kind !== 'unit' &&
     before.kind !== 'colon' &&
     before.kind !== 'date' &&
-    /^[^/]{0,8}\/[\p{L}\d][^/]{0,6}(?:\/.*)?$/u.test(word) &&
+    /^[^/]{0,8}\/(?:\p{L}[^/]{0,6}|1?|100\p{L}+|24\p{L}*)(?:\/.*)?$/u.test(word) &&
     !/^n\/a$/i.test(word);
   return (
     matchFlag(word, rest, before, startsCell) ?? [
