@@ -6,6 +6,7 @@ import { doctor } from './doctor';
 import { habits } from './habits';
 import { health } from './health';
 import { laboratory } from './laboratory';
+import { journey } from './journey';
 import { mail } from './mail';
 import { memories } from './memories';
 import { notifications } from './notifications';
@@ -34,4 +35,5 @@ export const SUBJECTS: Subject[] = [
   shop,
   booking,
   laboratory,
+  journey,
 ];

@@ -75,6 +75,9 @@ export function findHelped(action: Action, results: Iterable<Result>): Result[] 
   });
 }
 
+/** Enough to put a food before a supplement of similar effect. */
+const FOOD_FIRST = 0.1;
+
 /** How much an action offers for these results: more for urgent ones and for a measured effect. */
 export function weighAction(action: Action, helped: Result[]): number {
   const weights = helped.map(result => {
@@ -83,7 +86,8 @@ export function weighAction(action: Action, helped: Result[]): number {
     return (result.guideline ? 4 : needsAttention(result) ? 3 : 1) + (share > 0 ? 0.5 + share : 0);
   });
   const strongest = Math.max(0, ...weights);
-  return strongest + (weights.reduce((sum, weight) => sum + weight, 0) - strongest) / 10;
+  const others = weights.reduce((sum, weight) => sum + weight, 0) - strongest;
+  return strongest + others / 10 - (action.kind === 'supplement' ? FOOD_FIRST : 0);
 }
 
 const MAX_RECOMMENDATIONS = 8;

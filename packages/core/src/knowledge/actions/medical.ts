@@ -16,7 +16,7 @@ export const MEDICAL = {
     expected:
       'In menstruating women with low ferritin, 12 weeks of prescribed iron eased fatigue more than placebo and raised ferritin by 11.4 µg/L.',
     evidenceId: 'VAUCHER2012',
-    effects: [raises('FERRITIN')],
+    effects: [raises('FERRITIN', { amount: 11.4 })],
     excludedBy: ['iron_not_low', 'iron_overload'],
   },
   ask_about_anaemia: {

@@ -1,0 +1,11 @@
+export * from './calendar';
+export { recheckExclusions, swapAction, undoChange } from './changes';
+export * from './checkIn';
+export * from './explain';
+export * from './refusal';
+export * from './schemas';
+export * from './situation';
+export { startCycle } from './start';
+export * from './types';
+export { viewCycle, viewJourney } from './view';
+export type * from './viewTypes';
