@@ -35,11 +35,12 @@ class Revision {
     );
   }
 
-  avoid(id: ActionId): void {
-    this.cycle = { ...this.cycle, avoided: [...this.cycle.avoided, id] };
+  remember(list: 'harmful' | 'disliked', id: ActionId): void {
+    this.cycle = { ...this.cycle, [list]: [...this.cycle[list], id] };
   }
 
   stop(from: Slot, reason: string): void {
+    this.remember('harmful', from.id);
     this.cycle = removeAction(
       this.cycle,
       from,
@@ -88,7 +89,7 @@ function describeEffort({ done, planned }: Effort): string {
 
 function answerBarrier(revision: Revision, slot: Slot, effort: Effort): void {
   const { barrier, done, planned } = effort;
-  if (barrier === 'side_effects' || barrier === 'disliked') revision.avoid(slot.id);
+  if (barrier === 'disliked') revision.remember('disliked', slot.id);
   if (barrier === 'side_effects')
     revision.stop(
       slot,
@@ -204,6 +205,9 @@ function remindOfCues({ report, untouched }: Revision): string {
   );
 }
 
+const NOTHING_LEFT =
+  'Nothing else in our library suits you for now. A doctor can help you find what does, and you can start afresh at any time.';
+
 /** Adapts a plan to one week's report. The rules, in this order, are listed in docs/journey.md. */
 export function adaptPlan(
   cycle: Cycle,
@@ -229,7 +233,7 @@ export function adaptPlan(
       : alarming
         ? 'Your note comes first, so nothing in your plan gets harder.'
         : raiseOrHold(revision, previous, strain);
-  const summary =
-    held ?? `Your plan has ${countOf(revision.changes.length, 'change')} for the week ahead.`;
+  const changed = `Your plan has ${countOf(revision.changes.length, 'change')} for the week ahead.`;
+  const summary = revision.cycle.plan.length === 0 ? NOTHING_LEFT : (held ?? changed);
   return { cycle: revision.cycle, summary: summary + remindOfCues(revision) };
 }

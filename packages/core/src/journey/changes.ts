@@ -1,4 +1,4 @@
-import { ACTIONS, findExclusion, STANDARD_STEP, type Action } from '../knowledge';
+import { ACTIONS, findExclusion, STANDARD_STEP, stepOf, type Action } from '../knowledge';
 import { hasEnded, readCalendar } from './calendar';
 import { chooseFirstStep, MAX_ACTIONS, MIN_ACTIONS, overlaps, rankReplacements } from './choose';
 import { JourneyRefusal } from './refusal';
@@ -39,8 +39,11 @@ export function findReplacement(
   const ranked = rankReplacements(cycle, slot.id, situation).filter(
     action => action.kind !== 'supplement'
   );
-  const action = ranked.find(prefers) ?? ranked[0];
-  return action ? { id: action.id, step: Math.min(slot.step, STANDARD_STEP - 1) } : null;
+  const step = Math.min(slot.step, STANDARD_STEP - 1);
+  const days = stepOf(ACTIONS[slot.id], slot.step).perWeek;
+  const asRare = ranked.filter(action => stepOf(action, step).perWeek <= days);
+  const action = asRare.find(prefers) ?? ranked.find(prefers) ?? ranked[0];
+  return action ? { id: action.id, step } : null;
 }
 
 /** Takes an action out, and puts another in only if the plan would otherwise be too short. */
@@ -132,7 +135,7 @@ export function undoChange(cycle: Cycle, changeId: number, situation: Situation)
   const marked = {
     ...cycle,
     changes: cycle.changes.map(other => (other === change ? { ...other, undone: true } : other)),
-    avoided: cycle.avoided.filter(id => id !== change.from?.id),
+    disliked: cycle.disliked.filter(id => id !== change.from?.id),
   };
   return changePlan(
     marked,

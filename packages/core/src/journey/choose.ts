@@ -62,11 +62,17 @@ const DAILY_NEED = 1.2;
 /** Taken off for each action of the same kind, or for the same marker, that the plan already has. */
 const SAMENESS = 0.7;
 
+interface Preferences {
+  barred: ActionId[];
+  /** Each mention sends an action further back. */
+  reluctant: ActionId[];
+}
+
 /** The actions that could join a plan, best first. */
 function rankAdditions(
   plan: Slot[],
   focus: Domain,
-  barred: ActionId[],
+  { barred, reluctant }: Preferences,
   situation: Situation
 ): Action[] {
   const { member, screening } = situation;
@@ -95,8 +101,12 @@ function rankAdditions(
         !kept.includes(action) &&
         !overlaps(action, plan)
     )
-    .map(action => ({ action, score: score(action) }))
-    .sort((a, b) => b.score - a.score)
+    .map(action => ({
+      action,
+      score: score(action),
+      doubts: reluctant.filter(id => id === action.id).length,
+    }))
+    .sort((a, b) => a.doubts - b.doubts || b.score - a.score)
     .map(({ action }) => action);
 }
 
@@ -114,22 +124,28 @@ export function chooseFirstStep(action: Action, situation: Situation): number {
 export function choosePlan(
   focus: Domain,
   carried: Slot[],
-  barred: ActionId[],
+  preferences: Preferences,
   situation: Situation
 ): Slot[] {
   const plan = [...carried];
   const add = (fits: (action: Action) => boolean) => {
-    const action = rankAdditions(plan, focus, barred, situation).find(fits);
+    const action = rankAdditions(plan, focus, preferences, situation).find(fits);
     if (action && plan.length < MAX_ACTIONS)
       plan.push({ id: action.id, step: chooseFirstStep(action, situation) });
   };
   for (let count = 0; count < MIN_ACTIONS; count += 1) add(() => true);
+  const isWelcome = ({ id }: Action) => !preferences.reluctant.includes(id);
   const covered = plan.flatMap(({ id }) => helpedBy(ACTIONS[id], situation));
-  add(action =>
-    helpedBy(action, situation).some(result => needsAttention(result) && !covered.includes(result))
+  add(
+    action =>
+      isWelcome(action) &&
+      helpedBy(action, situation).some(
+        result => needsAttention(result) && !covered.includes(result)
+      )
   );
   const hasNeed = (action: Action) => findDailyNeed(action, situation) !== null;
-  if (!plan.some(({ id }) => hasNeed(ACTIONS[id]))) add(hasNeed);
+  if (!plan.some(({ id }) => hasNeed(ACTIONS[id])))
+    add(action => isWelcome(action) && hasNeed(action));
   return plan;
 }
 
@@ -141,12 +157,12 @@ export function rankReplacements(cycle: Cycle, leaving: ActionId, situation: Sit
   const { week } = readCalendar(cycle, situation.member.today);
   const changedSince = (weekNo: number) =>
     cycle.changes.filter(change => change.weekNo > weekNo).flatMap(({ from }) => from?.id ?? []);
-  const tried = changedSince(0);
   const rest = cycle.plan.filter(({ id }) => id !== leaving);
+  const barred = [leaving, ...changedSince(week - SETTLING_WEEKS), ...cycle.harmful];
   return rankAdditions(
     rest,
     cycle.focus.domain,
-    [leaving, ...changedSince(week - SETTLING_WEEKS), ...cycle.avoided],
+    { barred, reluctant: [...new Set(changedSince(0)), ...cycle.disliked] },
     situation
-  ).sort((a, b) => Number(tried.includes(a.id)) - Number(tried.includes(b.id)));
+  );
 }

@@ -1,4 +1,4 @@
-import { ACTIONS, findExclusion, type ActionId } from '../knowledge';
+import { ACTIONS, findExclusion } from '../knowledge';
 import { hasEnded, measureAdherence, readCalendar } from './calendar';
 import { choosePlan } from './choose';
 import { chooseFocus } from './focus';
@@ -23,23 +23,29 @@ export function listStuck({ plan, checkIns }: Cycle): { slot: Slot; share: numbe
     .sort((a, b) => b.share - a.share);
 }
 
-/** A new cycle keeps up to two actions that stuck, and never brings back one that did harm or was disliked. */
+/** A new cycle keeps up to two actions that stuck, and never brings back one that did harm. */
 export function startCycle(previous: Cycle | null, situation: Situation): Cycle {
   const { today, tests } = situation.member;
   if (previous && !hasEnded(readCalendar(previous, today).status))
     throw new JourneyRefusal('cycle_running', 'You already have a cycle under way.');
-  const avoided: ActionId[] = previous?.avoided ?? [];
+  const { harmful = [], disliked = [] } = previous ?? {};
   const carried = (previous ? listStuck(previous) : [])
     .map(({ slot }) => slot)
     .filter(({ id }) => findExclusion(ACTIONS[id], situation.screening) === null)
     .slice(0, MAX_CARRIED);
   const focus = chooseFocus(situation);
-  const plan = choosePlan(focus.domain, carried, avoided, situation);
+  const plan = choosePlan(
+    focus.domain,
+    carried,
+    { barred: harmful, reluctant: disliked },
+    situation
+  );
   return {
     number: (previous?.number ?? 0) + 1,
     startsOn: today,
     focus,
-    avoided,
+    harmful,
+    disliked,
     plan,
     firstPlan: plan,
     baselineTestIds: tests.map(({ id }) => id),

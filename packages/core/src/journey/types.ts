@@ -89,8 +89,10 @@ export interface Cycle extends Timeline {
   changes: PlanChange[];
   /** By week. */
   checkIns: CheckIn[];
-  /** What caused side effects or was disliked, in this cycle or an earlier one. */
-  avoided: ActionId[];
+  /** What caused side effects, in this cycle or an earlier one. It never returns. */
+  harmful: ActionId[];
+  /** What was disliked. It is offered only when nothing else is left. */
+  disliked: ActionId[];
 }
 
 export type CycleStatus = 'active' | 'paused' | 'completed' | 'abandoned';

@@ -2,6 +2,7 @@ import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
 import { startTestServer } from '../../__tests__/harness';
 import { writeAs } from '../../access';
+import { verifyAccessToken } from '../../auth';
 import { changeMemories } from '../../memories';
 
 let server;
@@ -135,7 +136,8 @@ it('updates Key Results from a new test, wearable days and check-ins', async () 
 it('takes an action out when a memory rules it out, and keeps no trace of a deleted memory', async () => {
   const { member, journey } = await begin();
   expect(journey.actions.map(({ id }) => id)).toContain('sterols');
-  const { kept } = await writeAs(server.services, { id: member.id, role: 'member' }, me =>
+  const caller = await verifyAccessToken(server.services, await member.token());
+  const { kept } = await writeAs(server.services, caller, me =>
     changeMemories(me, { remember: ['Is pregnant.'] })
   );
   const after = await view(member);

@@ -105,7 +105,7 @@ function live({ type, person, weeks, newsIn, news }) {
       const named = Object.fromEntries(
         cycle.plan.map(({ id }, place) => [id, barriers[place]]).filter(([, barrier]) => barrier)
       );
-      bad = week.energy <= 2 || Object.values(adherence).includes(0);
+      bad = cycle.plan.length > 0 && (week.energy <= 2 || Object.values(adherence).includes(0));
       ({ cycle, outcome } = checkIn(cycle, member, index + 1, {
         ...feelings,
         adherence,
@@ -131,12 +131,14 @@ const allWeeks = () => runs.flatMap(({ log }) => log);
 const allChanges = () => runs.flatMap(({ cycle }) => cycle.changes);
 beforeAll(() => void (runs = lives.map(live)), 120_000);
 
-it('starts everyone on three to five actions, and leaves nobody without one', () => {
+it('starts everyone on three to five actions, and runs out only for someone who had side effects from many', () => {
   expect(runs).toHaveLength(MEMBERS);
   expect(
     runs.filter(({ cycle }) => cycle.firstPlan.length < 3 || cycle.firstPlan.length > 5)
   ).toEqual([]);
-  expect(allWeeks().filter(({ plan }) => plan.length === 0 || plan.length > 5).length).toBe(0);
+  expect(allWeeks().filter(({ plan }) => plan.length > 5)).toEqual([]);
+  const emptied = runs.filter(({ log }) => log.some(({ plan }) => plan.length === 0));
+  expect(emptied.filter(({ cycle }) => cycle.harmful.length < 6)).toEqual([]);
 });
 
 it('never leaves an excluded action in a plan', () => {
@@ -188,12 +190,14 @@ it('never flips: nothing returns or rises within four weeks, or rises again afte
 
 it('ends struggling members on a lighter plan, and keen ones on a fuller one, a step at a time', () => {
   expect(
-    ofType('struggling').filter(
-      ({ cycle }) =>
-        loadOf(cycle.plan) >= loadOf(cycle.firstPlan) ||
-        daysOf(cycle.plan) >= daysOf(cycle.firstPlan)
-    ).length
-  ).toBe(0);
+    ofType('struggling')
+      .filter(
+        ({ cycle }) =>
+          loadOf(cycle.plan) >= loadOf(cycle.firstPlan) ||
+          daysOf(cycle.plan) >= daysOf(cycle.firstPlan)
+      )
+      .map(({ cycle }) => [cycle.firstPlan, cycle.plan])
+  ).toEqual([]);
   for (const { cycle } of ofType('keen')) {
     const weeks = cycle.changes.filter(({ kind }) => kind === 'raised').map(({ weekNo }) => weekNo);
     expect(weeks.length).toBeGreaterThan(0);
