@@ -177,6 +177,15 @@ function prefersTopic(composer: Composer, question: Question): boolean {
   );
 }
 
+function asksForSources({ text, operation }: Question): boolean {
+  return (
+    PROPOSING.includes(operation) &&
+    /\b(?:get|getting|more|where|bekomm\w*|woher)\b/.test(text) &&
+    !/how much|wie viel/.test(text) &&
+    FOOD_LISTS.some(({ cue }) => cue?.test(text))
+  );
+}
+
 function answerQuestion(composer: Composer, question: Question): void {
   const { operation, markers, metrics, untracked, text } = question;
   const subjectless = markers.length + metrics.length === 0;
@@ -207,6 +216,7 @@ function answerQuestion(composer: Composer, question: Question): void {
     objectToFood(composer, question)
   )
     answerFood(composer, question);
+  else if (subjectless && asksForSources(question)) answerFood(composer, question);
   else if (prefersTopic(composer, question)) answerGeneral(composer, question);
   else HANDLERS[operation](composer, question);
 }

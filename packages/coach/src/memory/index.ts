@@ -117,7 +117,7 @@ function findNamed(request: string, memories: Memory[], today: Day): Memory[] {
   const words = toWords(request).filter(
     word =>
       word.length > 2 &&
-      !FILLERS.has(word) &&
+      (word === 'back' || !FILLERS.has(word)) &&
       !FORGET.test(word) &&
       !/^memor|^told|^said|^know/.test(word)
   );

@@ -34,7 +34,7 @@ export function answerGeneral(composer: Composer, question: Question): void {
     return;
   }
   sayTopic(composer, topic);
-  const touched = findSubjects(normalise(topic.text)).markers.flatMap(
+  const touched = findSubjects(normalise(topic.text.split('. ')[0] ?? '')).markers.flatMap(
     ({ series }) => (series[0] && composer.latestOf(series[0])) ?? []
   );
   const flagged = touched

@@ -210,6 +210,14 @@ function answerEarlier(composer: Composer, question: Question, latest: MarkerPoi
   );
 }
 
+function recallEarlier(composer: Composer, { series }: MarkerPoint): Sentence {
+  const earlier = composer.pointsOf(series).slice(-3, -1).toReversed();
+  const dated = earlier.map(
+    point => `${amountOf(point, scaleFor(composer, series))} on ${formatDay(point.drawnAt)}`
+  );
+  return dated.length > 0 && `Before that: ${joinWords(dated)}.`;
+}
+
 export function answerValue(composer: Composer, question: Question): void {
   if (answerQuoted(composer, question)) return;
   const latest = collectLatest(composer, question.markers);
@@ -224,6 +232,8 @@ export function answerValue(composer: Composer, question: Question): void {
     question.markers.length === 1 && sayYesOrNo(question.text, latest)
   );
   composer.say(...latest.map(point => explainUnit(composer, question, point)));
+  const [only] = latest;
+  if (only && latest.length === 1 && !question.unit) composer.say(recallEarlier(composer, only));
   const flagged = latest.filter(point => needsAttention(point) && !point.critical);
   const point = flagged.find(({ series }) => series === 'LDL') ?? flagged[0];
   if (point && hasCue(question.text.replace(/\b(?:good|bad) chol|wie hoch/g, ''), 'verdict')) {

@@ -25,7 +25,7 @@ export const CUES = {
     eat|eating|foods?|diet|dietary|meals?|snacks?|breakfasts?|lunch|dinners?|supper|recipes?|cook|sources?|rich in|nutrition*|groceries|shopping list|menu
     essen|esse|lebensmittel*|ernähr*|frühstück*|abendessen|mittagessen|rezepte?|kochen|quellen?|nahrung(smittel)?|eisenreich*`),
   cause: phrases(`
-    why (is|are|was|were|has|have|did|would|might|could|does|do|s)(?! ~ (matter|important|care|need|measure|test|check|useful|relevant|bad for|good for|dangerous|a problem))|^why( so \\w+| though| is that)?$|why (my|so)|whys|how come|caus(e|es|ed|ing)|reasons?|what (made|makes|drives|is driving|is behind|explains|could explain)|whats (driving|behind)|genetic|hereditary|inherited
+    why (is|are|was|were|has|have|did|would|might|could|does|do|s)(?! ~ (called|known as|matter|important|care|need|measure|test|check|useful|relevant|bad for|good for|dangerous|a problem))|^why( so \\w+| though| is that)?$|why (my|so)|whys|how come|caus(e|es|ed|ing)|reasons?|what (made|makes|drives|is driving|is behind|explains|could explain)|whats (driving|behind)|genetic|hereditary|inherited
     (warum|wieso|weshalb)(?! ~ (wichtig|relevant|gemessen|misst|brauch*|interessieren|gefährlich))|woran liegt|woher kommt|ursachen?|grund|gründe|erblich`),
   influence: phrases(`
     affect*|influenc*|impact*|effects? (of|on)|interfer*|skew*|distort*|throw off|mess with|(linked|related|connected|due) to|related|connection|correlat*|relationship|link between|should i (add|try|have|cut|avoid|switch|drink|give up|skip)|(good|bad|ok|okay|safe) for
@@ -40,7 +40,7 @@ export const CUES = {
     (normal|reference|healthy|optimal|ideal|target|good|recommended|safe) (\\w+ ){0,2}(ranges?|bands?)|(what|whats) (is |are |would be |counts as )?(an? |the )?(normal|healthy|optimal|ideal|good|target)|the range|ranges? for|targets?|should ~ be$|supposed to be|aim(ing)? for|cut ?off|threshold|(upper|lower) limit|how (far|close)|how much (too|over|above|below|under)
     normwert*|normalwert*|(norm|normal|referenz|ziel)bereich (für|von|bei*)|der (norm|referenz)bereich|grenzwert*|zielwert*|sollwert*|referenzwert*|sollte ~ (sein|liegen)|was (ist|wäre) (normal|optimal|ideal)|wie weit`),
   explain: phrases(`
-    matters?|important|importance|care about|point of|purpose|role|function of|mean(s|ing)?(?! (cell|corp|plate|of))|explain*|stand for|tell (you|us|me that)|tells?(?! me)|tell me (more|about(?! my))|(what|wat) (does|do) (?!i )~ (do|measure|show|indicate|tell|say)|(what|whats) ~ (for|about)$|used for|good for$|difference between|big deal|so what|eli5|defin*|understand|interpret*|significan(ce)|why (do|should|would) (i|we|you|they)|why ~ (bad|dangerous|a problem|useful|needed)|risks? of|what happens (if|when)|more info*|information|symptoms|consequences
+    matters?|called|known as|important|importance|care about|point of|purpose|role|function of|mean(s|ing)?(?! (cell|corp|plate|of))|explain*|stand for|tell (you|us|me that)|tells?(?! me)|tell me (more|about(?! my))|(what|wat) (does|do) (?!i )~ (do|measure|show|indicate|tell|say)|(what|whats) ~ (for|about)$|used for|good for$|difference between|big deal|so what|eli5|defin*|understand|interpret*|significan(ce)|why (do|should|would) (i|we|you|they)|why ~ (bad|dangerous|a problem|useful|needed)|risks? of|what happens (if|when)|more info*|information|symptoms|consequences
     wichtig|wofür|wozu|bedeut*|erklär*|was (macht|misst|zeigt|sagt|heißt)|aufgabe|unterschied zwischen|aussage*|rolle`),
   definition: phrases(
     '^((so|and|ok|but|hey|hi|sorry|und) )?(what (exactly |even |actually |the hell |on earth )?(is|are)|whats|was (genau |eigentlich )?(ist|sind))(?! ~ (my|mine|mein*|bei mir|latest|last|current|level|value|number|result|reading))'
@@ -63,7 +63,7 @@ export const CUES = {
     'how (many|often) (of |of the |of my )?(\\w+ ){0,2}(days|nights|times)|how often|number of (days|nights)|(which|what|any) (days|nights)|every (day|night)|wie (viele?n?) (tagen?|nächten?|mal)|wie oft|welchen? (tagen?|nächten?)'
   ),
   list: phrases(
-    'list|all (of )?(my|the)|every|each|history|timeline|day by day|night by night|breakdown|over the years|alle|allen|jede[nrm]?|historie|auflisten'
+    'list|all (of )?(my|the|three|3|four|past|previous|results|values|tests)|ever (been )?(high|low|normal|ok|elevated)|across|so far|every|each|history|timeline|day by day|night by night|breakdown|over the years|alle|allen|jede[nrm]?|historie|auflisten'
   ),
   trend: phrases(`
     trend*|chang*|over time|progress*|develop*|evolv*|moved?|moving|movement|shift(ed)?|trajectory|(wrong |right )?direction|(wrong|right) way|(falsche|richtige) richtung|heading|track(ing|ed)|since|than (before|last|it|my|the|in|a|usual|normal)|compared? (to|with)|vs (last|the|my|before|first|previous)|then (and|vs) now|stable|steady|same as|differen(t|ce)|delta|year (over|on) year|happen(ed|ing)
@@ -91,7 +91,7 @@ export const CUES = {
   ),
   results: phrases(RESULTS),
   tests: phrases(
-    'when (was|were|did|is) ~ (test*|draw*|bloods?|bloodwork|measured|checked|taken)|how many (blood )?(tests|draws|markers|times)|how (long ago|old|recent) ~ (test|results?|draw|that)|date of|test dates|(what|which) ~ (been |was |were )(tested|measured)|wann (war|wurde|habe) ~ (test|bluttest|blutabnahme|gemessen|getestet|blut)|wie viele (blut)?tests'
+    'when (was|were|did|is) ~ (test*|draw*|bloods?|bloodwork|measured|checked|taken)|how many (blood )?(tests|draws|times)|how many markers (were|was|have|did)|how (long ago|old|recent) ~ (test|results?|draw|that)|date of|test dates|(what|which) ~ (been |was |were )(tested|measured)|wann (war|wurde|habe) ~ (test|bluttest|blutabnahme|gemessen|getestet|blut)|wie viele (blut)?tests'
   ),
   plan: phrases(
     `(my|todays|the|mein*) (\\w+ )?(plan|journey|actions|key results|schedule|programme|program|agenda|tasks)|(do|doing|planned|on|train|scheduled|session|workout) (for )?(today|tomorrow)|check ?in|adherence|on track|which week|what week|focus (domain|area)|my mood|heute (an|tun|machen|dran|geplant|trainieren)|steht (heute|morgen)|trainingsplan|tagesplan`

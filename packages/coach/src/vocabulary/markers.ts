@@ -19,7 +19,7 @@ export const LAY_NAMES: Partial<Record<SeriesCode, string>> = {
   HGB: 'hemoglobin, hb, hgb, hämoglobin, blutfarbstoff, oxygen carrying protein',
   RBC: 'rbc, red cells, red blood cells, red blood cell count, red blood count, erythrocytes, erythrozyten, rote blutkörperchen, roten blutkörperchen, erys',
   HCT: 'hematocrit, hct, hkt, hämatokrit',
-  MCV: 'red cell size, red blood cell size, size of my red cells, size of my red blood cells, cell size, mean corpuscular volume, cell volume',
+  MCV: 'red cell size, big are my red blood cells, big are my red cells, red blood cell size, size of my red cells, size of my red blood cells, cell size, mean corpuscular volume, cell volume',
   PLT: 'platelet, plt, plts, thrombocytes, clotting cells, thrombozyten, thrombos, blutplättchen',
   WBC: 'wbc, wbcs, wcc, white cells, white cell, white count, white blood cells, white blood cell, white blood count, immune cells, leukocytes, leucocytes, leukozyten, leukos, weiße blutkörperchen, weißen blutkörperchen',
   NEUT_ABS: 'neutrophil, neutrophile',
