@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 
+import { addDays } from '../packages/core/src/dates';
 import { expectAccessible, press, screenshot, see, setUpApp, shown, type } from './support';
 import { result } from '../apps/server/src/__tests__/fixtures';
 
@@ -144,6 +145,12 @@ it('puts a critical value first, keeps what it cannot interpret, and deletes a t
   ).toContain('Critically high');
   await expectAccessible(page, 'test-critical');
 
+  await press(page, /^Potassium, 6.8/);
+  await see(page, 'Your first result');
+  expect(await page.getByRole('heading', { name: 'Related actions' }).count()).toBe(0);
+  await screenshot(page, 'marker-critical');
+  await press(page, 'Back');
+
   await press(page, /^About this draw/);
   await press(page, 'Taking biotin', 'switch');
   await press(page, 'Save');
@@ -189,6 +196,24 @@ it('compares year over year, and any two tests', async () => {
   await press(page, /^10 Jan 2025/);
   await see(page, 'Side by side');
   await page.getByRole('button', { name: /from 5.2 mmol\/L, High, to 3.4/ }).waitFor();
+});
+
+it('reaches every test of a long history, and explains an untested marker', async () => {
+  const tests = Array.from({ length: 30 }, (_, index) => [
+    addDays('2019-01-01', index * index * 3),
+    [ldl(3 + (index % 7) / 5), result('PSA', 0.4, 'µg/L')],
+  ]);
+  const page = await app.openAs((await memberWith(tests)).member, '/app/markers/LDL');
+  await see(page, 'All 30 results');
+  await screenshot(page, 'marker-long');
+  await page.goto('/app/markers/TSH');
+  await see(page, 'Not tested yet');
+  await screenshot(page, 'marker-untested');
+  await page.goto('/app/body');
+  await see(page, 'No range applies to PSA');
+  await press(page, 'All 30 tests');
+  await see(page, '9 Jun 2025');
+  await expectAccessible(page, 'tests');
 });
 
 it('takes habits and wearable days by hand', async () => {

@@ -27,7 +27,7 @@ export function scaleAmounts(amounts: number[], top: number, bottom: number): Va
   const rough = (to - from) / 5;
   const magnitude = 10 ** Math.floor(Math.log10(rough));
   const step = magnitude * ([1, 2, 5].find(size => size * magnitude >= rough) ?? 10);
-  const firstTick = Math.ceil(from / step);
+  const firstTick = Math.ceil((least < 0 ? from : Math.max(0, from)) / step);
   return {
     y: amount =>
       Math.min(bottom, Math.max(0, bottom - ((amount - from) / (to - from)) * (bottom - top))),
