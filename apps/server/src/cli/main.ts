@@ -1,5 +1,6 @@
 import { Command, Option } from 'commander';
 
+import type { ReadCommandOptions } from './read';
 import type { StaffOptions } from './staff';
 
 // Each command loads its own code, so that none waits for another's libraries.
@@ -9,6 +10,16 @@ program
   .command('serve')
   .description('serve the API, the app and the consoles')
   .action(async () => (await import('./serve')).serve());
+
+program
+  .command('read')
+  .description('print the results of one lab report; a locked PDF takes VENA_PDF_PASSWORD')
+  .argument('<file...>', 'PDF, picture or CSV files: the pages of the report')
+  .option('--json', 'print JSON instead of a table')
+  .option('--country <code>', 'such as US or DE, to settle a date that reads both ways')
+  .action(async (files: string[], options: ReadCommandOptions) =>
+    (await import('./read')).printReport(files, options)
+  );
 
 program
   .command('staff')
