@@ -2,6 +2,7 @@ import type { Profile } from '../account';
 import type { Day } from '../dates';
 import type { DoctorThread } from '../doctor';
 import type { Habit } from '../habits';
+import type { CycleView } from '../journey';
 import type { InterpretedTest } from '../results';
 import type { WearableDay } from '../wearables';
 
@@ -24,4 +25,6 @@ export interface MemberRecord {
   memories: Memory[];
   /** Letters from doctors. Only the coach loads them. */
   letters?: DoctorThread[];
+  /** The latest Journey cycle. Only the coach loads it. */
+  journey?: CycleView | null;
 }

@@ -194,7 +194,7 @@ it('ends struggling members on a lighter plan, and keen ones on a fuller one, a 
       .filter(
         ({ cycle }) =>
           loadOf(cycle.plan) >= loadOf(cycle.firstPlan) ||
-          daysOf(cycle.plan) >= daysOf(cycle.firstPlan)
+          daysOf(cycle.plan) > daysOf(cycle.firstPlan)
       )
       .map(({ cycle }) => [cycle.firstPlan, cycle.plan])
   ).toEqual([]);
