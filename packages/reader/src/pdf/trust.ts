@@ -3,6 +3,7 @@ import type { Box, Page, Word } from '../page';
 import type { TextLayer } from './document';
 
 const MIN_WORDS = 3;
+const MIN_LETTERS = 120;
 const MIN_WORDS_OVER_BACKGROUND = 8;
 const MIN_SCAN_SHARE = 0.1;
 const UNMAPPED = /[\p{Cc}\p{Co}\p{Cn}\uFFFD]/u;
@@ -11,11 +12,12 @@ const UNMAPPED = /[\p{Cc}\p{Co}\p{Cn}\uFFFD]/u;
 function isGarbage(words: Word[]): boolean {
   const texts = words.map(word => word.text);
   if (texts.filter(text => UNMAPPED.test(text)).length > texts.length * 0.15) return true;
-  const long = texts.filter(text => text.length >= 4 && /\p{L}.*\p{L}/u.test(text));
-  const isWordLike = (text: string): boolean =>
-    /(?:^|\P{L})(?:\p{Lu}?\p{Ll}{3,}|\p{Lu}{3,})(?:$|\P{L})/u.test(text) && /[aeiou]/i.test(text);
-  const latin = long.filter(text => /\p{Script=Latin}/u.test(text));
-  return latin.length >= 10 && latin.filter(isWordLike).length < latin.length * 0.45;
+  // A third or more of the letters of real words are vowels, in every language that is read.
+  const letters = texts
+    .filter(text => /\p{Script=Latin}.{3,}\p{Script=Latin}/u.test(text))
+    .join('');
+  const count = (pattern: RegExp): number => letters.match(pattern)?.length ?? 0;
+  return letters.length >= MIN_LETTERS && count(/[aeiouy]/gi) < count(/\p{Script=Latin}/gu) * 0.25;
 }
 
 /** A letterhead has the report's text across its middle; a scan has at most a stamp along its edges. */
