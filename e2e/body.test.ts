@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { addDays } from '../packages/core/src/dates';
+import { addDays, formatDay } from '../packages/core/src/dates';
 import { expectAccessible, press, screenshot, see, setUpApp, shown, type } from './support';
 import { result } from '../apps/server/src/__tests__/fixtures';
 
@@ -212,7 +212,7 @@ it('reaches every test of a long history, and explains an untested marker', asyn
   await page.goto('/app/body');
   await see(page, 'No range applies to PSA');
   await press(page, 'All 30 tests');
-  await see(page, '9 Jun 2025');
+  await see(page, formatDay(tests[25][0]));
   await expectAccessible(page, 'tests');
 });
 

@@ -129,10 +129,11 @@ function isTrough(spots: Spot[], index: number): boolean {
 }
 
 export function Trace({ spots, chosen }: { spots: Spot[]; chosen: number }): ReactNode {
+  // Among many points, a label could be taken for its neighbour's.
   const labelled = thinLabels(
     spots.map(spot => spot.x),
     chosen,
-    38
+    spots.length > 8 ? Infinity : 38
   );
   const line = {
     d: tracePath(spots),
