@@ -130,7 +130,7 @@ const YIELDING: Operation[] = [
   'tests',
 ];
 const WANTS_SUGGESTIONS = phrases(
-  'what|which|suggest*|recommend*|ideas?|best|good (?:sources?|options?)|give me|plan|sources?|was|welche*|vorschl*'
+  'what|which|suggest*|recommend*|ideas?|best|good (?:sources?|options?)|give me|plan|routine|program*|sources?|foods?|quellen?|was|welche*|vorschl*'
 );
 const BROAD_TOPICS = [
   'activity',
@@ -146,7 +146,11 @@ function prefersTopic(composer: Composer, question: Question): boolean {
   const { operation, text, markers, metrics } = question;
   if (markers.length + metrics.length || !YIELDING.includes(operation)) return false;
   const topic = findTopic(text.split(' '));
-  if (!topic) return false;
+  if (
+    !topic ||
+    (topic.id === 'ranges' && !/\b(?:difference|unterschied|mean|what is an?)\b/.test(text))
+  )
+    return false;
   const suggests =
     WANTS_SUGGESTIONS.test(text) &&
     !/\b(?:how (?:much|many|often)|wie viel|before|after|vor|nach)\b/.test(text);
@@ -250,6 +254,10 @@ function acknowledge(
   );
 }
 
+/** Makes a request of a message that states a fact and asks no question. */
+const REQUEST = phrases(
+  'need|ideas?|sources?|options|help|please|tips?|advice|suggest*|recommend*|looking for|want|going to|thinking|gives me|side effects?|ran out|brauche|suche|bitte|tipps?|möchte|will'
+);
 const MAX_SUMMARIES = 20;
 const MAX_MEMORIES = 100;
 
@@ -271,11 +279,10 @@ export function answer({ text, member, recentTurns }: CoachRequest): CoachReply 
   const update = full ? { ...found, kept: [], stated: [], replaced: [] } : found;
   const told = found.stated.length + update.dropped.length > 0 || update.askedToForget;
   const questions = parseQuestions(text, recentTurns, member.today).filter(
-    ({ operation, asked }) =>
+    ({ operation, asked, text: words }) =>
       operation === 'starving' ||
       !told ||
-      (!update.askedToForget &&
-        (asked || (operation === 'medicine' && !found.stated.length) || operation === 'symptom'))
+      (!update.askedToForget && (asked || REQUEST.test(words) || operation === 'symptom'))
   );
   const substantial = questions.filter(
     ({ operation }) => !['thanks', 'greeting', 'general', 'offTopic'].includes(operation)

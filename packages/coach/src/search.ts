@@ -30,11 +30,23 @@ const index = new MiniSearch<Topic>({
 });
 index.addAll(TOPICS);
 
+const DRAW =
+  /\b(?:tests?|draws?|bloods?|bloodwork|labs?|appointment|blutabnahme|bluttest|nuechtern)\b/;
+
+/** These topics join two subjects, and fit only a question that names the second too. */
+const NEEDS: Partial<Record<string, RegExp>> = {
+  'fasting-draw': DRAW,
+  'training-draw': DRAW,
+  'training-food': /\b(?:eat\w*|fuel\w*|food|fasted|stomach|gels?|meal|essen)\b/,
+};
+
 const MAX_QUERY_WORDS = 60;
 
 /** The general answer that best fits these words, if one of them is a telling keyword of it. */
 export function findTopic(words: string[]): Topic | undefined {
-  const hit = index.search(words.slice(-MAX_QUERY_WORDS).join(' ')).find(({ match }) => {
+  const query = words.slice(-MAX_QUERY_WORDS).join(' ');
+  const hit = index.search(query).find(({ id, match }) => {
+    if (NEEDS[String(id)]?.test(query) === false) return false;
     const keywords = Object.keys(match).filter(word => match[word]?.includes('keywords'));
     return keywords.length >= 2 || keywords.some(word => !WEAK.has(word) && !/^\d$/.test(word));
   });

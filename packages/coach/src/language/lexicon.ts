@@ -3,6 +3,7 @@ import { MARKERS, SERIES_CODES, type SeriesCode } from '@vena/core/markers';
 import { WEARABLE_METRICS, type WearableMetric } from '@vena/core/wearables';
 
 import { normalise, phrases, toWords } from './text';
+import { DESCRIPTIONS } from '../vocabulary/hints';
 import { LAY_NAMES, METRIC_NAMES, PANELS, UNTRACKED } from '../vocabulary/markers';
 
 /** One marker, or a word such as "thyroid" that stands for several. */
@@ -53,13 +54,15 @@ for (const series of SERIES_CODES.filter(code => !/RATIO|LPA_MASS/.test(code))) 
 }
 
 export const SUBJECT_WORDS = new Set([...ENTRIES.keys()].flatMap(toWords));
+/** The words that name a subject by themselves. */
+export const SUBJECT_NAMES = new Set([...ENTRIES.keys()].filter(name => !name.includes(' ')));
 const LONGEST_NAME = 6;
 
 /** Everyday uses of words that are also subjects. */
 const OTHER_SENSES = phrases(
   `
   (wie|jahre|zu) alt|(next|what|which|first|practical|concrete|simple|nächsten?) steps?(?! (count|did|have|total|average))|steps? (to|i can|can i|should i|by step)(?! date)|(eat|eating|beef|chicken) liver|leber essen
-  chat ?gpt|(a|hot cross|burger) bun|(?<=a )(good|bad) one|vitamin a(?= (day|lot|good))|sleeping (pills?|tablets?)|sleep apno?ea
+  chat ?gpt|(a|hot cross|burger) bun|(?<=a )(good|bad) one|vitamin a(?= (day|lot|good))|(thyroid|cholesterol|blood pressure|sleeping|sleep) (med*|pills?|tablets?|drugs?)|(schilddrüsen|blutdruck|schlaf) tablette*|sleep apno?ea
 `,
   'g'
 );
@@ -84,7 +87,10 @@ export function findSubjects(text: string): Subjects {
     else rest.push(...(words[at]?.split('_') ?? []));
     at += length || 1;
   }
-  const entries = [...found];
+  const described = DESCRIPTIONS.flatMap(
+    ([name, description]) => (description.test(text) && ENTRIES.get(name)) || []
+  );
+  const entries = found.size ? [...found] : described;
   return {
     markers: entries.flatMap(entry => ('marker' in entry ? entry.marker : [])),
     metrics: entries.flatMap(entry => ('metric' in entry ? entry.metric : [])),

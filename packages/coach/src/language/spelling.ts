@@ -2,7 +2,7 @@ import { distance } from 'fastest-levenshtein';
 
 import { MARKER_TEXTS, TOPICS } from '@vena/core/content';
 
-import { SUBJECT_WORDS } from './lexicon';
+import { SUBJECT_NAMES, SUBJECT_WORDS } from './lexicon';
 import { normalise, toWords } from './text';
 import { CUES, FILLERS } from '../vocabulary/cues';
 import { SYMPTOMS } from '../vocabulary/symptoms';
@@ -13,12 +13,15 @@ const KEY_WORDS = toWords(`
   results range normal abnormal flagged worried worry anything supplement supplements retest yesterday night nights week weeks month months first previous last latest
   should important matter explain remember tired exhausted exercise workout workouts deficient percent doctor medication statin allergic allergy pregnant vegan vegetarian
   caffeine coffee alcohol protein fasting summary summarise ratio foods energy between
+  vitamin blood sugar white heart resting variability sunshine schlechtes blutkoerperchen
   durchschnitt entwickelt veraendert verbessern auffaellig gestern woche letzten wichtig schwanger allergisch
 `);
 
 /** Real words that sit one slip away from a word of ours. */
 const LOOK_ALIKES = `
-  tried tires tiered lived lives livery sliver stops steeps steep slept sleet asleep purse plus pules waked walker talked trending tend rang ranger orange rage ranged
+  chlorine chopper cooper copier create electrodes electrolysis float heartbreak hearty inflated inflation magnetism mediation mouths precious renting seen seep sweeps tied tire transferred transferring walled wore
+  allergie bester cortison frist mutter salats schaf schafe schatten schlitten schlaefe schwager sept thrombose folgte gefangen gelangen kreativen letztem letztes loest niesen proaktiv schief schlagen schlau schrieben schwitzen selben selten
+  stain stains tried tires tiered lived lives livery sliver stops steeps steep slept sleet asleep purse plus pules waked walker talked trending tend rang ranger orange rage ranged
   angel chance charge changes charged batter bitter butter letter worst words horse lover lowers lowered raised rise praise fist firs fits lats least lash eight knight nigh mouth moth weak
   shoulder mater master matte station satin stating static starting resent retreat rest resets resting latent fating feasting lasting casting floods fools goods vega vegas coffees
   creating creative creatine kreatin creation insult insulting irony irons ion icon counter country court stored stories storage store sugary serious series rental plates planet
@@ -38,10 +41,14 @@ const KNOWN = new Set([
   ),
 ]);
 
+function initialOf(word: string): string {
+  return word.charAt(0).replace('k', 'c');
+}
+
 const TARGETS = new Map<string, string[]>();
-for (const word of new Set([...SUBJECT_WORDS, ...KEY_WORDS])) {
+for (const word of new Set([...SUBJECT_NAMES, ...KEY_WORDS])) {
   if (/^[a-z]{4,}$/.test(word))
-    TARGETS.set(word.charAt(0), [...(TARGETS.get(word.charAt(0)) ?? []), word]);
+    TARGETS.set(initialOf(word), [...(TARGETS.get(initialOf(word)) ?? []), word]);
 }
 
 function isSwap(typed: string, word: string): boolean {
@@ -58,8 +65,9 @@ function countSlips(typed: string, word: string): number {
   const slips = distance(typed, word);
   if (word.length <= 5)
     return slips === 1 && word.length === 5 && typed.length !== 5 ? 1 : Infinity;
-  const allowed = word.length >= 11 ? 3 : word.length >= 8 ? 2 : 1;
-  return slips <= (SUBJECT_WORDS.has(word) ? allowed : Math.min(allowed, word.length >= 10 ? 2 : 1))
+  const allowed =
+    word.length >= 12 ? 3 : word.length >= 9 || word === 'ferritin' || word === 'platelet' ? 2 : 1;
+  return slips <= (SUBJECT_NAMES.has(word) ? allowed : Math.min(allowed, word.length >= 11 ? 2 : 1))
     ? slips
     : Infinity;
 }
@@ -67,7 +75,7 @@ function countSlips(typed: string, word: string): number {
 function correctWord(typed: string): string {
   if (typed.length < 4 || KNOWN.has(typed) || /[^a-z]/.test(typed)) return typed;
   let best = { word: typed, slips: Infinity };
-  for (const word of TARGETS.get(typed.charAt(0)) ?? []) {
+  for (const word of TARGETS.get(initialOf(typed)) ?? []) {
     const slips = countSlips(typed, word);
     if (slips < best.slips) best = { word, slips };
   }

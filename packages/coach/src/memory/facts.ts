@@ -76,11 +76,14 @@ const ALLERGIC_TO = phrases(
 const ALLERGY = phrases(
   '(?<before>(?:\\w+ (?:and|und) )?\\w+?) ?(?:allerg*|intoleran*|unverträglich*)'
 );
+const REACTION = phrases(
+  '(?<before>(?:\\w+ ){0,4}\\w+) (?:sends? me to (?:the )?(?:hospital|er)|(?:could|would|can|will) kill me|gives? me (?:hives|a rash|anaphylaxis|a reaction)|makes? my (?:throat|lips|face|tongue) (?:swell|close|itch)*)|(?:epi ?pen for|react (?:badly )?to) (?<amid>.+)'
+);
 const END_OF_LIST =
   / (?:so|but|what|which|since|because|please|just|though|btw|by the way|und ich|and (?:i|im|my|have|it))\b.*/;
 
 const findAllergies: Finder = clause => {
-  const match = ALLERGIC_TO.exec(clause) ?? ALLERGY.exec(clause);
+  const match = ALLERGIC_TO.exec(clause) ?? ALLERGY.exec(clause) ?? REACTION.exec(clause);
   if (!match) return [];
   const { after, before, amid, german } = match.groups ?? {};
   const object = (after ?? amid ?? german ?? before ?? '').replace(END_OF_LIST, '');
@@ -127,7 +130,7 @@ const findAvoided: Finder = clause => {
 };
 
 const HURT = phrases(
-  'injur*|tore|torn|tear|sprain*|strain*|twist*|rolled|broke|broken|fractur*|ruptur*|pulled|hurt*|bad|dodgy|wrecked|busted|blew|messed up|sore|pain*|ach(?:e|es|ing|y)|killing me|surgery|operat*|replacement|reconstruct*|arthritis|tend[io]nitis|tendinopathy|slipped|herniated|dislocat*|frozen|problems?|issues?|trouble|splints|fasciitis|sciatica|runners|tennis|\\w*(?:verletz|schmerz|gerissen|riss|gebrochen|verstaucht|kaputt|operiert|vorfall|problem|arthrose)*|tut weh|op'
+  'injur*|damaged?|hyperextend*|tweaked|buggered|knackered|done in|did (?:my \\w+ in|something to)|shot|swollen|gives? (?:way|out)|acting up|playing up|flar*|bum|weak|in a (?:cast|brace|sling|boot)|crutches|rehab*|verdreht|gezerrt|umgeknickt|entzündet|geprellt|lädiert|zwickt|tore|torn|tear|sprain*|strain*|twist*|rolled|broke|broken|fractur*|ruptur*|pulled|hurt*|bad|dodgy|wrecked|busted|blew|messed up|sore|pain*|ach(?:e|es|ing|y)|killing me|surgery|operat*|replacement|reconstruct*|arthritis|tend[io]nitis|tendinopathy|slipped|herniated|dislocat*|frozen|problems?|issues?|trouble|splints|fasciitis|sciatica|runners|tennis|\\w*(?:verletz|schmerz|gerissen|riss|gebrochen|verstaucht|kaputt|operiert|vorfall|problem|arthrose)*|tut weh|op'
 );
 const HEALED = phrases(
   'healed|recovered|(?:is|feels?) (?:all |much |totally )?(?:fine|better|ok|okay|good)|(?:pain|injury) is gone|no longer hurts?|doesnt hurt any ?more|pain free|verheilt|ausgeheilt|wieder (?:gut|fit|in ordnung|ok)'
@@ -191,7 +194,7 @@ const findIntake: Finder = (clause, today) => {
           factAt(match, `Takes ${thing}${since}.`, `Takes ${thing}\\b`, Boolean(stopped))
         );
   }
-  const own = OWN_MEDICINE.exec(clause);
+  const own = /\b(?:thinking|leftover|borrow)/.test(clause) ? null : OWN_MEDICINE.exec(clause);
   const named = own ? findMedicines(clause.slice(own.index).split(' ').slice(0, 4).join(' ')) : [];
   return own ? named.map(thing => factAt(own, `Takes ${thing}.`, `Takes ${thing}\\b`)) : [];
 };

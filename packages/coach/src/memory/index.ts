@@ -56,6 +56,8 @@ function isOwn({ at, words }: Fact, clause: string, before: string, asked: boole
   const someoneElse = lastIndexOf(SOMEONE_ELSE, lead);
   const selfAt = [...lead.matchAll(/\b(?:i|im|ive|ich|me)\b/g)].at(-1)?.index ?? -1;
   if (someoneElse >= 0 && selfAt < someoneElse) return false;
+  if (/^(?:my|meine?n?) $/.test(words) && lastIndexOf(SOMEONE_ELSE, clause.slice(at, at + 25)) >= 0)
+    return false;
   const ownedInPassing =
     /\b(?:as an?|with my|given my|for my|because of my|my \w+ (?:allergy|injury)|als|mit meine\w*|wegen meine\w*)\b/.test(
       `${upTo} ${toWords(clause.slice(upTo.length)).slice(0, 2).join(' ')}`

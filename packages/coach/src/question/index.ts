@@ -9,7 +9,7 @@ import {
   readOtherOperation,
   type Parsed,
 } from './operation';
-import { findDraws, findPeriods } from './period';
+import { findDraws, findPeriods, stepBack } from './period';
 import { findWantedUnit } from './quantity';
 import type { Operation, Question } from './types';
 import { findSubjects, type Subjects } from '../language/lexicon';
@@ -18,6 +18,7 @@ import { phrases, toWords } from '../language/text';
 import { findTopic } from '../search';
 import type { Turn } from '../types';
 import { CUES, FILLERS } from '../vocabulary/cues';
+import { MARKER_HINTS, OTHER_HINTS } from '../vocabulary/hints';
 import { findSymptoms } from '../vocabulary/symptoms';
 
 export { hasCue } from './operation';
@@ -35,10 +36,27 @@ const EVERY_CUE = Object.entries(CUES)
   .filter(([name]) => !['offTopic', 'illness', 'workout', 'profile'].includes(name))
   .map(([, cue]) => new RegExp(cue.source, 'g'));
 
-/** How many words are neither a subject, a cue nor a filler: a sign of some other subject. */
-function countStrangers({ rest, text }: Parsed): number {
-  const cued = new Set(EVERY_CUE.flatMap(cue => text.match(cue) ?? []).flatMap(toWords));
-  return rest.filter(word => !FILLERS.has(word) && !cued.has(word) && !/[\d/]/.test(word)).length;
+const EVERY_HINT = [...OTHER_HINTS, ...MARKER_HINTS].map(
+  ([, hint]) => new RegExp(hint.source, 'g')
+);
+
+/** The words that are neither a subject, a cue nor a filler: a sign of some other subject. */
+function findStrangers({ rest, text }: Parsed): string[] {
+  const cued = new Set(
+    [...EVERY_CUE, ...EVERY_HINT].flatMap(cue => text.match(cue) ?? []).flatMap(toWords)
+  );
+  return rest.filter(word => !FILLERS.has(word) && !cued.has(word) && !/[\d/]/.test(word));
+}
+
+function isAboutSomethingElse(parsed: Parsed, operation: Operation | null): boolean {
+  const strangers = findStrangers(parsed);
+  const nouns = strangers.filter(word =>
+    new RegExp(`\\b(?:my|an?|the|mein\\w*|ein\\w*|de[nrm]|die) (?:\\w+ )?${word}\\b`).test(
+      parsed.text
+    )
+  );
+  if (operation === 'advice' || operation === 'good') return strangers.length > 0;
+  return strangers.length > 2 || (nouns.length > 0 && !hasCue(parsed.text, 'everything'));
 }
 
 const ABOUT_ALL = phrases(
@@ -90,7 +108,7 @@ function leansOnEarlier(parsed: Parsed, near: boolean): boolean {
   if (near) return true;
   if (hasCue(text, 'workout') && !hasCue(text, 'pointer', 'influence', 'continuation'))
     return false;
-  const strangers = countStrangers(parsed);
+  const strangers = findStrangers(parsed).length;
   if (!strangers) return true;
   if (hasCue(text, 'influence', 'cause') && hasCue(text, 'pointer')) return true;
   if (findSymptoms(text).length || findTopic(parsed.rest))
@@ -103,14 +121,38 @@ function leansOnEarlier(parsed: Parsed, near: boolean): boolean {
   );
 }
 
+const EVERYDAY_WORDS = [
+  'iron',
+  'liver',
+  'kidney',
+  'sodium',
+  'calcium',
+  'zinc',
+  'magnesium',
+  'potassium',
+  'ALT',
+  'AST',
+  'glucose',
+  'electrolytes',
+];
+
+/** "Sleep" and "iron" are also said of laptops and shirts. "Ferritin" and "my sleep" are not. */
+function isAboutOwnBody({ text, markers }: Parsed): boolean {
+  if (
+    markers.some(({ label }) => !EVERYDAY_WORDS.includes(label)) &&
+    !/\b(?:dog|cat|hund|katze|poem|gedicht|song|joke)/.test(text)
+  )
+    return true;
+  const owned = [...text.matchAll(/\b(?:my|mein\w*|did i|have i|do i|am i) \w+(?: \w+)?/g)];
+  return (
+    owned.some(([words]) => hasSubject(findSubjects(words)) && !hasCue(words, 'offTopic')) &&
+    !/\biron (?:a|an|the|my)\b/.test(text)
+  );
+}
+
 function readSubjectOperation(parsed: Parsed): Operation | null {
   const { text, markers, metrics } = parsed;
-  if (
-    hasCue(text, 'offTopic') &&
-    !hasCue(text, 'results', 'verdict') &&
-    !/\b(?:my|mein\w*)\b/.test(text.replace(CUES.offTopic, ''))
-  )
-    return 'offTopic';
+  if (hasCue(text, 'offTopic') && !isAboutOwnBody(parsed)) return 'offTopic';
   const operation = markers.length ? readMarkerOperation(parsed) : readMetricOperation(parsed);
   const linked =
     operation === null ||
@@ -138,7 +180,7 @@ function parseClause({ ask: text, context, asked }: Clause, today: Day): Parsed 
 function repeatFor(parsed: Parsed, earlier: Question): Question {
   const sameKind = parsed.markers.length > 0 === earlier.markers.length > 0;
   const timed = parsed.periods.length + parsed.draws.length > 0;
-  if (!sameKind) return { ...parsed, operation: 'value' };
+  if (!sameKind) return { ...parsed, operation: earlier.operation === 'trend' ? 'trend' : 'value' };
   return {
     ...parsed,
     operation:
@@ -153,6 +195,16 @@ function repeatFor(parsed: Parsed, earlier: Question): Question {
 
 function followUp(parsed: Parsed, earlier: Question): Question {
   const inherited = withSubjects(parsed, earlier);
+  const [period] = earlier.periods;
+  if (
+    period &&
+    earlier.metrics.length &&
+    /\b(?:day|night|one|tag|nacht) (?:before|davor|vorher)(?! (?:yesterday|last))|^(?:and|und) (?:before that|davor)/.test(
+      parsed.text
+    )
+  ) {
+    return { ...earlier, text: parsed.text, periods: [stepBack(period)] };
+  }
   const operation = readSubjectOperation(inherited);
   if (!operation) {
     const repeated = repeatFor(inherited, earlier);
@@ -181,6 +233,14 @@ function resolve(clause: Clause, earlier: Question | undefined, today: Day): Que
 
   if (hasSubject(parsed)) {
     const operation = readSubjectOperation(parsed);
+    if (
+      earlier?.metrics.join() === parsed.metrics.join() &&
+      parsed.metrics.length &&
+      !parsed.periods.length &&
+      toWords(clause.ask).length <= 3 &&
+      operation
+    )
+      return { ...parsed, periods: earlier.periods, operation };
     const joins = hasCue(clause.ask, 'continuation') || hasCue(clause.context, 'continuation');
     if (
       !operation &&
@@ -250,6 +310,7 @@ function resolve(clause: Clause, earlier: Question | undefined, today: Day): Que
     return { ...parsed, operation: earlier.operation };
   // "How do I fix my bike" has the form of a request for advice, but about something else.
   const vague: (Operation | null)[] = [
+    'overview',
     'advice',
     'flagged',
     'good',
@@ -261,9 +322,23 @@ function resolve(clause: Clause, earlier: Question | undefined, today: Day): Que
     vague.includes(operation) &&
     !hasCue(parsed.whole, 'results') &&
     !/\b(?:health|gesund)/.test(parsed.whole) &&
-    countStrangers(parsed) >
-      (operation === 'advice' || operation === 'good' || operation === 'changes' ? 0 : 2);
-  return { ...parsed, operation: strays || !operation ? 'general' : operation };
+    isAboutSomethingElse(parsed, operation);
+  if (operation && !strays) return { ...parsed, operation };
+  // A question about "my results" that fits no cue is best served by what stands out in them.
+  const aboutResults =
+    /\b(?:my|mein\w*|the|these|latest) (?:\w+ )?(?:results?|bloods?|bloodwork|labs|markers|numbers|values|report|werten?|blutbild|befund|ergebnis\w*)\b/.test(
+      parsed.whole
+    );
+  return {
+    ...parsed,
+    operation:
+      aboutResults &&
+      !findTopic(parsed.rest) &&
+      findStrangers(parsed).length <= 3 &&
+      !/\bblood (?!test|result|work|value|number|panel|say|show|look)\w/.test(parsed.whole)
+        ? 'overview'
+        : 'general',
+  };
 }
 
 const REMEMBERED_TURNS = 12;

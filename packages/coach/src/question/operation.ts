@@ -1,6 +1,7 @@
 import type { Operation, Question, SubjectOperation } from './types';
 import { phrases } from '../language/text';
 import { CUES, type Cue } from '../vocabulary/cues';
+import { MARKER_HINTS, METRIC_HINTS, OTHER_HINTS } from '../vocabulary/hints';
 import { ANY_MEDICINE, findMedicines } from '../vocabulary/medicines';
 import { findSymptoms } from '../vocabulary/symptoms';
 
@@ -14,12 +15,16 @@ function firstCue<Name extends Cue>(text: string, ...cues: Name[]): Name | null 
   return cues.find(cue => CUES[cue].test(text)) ?? null;
 }
 
+function readHint<Name>(hints: [Name, RegExp][], text: string): Name | null {
+  return hints.find(([, hint]) => hint.test(text))?.[0] ?? null;
+}
+
 function namesMedicine(text: string): boolean {
   return findMedicines(text).length > 0 || ANY_MEDICINE.test(text);
 }
 
 const WITHOUT_MEDICINE = phrases(
-  '(?:without|ohne|avoid*) (?:taking |going on |a |any |needing ){0,2}\\w+',
+  '(?:without|ohne|avoid*|besides|other than|apart from|außer|rather than|before) (?:taking |going on |a |any |needing ){0,2}\\w+',
   'g'
 );
 const INTENDS = phrases(
@@ -34,7 +39,8 @@ export function findGuard(parsed: Parsed, earlier: Question | undefined): Operat
   const hasSubject = markers.length + metrics.length > 0;
   const asked = text.replace(WITHOUT_MEDICINE, '');
   if (namesMedicine(asked)) {
-    const onlyMentioned = hasSubject && !hasCue(asked, 'medicineChange', 'influence', 'cause');
+    const onlyMentioned =
+      hasSubject && !hasCue(asked, 'medicineChange', 'influence', 'cause') && !INTENDS.test(asked);
     return onlyMentioned || (hasCue(asked, 'effect') && !hasCue(asked, 'medicineChange'))
       ? null
       : 'medicine';
@@ -85,12 +91,15 @@ export function readMarkerOperation({
   if (hasCue(text, 'cause') && !hasCue(text, 'advice')) return 'cause';
   if (
     hasCue(text, 'influence') &&
+    !/^(?:and )?(?:can|does|would|will|could) (?:food|diet|nutrition|exercise|eating|lifestyle|anything)\b/.test(
+      text
+    ) &&
     !/^(?:and )?(?:what|which|was|welche)\b(?! (?:affects|influences|impacts|beeinflusst))/.test(
       text
     )
   )
     return 'influence';
-  if (hasCue(text, 'advice', 'food')) return 'advice';
+  if (hasCue(text, 'advice', 'food') || (hasCue(text, 'workout') && !changed)) return 'advice';
   if (hasCue(text, 'range') && !changed) return 'range';
   if (unit && !changed && !hasCue(text, 'list', 'highest', 'lowest')) return 'value';
   if (
@@ -121,6 +130,19 @@ export function readMarkerOperation({
     !periods.length
   )
     return 'explain';
+  const hint = readHint(
+    MARKER_HINTS,
+    text.replace(
+      /\b(?:look\w*|know|ask\w*|tell me|curious|wondering|what|how) about\b|can i (?:see|get|have|check)|should i be/g,
+      ''
+    )
+  );
+  if (
+    hint &&
+    !(hint === 'explain' && /\b(?:my|mein\w*|mir)\b/.test(text)) &&
+    !(hint === 'trend' && draws.length + periods.length)
+  )
+    return hint;
   return hasCue(text, 'verdict') ? 'value' : null;
 }
 
@@ -137,18 +159,25 @@ export function readMetricOperation({ text, periods }: Parsed): SubjectOperation
   if (hasCue(text, 'influence')) return 'influence';
   const extreme = firstCue(text, 'highest', 'lowest', 'best', 'worst');
   if (
+    /\b(?:did|have|habe) (?:i|ich) (?:ever |je )?\w+ (?:over |more than )?\d+ ?(?:k|h|hours|steps|stunden|schritte)\b/.test(
+      text
+    ) &&
+    periods[0]?.from !== periods[0]?.to
+  )
+    return 'count';
+  if (
     hasCue(text, 'count') &&
     (!extreme || /\d/.test(text.replace(/\d+ (?:days|nights|weeks|tage\w*|wochen)/g, '')))
   )
     return 'count';
   if (extreme) return extreme;
-  if (hasCue(text, 'range')) return 'range';
+  if (hasCue(text, 'range') && !hasCue(text, 'average')) return 'range';
   if (hasCue(text, 'explain') && !periods.length && !hasCue(text, 'trend')) return 'explain';
   if (hasCue(text, 'trend') || periods.length > 1 || (hasCue(text, 'compare') && periods.length))
     return 'trend';
   const summary = firstCue(text, 'total', 'average', 'list');
   if (summary) return summary;
-  return hasCue(text, 'definition') && !periods.length ? 'explain' : null;
+  return hasCue(text, 'definition') && !periods.length ? 'explain' : readHint(METRIC_HINTS, text);
 }
 
 /** The operation of a clause that names no marker and no measure; null where it names none. */
@@ -182,5 +211,5 @@ export function readOtherOperation({ text, whole, draws, periods }: Parsed): Ope
   if (hasCue(text, 'flagged')) return 'flagged';
   if (hasCue(text, 'good')) return 'good';
   if (hasCue(text, 'overview')) return 'overview';
-  return changed ? 'changes' : null;
+  return readHint(OTHER_HINTS, text) ?? (changed ? 'changes' : null);
 }

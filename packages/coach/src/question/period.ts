@@ -1,5 +1,5 @@
 import { countOf } from '@vena/core/body';
-import { addDays, formatDay, isDay, type Day } from '@vena/core/dates';
+import { addDays, daysBetween, formatDay, isDay, type Day } from '@vena/core/dates';
 
 import { phrases } from '../language/text';
 
@@ -75,6 +75,13 @@ export function daysBefore({ from }: Pick<Period, 'from'>, days: number): Period
 
 function onDay(day: Day): Period {
   return { from: day, to: day, label: `on ${formatDay(day)}` };
+}
+
+/** The period of the same length that ends where this one starts. */
+export function stepBack(period: Period): Period {
+  return period.from === period.to
+    ? onDay(addDays(period.from, -1))
+    : daysBefore(period, daysBetween(period.from, period.to) + 1);
 }
 
 function latestWeekday(weekday: number, today: Day): Day {
@@ -207,12 +214,14 @@ const DRAWS: [number, RegExp][] = [
   [
     0,
     phrases(
-      `(?:first|1st|earliest|oldest|initial|original|aller ?erste*|erste[nmrs]?) (?:\\w+ ){0,2}${TEST}|the first$|first (?:and|to|vs)|baseline|the (?:start|beginning)|(?:i|we) (?:started|joined|began)$|at first|originally|initially|anfang|anfangs|beginn`
+      `(?:first|1st|earliest|oldest|initial|original|aller ?erste*|erste[nmrs]?) (?:\\w+ ){0,2}${TEST}|the first$|(?:my|the) (?:very )?(?:first|earliest|oldest)(?! (?:thing|step|time i))|(?:mein*|beim|am) erste*|first (?:and|to|vs)|baseline|the (?:start|beginning)|(?:i|we) (?:started|joined|began)$|at first|originally|initially|anfang|anfangs|beginn`
     ),
   ],
   [
     1,
-    phrases(`(?:second|2nd|middle|zweite[nmrs]?|mittlere[nmrs]?) ${TEST}|the (?:second|middle)$`),
+    phrases(
+      `(?:second|2nd|middle|zweite[nmrs]?|mittlere[nmrs]?) ${TEST}|first (?:two|2)|ersten (?:beiden|zwei)|(?:my|the) second|the (?:second|middle)$`
+    ),
   ],
   [2, phrases(`(?:third|3rd|dritte[nmrs]?) ${TEST}`)],
   [

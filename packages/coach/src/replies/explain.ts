@@ -72,6 +72,7 @@ export function answerExplain(composer: Composer, question: Question): void {
 
 export function answerCause(composer: Composer, question: Question): void {
   for (const { series, point, about, side } of listLeads(composer, question)) {
+    if (!hasCue(question.text, 'own', 'pointer')) composer.say(about.what, !side && about.why);
     const before = composer.pointsOf(series).at(-2);
     const moved = point && before && hasCue(question.text, 'trend');
     if (moved)

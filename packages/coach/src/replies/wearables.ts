@@ -102,6 +102,14 @@ function judgeSleep(composer: Composer, minutes: number): string {
     : 'That meets the 7 hours or more that adults are advised to get.';
 }
 
+function describeSpread(metric: WearableMetric, readings: Reading[]): Sentence {
+  const sorted = readings.toSorted((a, b) => a.value - b.value);
+  const [low, high] = [sorted[0], sorted.at(-1)].map(
+    reading => reading && `${METRICS[metric].format(reading.value)} on ${formatDay(reading.date)}`
+  );
+  return readings.length > 2 && `It ranged from ${low} to ${high}.`;
+}
+
 function sayAverage(
   composer: Composer,
   question: Question,
@@ -124,6 +132,7 @@ function sayAverage(
     sumWanted && `You walked ${format(totalOf(readings))} in total ${period.label}.`,
     describeAverage(metric, readings, period),
     metric === 'sleepMin' && judgeSleep(composer, mean),
+    question.operation === 'value' && describeSpread(metric, readings),
     recent && `The last 7 days alone averaged ${format(recent.mean)}${rate}.`,
     open &&
       question.operation === 'value' &&
