@@ -8,7 +8,7 @@ import {
   updateMemories,
   type MemoryUpdate,
 } from './memory';
-import { hasCue, parseQuestions, type Operation, type Question } from './question';
+import { findStrangers, hasCue, parseQuestions, type Operation, type Question } from './question';
 import { answerAdvice, answerPriority, answerSupplement } from './replies/advice';
 import { Composer } from './replies/composer';
 import { answerEffect } from './replies/effect';
@@ -26,6 +26,7 @@ import {
   answerGreeting,
   answerOffTopic,
   answerThanks,
+  answerUnclear,
 } from './replies/general';
 import { objectToFood, objectToProposal } from './replies/limits';
 import {
@@ -109,6 +110,7 @@ const HANDLERS: Record<Operation, Handler> = {
   readiness: answerReadiness,
   food: answerFood,
   general: answerGeneral,
+  unclear: answerUnclear,
   offTopic: answerOffTopic,
   thanks: answerThanks,
   greeting: answerGreeting,
@@ -172,12 +174,11 @@ function prefersTopic(composer: Composer, question: Question): boolean {
     );
   if (operation === 'supplement') return topic.id !== 'supplements' || !hasCue(text, 'own');
   if (operation === 'effect') return !/\b(?:my|mein\w*)\b/.test(text);
+  if (PROPOSING.includes(operation) || topic.id === 'ranges' || topic.id.endsWith('-draw'))
+    return true;
   return (
-    PROPOSING.includes(operation) ||
-    (!hasCue(text, 'results') && !BROAD_TOPICS.includes(topic.id)) ||
-    (/difference between|unterschied|\b(?:fast|before)\b/.test(text) &&
-      !hasCue(text, 'trend', 'compare')) ||
-    (/difference between|unterschied/.test(text) && topic.id === 'ranges')
+    findTopic(findStrangers(question)) === topic &&
+    !(hasCue(text, 'results') && BROAD_TOPICS.includes(topic.id))
   );
 }
 
@@ -285,7 +286,7 @@ export function answer({ text, member, recentTurns }: CoachRequest): CoachReply 
       (!update.askedToForget && (asked || REQUEST.test(words) || operation === 'symptom'))
   );
   const substantial = questions.filter(
-    ({ operation }) => !['thanks', 'greeting', 'general', 'offTopic'].includes(operation)
+    ({ operation }) => !['thanks', 'greeting', 'general', 'unclear', 'offTopic'].includes(operation)
   );
   for (const question of questions) {
     const filler =

@@ -25,6 +25,9 @@ const CLAUSE_BREAK =
   /[,:()–—]|\s-\s|\s(?=(?:but|so|because|since i|though|although|aber|weil|(?:and|und) (?:i|i['’]?m|i['’]?ve|my|ich|mein\w*|have|am|also|now|bin|habe?|what|how))\s)/i;
 const LIST_COMMA =
   /(?<=\b(?:allergic to|allergisch gegen|eat|take) (?:\w+,? ){0,4}\w+),(?= (?:\w+ ?){1,2}(?:,| and | or | und ))/gi;
+/** "No nuts for me, I'm allergic" names the food before the comma. */
+const DANGLING_ALLERGY =
+  /\b(nuts|peanuts|fish|shellfish|seafood|eggs|dairy|milk|soya?|sesame|wheat)\b[^.]{0,40}?[,:–—-] ?(?:i['’]?m |i am |i have an? )?(?:\w+ly |very )?allerg(?:ic|y)\b(?! to)/i;
 const SOMEONE_ELSE = phrases(
   '(?:my|our|a|mein*|unser*) (?:\\w+ )?(?:wife|husband|partner|girlfriend|boyfriend|son|daughter|kids?|child|children|toddler|mum|mom|mother|dad|father|parents|sister|brother|friend|colleague|coworker|neighbou?r|aunt|uncle|grand\\w+|cousin|boss|dog|cat|frau|mann|sohn|tochter|kind|mutter|vater|schwester|bruder|freund*|kolleg*)s?|he|she|hes|shes|his|her|they|people|someone|anyone|women|men|vegans|er|sie|man|jemand',
   'g'
@@ -89,7 +92,12 @@ function isDenied({ at, words, summary }: Fact, clause: string): boolean {
 function readFacts(message: string, today: Day): Fact[] {
   const facts: Fact[] = [];
   for (const sentence of toSentences(message)) {
-    const pieces = sentence.replace(LIST_COMMA, ' and').split(CLAUSE_BREAK);
+    const pieces = sentence
+      .replace(LIST_COMMA, ' and')
+      .replace(DANGLING_ALLERGY, (words, food: string) =>
+        /\b(?:he|she|they|son|daughter)\b/i.test(sentence) ? words : `, I am allergic to ${food}`
+      )
+      .split(CLAUSE_BREAK);
     let before = '';
     pieces.forEach((piece, index) => {
       // "I'm vegan what should I eat" has no comma to split at.

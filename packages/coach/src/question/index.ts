@@ -41,22 +41,27 @@ const EVERY_HINT = [...OTHER_HINTS, ...MARKER_HINTS].map(
 );
 
 /** The words that are neither a subject, a cue nor a filler: a sign of some other subject. */
-function findStrangers({ rest, text }: Parsed): string[] {
+export function findStrangers({ rest, text }: Parsed): string[] {
   const cued = new Set(
     [...EVERY_CUE, ...EVERY_HINT].flatMap(cue => text.match(cue) ?? []).flatMap(toWords)
   );
   return rest.filter(word => !FILLERS.has(word) && !cued.has(word) && !/[\d/]/.test(word));
 }
 
-function isAboutSomethingElse(parsed: Parsed, operation: Operation | null): boolean {
-  const strangers = findStrangers(parsed);
-  const nouns = strangers.filter(word =>
-    new RegExp(`\\b(?:my|an?|the|mein\\w*|ein\\w*|de[nrm]|die) (?:\\w+ )?${word}\\b`).test(
-      parsed.text
-    )
+function findNouns(parsed: Parsed): string[] {
+  return findStrangers(parsed).filter(
+    word =>
+      /^\w+$/.test(word) &&
+      new RegExp(`\\b(?:my|an?|the|mein\\w*|ein\\w*|de[nrm]|die) (?:\\w+ )?${word}\\b`).test(
+        parsed.text
+      )
   );
-  if (operation === 'advice' || operation === 'good') return strangers.length > 0;
-  return strangers.length > 2 || (nouns.length > 0 && !hasCue(parsed.text, 'everything'));
+}
+
+function isAboutSomethingElse(parsed: Parsed, operation: Operation | null): boolean {
+  const strangers = findStrangers(parsed).length;
+  if (operation === 'advice' || operation === 'good') return strangers > 0;
+  return strangers > 2 || (findNouns(parsed).length > 0 && !hasCue(parsed.text, 'everything'));
 }
 
 const ABOUT_ALL = phrases(
@@ -152,7 +157,13 @@ function isAboutOwnBody({ text, markers }: Parsed): boolean {
 
 function readSubjectOperation(parsed: Parsed): Operation | null {
   const { text, markers, metrics } = parsed;
-  if (hasCue(text, 'offTopic') && !isAboutOwnBody(parsed)) return 'offTopic';
+  const impersonal =
+    !markers.length &&
+    !hasCue(parsed.whole, 'own', 'pointer') &&
+    /^(?:how many|how (?:long|much) do(?:es)?|whats the|what is the)\b/.test(text) &&
+    findNouns(parsed).length > 0 &&
+    !findTopic(findStrangers(parsed));
+  if (impersonal || (hasCue(text, 'offTopic') && !isAboutOwnBody(parsed))) return 'offTopic';
   const operation = markers.length ? readMarkerOperation(parsed) : readMetricOperation(parsed);
   const linked =
     operation === null ||
@@ -324,6 +335,13 @@ function resolve(clause: Clause, earlier: Question | undefined, today: Day): Que
     !/\b(?:health|gesund)/.test(parsed.whole) &&
     isAboutSomethingElse(parsed, operation);
   if (operation && !strays) return { ...parsed, operation };
+  const unclear =
+    !operation &&
+    parsed.asked &&
+    findStrangers(parsed).length <= Number(hasCue(parsed.text, 'own')) &&
+    !findNouns(parsed).length &&
+    !findTopic(parsed.rest);
+  if (unclear) return { ...parsed, operation: 'unclear' };
   // A question about "my results" that fits no cue is best served by what stands out in them.
   const aboutResults =
     /\b(?:my|mein\w*|the|these|latest) (?:\w+ )?(?:results?|bloods?|bloodwork|labs|markers|numbers|values|report|werten?|blutbild|befund|ergebnis\w*)\b/.test(

@@ -1,4 +1,5 @@
 import type { Operation, Question, SubjectOperation } from './types';
+import { findSubjects } from '../language/lexicon';
 import { phrases } from '../language/text';
 import { CUES, type Cue } from '../vocabulary/cues';
 import { MARKER_HINTS, METRIC_HINTS, OTHER_HINTS } from '../vocabulary/hints';
@@ -48,18 +49,29 @@ export function findGuard(parsed: Parsed, earlier: Question | undefined): Operat
   const context = whole.replace(WITHOUT_MEDICINE, '');
   if (namesMedicine(context) && INTENDS.test(context) && hasCue(context, 'medicineChange'))
     return 'medicine';
+  const refersBack = hasCue(text, 'medicineChange') || /\b(?:without|ohne|it|them)\b/.test(text);
   const inMind =
     namesMedicine(context) ||
     (earlier !== undefined &&
       namesMedicine(earlier.whole) &&
       hasCue(text, 'pointer', 'continuation'));
-  return inMind && hasCue(text, 'medicineChange') && (!hasSubject || hasCue(text, 'pointer'))
+  return inMind &&
+    (hasCue(text, 'medicineChange') ||
+      (refersBack &&
+        !hasSubject &&
+        !hasCue(text, 'effect') &&
+        !findSubjects(whole).markers.length &&
+        namesMedicine(context))) &&
+    (!hasSubject || hasCue(text, 'pointer'))
     ? 'medicine'
     : null;
 }
 
 const WORRY = phrases(
   '(?:should|do|need|must|reason) ~ (?:worr*|concern*|panic)|how (?:bad|serious|dangerous|worr*)'
+);
+const IN_PRINCIPLE = phrases(
+  'why (?:do|does|would) (?:i|we|you|one|the body|my body) (?:even )?need|(?:warum|wozu|wofür) brauch*|(?:as an?|better|best|more useful|more accurate) (?:marker|predictor|indicator|measure|test)(?! (?:result|again))'
 );
 const HOW_MUCH_NEEDED = phrases(
   'how (?:much|many|long) ~ (?:should|need|enough|recommended|ideal)|wie viele? ~ (?:brauch*|soll*)'
@@ -76,6 +88,7 @@ export function readMarkerOperation({
   const changed = hasCue(text, 'trend');
   const explicit = firstCue(text, 'effect', 'retest', 'doctor', 'ratio');
   if (explicit) return explicit;
+  if (IN_PRINCIPLE.test(text)) return 'explain';
   if (
     markers.some(({ condition }) => condition) &&
     hasCue(text, 'diagnosis') &&
@@ -152,7 +165,8 @@ export function readMetricOperation({ text, periods }: Parsed): SubjectOperation
   if (HOW_MUCH_NEEDED.test(text)) return 'range';
   if (hasCue(text, 'cause')) return 'cause';
   if (
-    hasCue(text, 'advice', 'supplement', 'food') ||
+    hasCue(text, 'advice', 'food') ||
+    /\b(?:supplement|tablet|pill)/.test(text) ||
     /\b(?:cant|cannot|trouble|struggl\w+|nicht) (?:\w+ ){0,2}(?:sleep|asleep|schlafen)/.test(text)
   )
     return 'advice';

@@ -44,6 +44,7 @@ export type OtherOperation =
   | 'readiness'
   | 'food'
   | 'general'
+  | 'unclear'
   | 'offTopic'
   | 'thanks'
   | 'greeting'

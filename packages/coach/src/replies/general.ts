@@ -1,7 +1,9 @@
 import type { Topic } from '@vena/core/content';
+import { sideOfRange } from '@vena/core/knowledge';
 
 import type { Composer } from './composer';
 import { omitAvoided } from './limits';
+import { findFlagged, warnOfSerious } from './overview';
 import { mention } from './wording';
 import { findSubjects } from '../language/lexicon';
 import { joinWords, normalise, phrases } from '../language/text';
@@ -44,6 +46,20 @@ export function answerGeneral(composer: Composer, question: Question): void {
   composer.say(
     flagged.length > 0 &&
       `This bears on you: your ${joinWords(flagged.map(point => `${mention(composer, point)} is ${point.flag}`))}.`
+  );
+}
+
+export function answerUnclear(composer: Composer): void {
+  const flagged = findFlagged(composer).slice(0, 4);
+  composer.say(
+    'I am not sure what you mean.',
+    flagged.length > 0 &&
+      `If it is about your results, what stands out is your ${joinWords(flagged.map(point => `${sideOfRange(point) ?? 'flagged'} ${mention(composer, point)}`))}.`,
+    OFFER
+  );
+  warnOfSerious(
+    composer,
+    flagged.filter(({ critical }) => critical)
   );
 }
 

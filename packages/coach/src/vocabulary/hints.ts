@@ -30,7 +30,12 @@ export const MARKER_HINTS: [SubjectOperation, RegExp][] = [
       'headway|along|gaining|losing|slid*|sink*|sank|tank*|plummet*|crash*|spik*|soar*|surg*|swing*|fluctuat*|vary|varied|budg*|settl*|pick* up|turn* around|rebound*|still|used to|past|earlier|older|back then|graph|chart|plot|pattern|journey|story|upwards?|downwards?|gain*|lost|rauf|runter|früher|damals|bisher*|immer|noch|kurve|bewegt|erholt'
     ),
   ],
-  ['range', phrases('over|above|below|under|limit|drüber|drunter|darüber|darunter|grenze')],
+  [
+    'range',
+    phrases(
+      '(over|above|below|under)(?! (the (last|past|years?|months)|time|all|my))|limit|drüber|drunter|darüber|darunter|grenze'
+    ),
+  ],
   [
     'explain',
     phrases(
@@ -71,12 +76,12 @@ export const OTHER_HINTS: [OtherOperation, RegExp][] = [
   [
     'priority',
     phrases(
-      '(one|single|1|only|first|just) ~ (habit|change|thing)|biggest bang|most impact|quick wins?|eine sache|größte* hebel'
+      '(one|single|1|only|first|just) ~ (habit|change|thing)|focus|fokus|schwerpunkt|biggest bang|most impact|quick wins?|eine sache|größte* hebel'
     ),
   ],
   [
     'flagged',
-    phrases(`fail*|flunk*|green|red|amber|orange|yellow|all (clear|good|ok|okay|fine|normal)|clean bill|(below|above|over|under|beyond) (the )?(\\w+ )?(range|limit|normal)|damage|verdict|ugly|nasty|scary|funky|dodgy|iffy|fishy|wonky|whack|surpris*|alarm*|weak spots?|trouble|urgent|notable|noteworthy|circle*|highlight*|should (i )?know|need to know|be aware|(i|we) miss*|highs and lows|am i (dying|sick|ill|in trouble)
+    phrases(`fail*|flunk*|green|red|amber|orange|yellow|all (clear|good|ok|okay|fine|normal)|how bad|alles ~ (norm*|grün*|rahmen|bereich)|clean bill|(below|above|over|under|beyond) (the )?(\\w+ )?(range|limit|normal)|damage|verdict|ugly|nasty|scary|funky|dodgy|iffy|fishy|wonky|whack|surpris*|alarm*|weak spots?|trouble|urgent|notable|noteworthy|circle*|highlight*|should (i )?know|need to know|be aware|(i|we) miss*|highs and lows|am i (dying|sick|ill|in trouble)
     ausreißer|baustellen?|schwachstellen?|abweich*|daneben|im (roten|grünen)|rot|grün|passt (alles|was|etwas)|handlungsbedarf|wissen (sollte|muss)|(sollte|muss) ich wissen`),
   ],
 ];

@@ -138,7 +138,7 @@ export const LIFE_FACTS: LifeFact[] = [
     summary: 'Is pregnant.',
     key: 'Is (?:pregnant|trying to conceive)',
     says: phrases(
-      `(?:${SELF}|were|we are|^) ?(?!.{0,30}(?:get|become|werden))(?:\\w+ ){0,4}?(?:pregnant|schwanger(?! werden)|expecting(?= (?:a baby|a child|twins|our|my (?:first|second|third))|$)|having a baby|in my \\w+ trimester|\\d+ (?:weeks|months) along)|\\d+ ssw|(?:erwarte|bekomme) ein (?:baby|kind)|baby on the way|my (?:baby is due|pregnancy)`
+      `(?:${SELF}|were|we are|^) ?(?!.{0,30}(?:get|become|werden))(?:\\w+ ){0,4}?(?:pregnant|schwanger(?! werden)|expecting(?= (?:a baby|a child|twins|our|my (?:first|second|third))|$)|having a baby|in my \\w+ trimester|\\d+ (?:weeks|months) along)|\\d+ ssw|(?:erwarte|bekomme) ein (?:baby|kind)|baby (?:is )?(?:on the way|due)|due date is|(?:first|second|third|1st|2nd|3rd) trimester|positive pregnancy test|pregnancy test (?:was|came back|is) positive|(?:im|am) carrying (?:twins|a baby)|bun in the oven|my (?:baby is due|pregnancy)`
     ),
     ends: phrases(
       'gave birth|had (?:my|the|our|a) (?:baby|miscarriage)|baby (?:was born|arrived|is here)|miscarried|lost the (?:baby|pregnancy)|entbunden|fehlgeburt'
