@@ -20,7 +20,7 @@ export const COMPOUNDS: Compound[] = [
   ['GLUCOSE', ['GLUCOSE', 'non']],
   ['UREA', ['bun'], ['UREA', 'nitrogen']],
   ['UREA', ['UREA', 'nitrogen']],
-  ['UREA', ['nitrogen']],
+
   ['EGFR', ['EGFR'], ['CREATININE', 'CYSTATIN_C', 'non', 'volume']],
   ['CALCIUM', ['CALCIUM', 'variant'], ['ALBUMIN']],
   ['CRP', ['CRP'], ['PROTEIN_TOTAL']],

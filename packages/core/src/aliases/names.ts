@@ -21,7 +21,7 @@ export const MARKER_NAMES: Partial<Record<MarkerCode, string>> = {
   AMYLASE: 'amylas|alpha amylas|a amylas',
   CREATININE: 'creatinin|creat|crea',
   EGFR: 'egfr|gfr|egfrcr|dfg|dfge|tfg|tfge|etfg|fg|fge|vfg|rfg|ckd epi|mdrd|glomerular filtration|glomerular filt|glom filt|glomerulare filtration|glomerulaere filtration|glomerulaire filtratie|filtration glomerulair|filtrado glomerular|filtracion glomerular|filtracao glomerular|filtrato glomerular|filtrazione glomerular',
-  UREA: 'urea|uree|ureia|ureum|harnstoff|azotemi|uremi',
+  UREA: 'urea|ureic|uree|ureia|ureum|harnstoff|azotemi|uremi',
   URIC_ACID:
     'uric acid|bua|urat|uraat|harnsaur|harnsaeur|acide uriqu|acido uric|ac uric|urinezuur|uric',
   CYSTATIN_C: 'cystatin c|cystatine c|cistatina c|cystatin',

@@ -7,7 +7,7 @@ export const QUALIFIERS = {
   active: 'active|aktiv|actief|attiv|ativa',
   glycated:
     'glycated|glycosylated|glykiert|glyque|glicad|glicat|glicosilad|glucosilad|glicosilat|geglyceerd',
-  nitrogen: 'nitrogen|stickstoff|n|ureic|azoto',
+  nitrogen: 'nitrogen|stickstoff|n|azoto',
   bun: 'bun',
   dhea: 'dhea|dha|dehydroepiandrosteron|deidroepiandrosteron',
   sulfate: 'sulfat|sulfaat|solfat',

@@ -49,6 +49,12 @@ function readLabel(text: string): Label | null {
   return BY_PRECEDENCE.find(label => LABELS[label].test(plain)) ?? null;
 }
 
+/** A label that has its own date beside it does not also head the date below. */
+function isFilledIn(tokens: Token[], below: Token): boolean {
+  const index = tokens.findLastIndex(({ kind, left }) => kind === 'text' && left < below.right);
+  return tokens.slice(index + 1).find(({ kind }) => kind !== 'colon')?.kind === 'date';
+}
+
 function findLabel(lines: TokenLine[], index: number, date: Token): Label | null {
   const { line, tokens } = lines[index] ?? {};
   const before = tokens?.slice(0, tokens.indexOf(date)) ?? [];
@@ -62,7 +68,9 @@ function findLabel(lines: TokenLine[], index: number, date: Token): Label | null
     .slice(Math.max(0, index - 2), index)
     .reverse()
     .flatMap(upper =>
-      upper.line.page === line.page && line.top - upper.line.bottom < 2.5 * line.height
+      upper.line.page === line.page &&
+      !isFilledIn(upper.tokens, date) &&
+      line.top - upper.line.bottom < 2.5 * line.height
         ? upper.tokens.filter(
             token =>
               !measureGap(token, date) ||

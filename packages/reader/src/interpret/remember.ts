@@ -1,8 +1,10 @@
 const MAX_REMEMBERED = 5000;
 
 /** Reports repeat their words, page after page, so each is worked out once. */
-export function remember<Result>(compute: (text: string) => Result): (text: string) => Result {
-  const results = new Map<string, Result>();
+export function remember<Result, Text extends string = string>(
+  compute: (text: Text) => Result
+): (text: Text) => Result {
+  const results = new Map<Text, Result>();
   return text => {
     if (!results.has(text)) {
       if (results.size >= MAX_REMEMBERED) results.clear();

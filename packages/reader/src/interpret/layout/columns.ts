@@ -2,6 +2,7 @@ import { flattenText } from '@vena/core/aliases';
 import type { Day } from '@vena/core/dates';
 
 import { WORDS, type Role } from './labels';
+import { remember } from '../remember';
 import type { DayOrder, DayReadings } from '../text/days';
 import { measureGap, type Line, type Span } from '../text/lines';
 import { pickTokens, type Token } from '../text/tokens';
@@ -22,11 +23,13 @@ const ROLE_WORDS = new RegExp(
 /** How much of a heading line must be words that head columns. */
 const MIN_COVER = 0.55;
 
+const findRoleWords = remember(text => [...flattenText(text).matchAll(ROLE_WORDS)]);
+
 function findColumns(token: Token): { columns: Column[]; covered: number } {
-  const text = flattenText(token.text);
+  const { length } = token.text;
   const findX = (index: number): number =>
-    token.left + ((token.right - token.left) * index) / text.length;
-  const matches = [...text.matchAll(ROLE_WORDS)];
+    token.left + ((token.right - token.left) * index) / length;
+  const matches = findRoleWords(token.text);
   return {
     columns: matches.map(({ groups, index, 0: words }) => ({
       role: ROLES.find(role => groups?.[role]) ?? 'range',

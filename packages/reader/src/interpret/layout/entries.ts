@@ -54,7 +54,7 @@ function isInName(tokens: Token[], index: number): boolean {
       `${before?.text} ${token.figure}`
     )
   )
-    return hasLaterFigure;
+    return hasLaterFigure || after?.kind !== 'unit';
   if (!hasLaterFigure || after?.kind === 'unit') return false;
   if (token.isBracketed || (!before && joinsRight)) return true;
   const nextFigure = tokens.slice(index + 1).find(isFigure);

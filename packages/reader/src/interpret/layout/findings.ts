@@ -289,11 +289,12 @@ export class FindingList {
     const completes =
       identity &&
       !identity.strangers &&
-      (isTail || !owner.identity || owner.identity.strangers > 0) &&
+      (isTail || !owner.identity || owner.identity.strangers + owner.identity.slips > 0) &&
       (isTail || owner.values.length > 0 || !identify(name));
     if (isUnfinished || makesRelative || completes)
       Object.assign(owner, { name: joined, identity });
-    else if (!isTail || (name.main && owner.values.length)) return false;
+    else if (!isTail || (name.main && (owner.values.length || mentions(name.main, 'relative'))))
+      return false;
     owner.lastLine = entry.line;
     return true;
   }

@@ -151,8 +151,11 @@ function chooseValues(
   votes: Votes
 ): { values: NumberToken[]; hasRival: boolean } {
   const hasHeadings = columns.some(({ role }) => role === 'result');
-  const roleOf = (token: Token): string | undefined =>
-    hasHeadings ? findColumn(columns, token, entry.line)?.role : undefined;
+  const roleOf = (token: Token): string | undefined => {
+    const unit = findUnitAfter(entry, token);
+    const span = { left: token.left, right: unit?.cell === token.cell ? unit.right : token.right };
+    return hasHeadings ? findColumn(columns, span, entry.line)?.role : undefined;
+  };
   const numbers = listCandidates(entry).filter(token => {
     const role = roleOf(token);
     return (

@@ -38,9 +38,10 @@ function mayHaveLostPoint(result: Result): boolean {
   );
 }
 
-function isFractionAsPercent({ code, value, range }: Result): boolean {
+function isFractionAsPercent({ code, value, range, conversion }: Result): boolean {
   return (
     SHARES.includes(code) &&
+    conversion.factor === 1 &&
     value < 1 &&
     (range.refHigh === null
       ? code === 'NEUT_PCT' || code === 'LYMPH_PCT'

@@ -2,6 +2,7 @@ import { combineParts, LETTERED_RELATIVES, type Meaning } from '@vena/core/alias
 import { isMarkerCode, MARKERS, type MarkerCode } from '@vena/core/markers';
 
 import { findExactPhrases, findPhrases, type Phrase } from './phrases';
+import { remember } from '../remember';
 
 /** A printed name: its main words, and what stands beside them in brackets or further cells. */
 export interface PrintedName {
@@ -18,6 +19,7 @@ export interface Identity {
 }
 
 const MAX_STRANGERS = 2;
+const LONGEST_NAME = 90;
 /** Beside a name these make it another quantity, where a method's words would not. */
 const DECISIVE = new Set<Meaning>([
   'relative',
@@ -49,11 +51,14 @@ function combine(phrases: Phrase[]): MarkerCode | null {
   return restsOnLittle && phrases.some(isStranger) ? null : code;
 }
 
-/** The marker that a printed name means. White cells come back as their count. */
-export function identify({ main, asides }: PrintedName): Identity | null {
+function workOut(main: string, asides: string[]): Identity | null {
   const whole = [main, ...asides].join(' ');
+  if (main.length > LONGEST_NAME) return null;
   if (LIPID_RATIO.test(whole) || LETTERED_RELATIVES.test(main)) return null;
-  const phrases = findPhrases(main.replace(FOLLOW_UP, ''));
+  const words = main.replace(FOLLOW_UP, '');
+  // Guessing at misspellings is slow, and cannot rescue a sentence.
+  if (findExactPhrases(words).filter(isStranger).length > MAX_STRANGERS + 1) return null;
+  const phrases = findPhrases(words);
   const beside = asides.flatMap(findExactPhrases);
   const all = [...phrases, ...beside];
   let code = combine(all.filter(phrase => phrase.meaning || phrases.includes(phrase)));
@@ -74,6 +79,15 @@ export function identify({ main, asides }: PrintedName): Identity | null {
     slips: isVouched ? 0 : Math.max(0, ...phrases.map(({ slips }) => slips)),
   };
 }
+
+const identifyJoined = remember(key => {
+  const [main = '', ...asides] = key.split('\t');
+  return workOut(main, asides);
+});
+
+/** The marker that a printed name means. White cells come back as their count. */
+export const identify = ({ main, asides }: PrintedName): Identity | null =>
+  identifyJoined(asides.length ? [main, ...asides].join('\t') : main);
 
 /** True for words such as "Total" or "(absolute)", which need a name from another line. */
 export function isFragment(text: string): boolean {

@@ -1,5 +1,7 @@
 import { CATALOGUE_RANGES, MARKERS, type SeriesCode } from '@vena/core/markers';
-import { toSi, type Conversion } from '@vena/core/units';
+import type { Conversion } from '@vena/core/units';
+
+import { remember } from '../remember';
 
 export interface Bounds {
   refLow: number | null;
@@ -7,17 +9,19 @@ export interface Bounds {
 }
 
 /** From the lowest to the highest limit that healthy adults are given, in SI. */
-export function findUsualSpan(series: SeriesCode): [number, number] {
+function findUsualSpan(series: SeriesCode): [number, number] {
   const limits = (CATALOGUE_RANGES[series] ?? [])
     .flatMap(({ ref, optimal = [] }) => [...ref, ...optimal])
     .filter((limit): limit is number => Boolean(limit));
   return limits.length ? [Math.min(...limits), Math.max(...limits)] : MARKERS[series].plausible;
 }
 
+const getUsualSpan = remember(findUsualSpan);
+
 /** By what factor a printed figure lies outside the usual span; 1 inside it. */
 export function measureOddness(figure: number, conversion: Conversion): number {
-  const [low, high] = findUsualSpan(conversion.series);
-  const si = Math.max(toSi(figure, conversion), Number.MIN_VALUE);
+  const [low, high] = getUsualSpan(conversion.series);
+  const si = Math.max(figure * conversion.factor + conversion.offset, Number.MIN_VALUE);
   return Math.max(1, low / si, si / high);
 }
 

@@ -14,7 +14,7 @@ export interface LimitsMatch extends Limits {
   comparator: Comparator | null;
 }
 
-const TO = String.raw`(?:\s*(?:-{1,2}|~|÷|\.\.)\s*(?:<=?\s?)?|\s?(?:to|à|a|bis|tot|al|até|ate|hasta|e|y|et|and|und|en)\s?)`;
+const TO = String.raw`(?:\s*(?:-{1,2}|~|÷|\.\.)\s*(?:<=?\s?)?|\s?(?:to|à|a|bis)\s?|\s(?:tot|al|até|ate|hasta|e|y|et|and|und|en)\s)`;
 const ANY_FIGURE = `(${SPACED_FIGURE}|${FIGURE})`;
 const END = String.raw`(?![\d^]|[.,]\d)`;
 const BETWEEN = [
@@ -37,27 +37,37 @@ const SIGNED = new RegExp(
 );
 /** Unlike "up to", these words are also used for results. */
 const STRICT = /^(?:less|greater|inf|sup|menor|mayor|maior|minore|maggiore|kleiner|gr[oö])/i;
-const FURTHER_DASH = /^\s*-\s*\d/;
+const FURTHER_END = new RegExp(String.raw`^${TO}\d`, 'i');
 
 function matchAt(pattern: RegExp, text: string, index: number): RegExpExecArray | null {
   pattern.lastIndex = index;
   return pattern.exec(text);
 }
 
+/**
+ * Whether a range really has its ends in two cells. The same characters can be a value before an
+ * open range (`107  bis 130`), or a value flagged low before its range (`11.6 -  12.0 - 15.6`).
+ */
+function bridgesCells(range: string, before: string, after: string): boolean {
+  if (FURTHER_END.test(after)) return false;
+  if (/\t.*\t/.test(range)) return true;
+  const followsValue = /(?:^|\t)[^\p{L}\t]*\d/u.test(before) || !/\t/.test(before);
+  return range.includes('-') && (followsValue || /\t- /.test(range));
+}
+
 function matchBetween(text: string, index: number): LimitsMatch | null {
   for (const pattern of BETWEEN) {
     const [whole, low, high] = matchAt(pattern, text, index) ?? [];
     if (!whole || !low || !high) continue;
-    // In "11.6 - 12.0 - 15.6" the first dash flags a low value.
     if (
-      /^[^-]*\s-\s/.test(whole) &&
-      FURTHER_DASH.test(text.slice(index + whole.length)) &&
-      !/^[^\t]*$/.test(whole)
-    )
-      continue;
-    const isRising = Math.min(...readFigure(low, null)) < Math.max(...readFigure(high, null));
-    // Ends out of order within one cell are still a range, if a misread one.
-    if (isRising || !/\t/.test(whole)) return { low, high, length: whole.length, comparator: null };
+      !whole.includes('\t') ||
+      bridgesCells(whole, text.slice(0, index), text.slice(index + whole.length))
+    ) {
+      // Ends out of order within one cell are still a range, if a misread one.
+      const isRising = Math.min(...readFigure(low, null)) < Math.max(...readFigure(high, null));
+      if (isRising || !whole.includes('\t'))
+        return { low, high, length: whole.length, comparator: null };
+    }
   }
   return null;
 }

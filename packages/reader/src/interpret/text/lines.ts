@@ -1,5 +1,6 @@
 import { findMedian, sum } from '../../numbers';
 import type { Box, Page, Word } from '../../page';
+import { remember } from '../remember';
 
 /** One printed line. A tab in `text` is a gap between cells. */
 export interface Line extends Box {
@@ -24,9 +25,9 @@ const SUPERSCRIPTS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 const heightOf = (box: Box): number => box.bottom - box.top;
 const middleOf = (box: Box): number => (box.top + box.bottom) / 2;
 
-function cleanText(text: string): string {
-  if (/^[a-z\d,]+$/i.test(text)) return text;
+const cleanText = remember(text => {
   return text
+    .replace(/\s/g, ' ')
     .replace(/^\^\d+$/, '')
     .replace(
       /[⁰¹²³⁴-⁹]+/g,
@@ -44,7 +45,7 @@ function cleanText(text: string): string {
     .replace(/\.{2,}(?!\d)|\.{3,}|_{2,}|-{4,}|[|│]/g, '\t')
     .replace(/[\u0400-\u1dff\u2e80-\ud7ff\ue000-\uf8ff\u200b-\u200f]+/g, '')
     .replace(/^ +| +$/g, '');
-}
+});
 
 /** Undoes what OCR does to figures: letters for digits, and a name run into its value. */
 function mendFigures(text: string): string {
@@ -75,6 +76,7 @@ function joinWords(words: Word[], page: number, source: Page['source']): Line {
     if (text.length + word.text.length > LONGEST_LINE) break;
     const isSplitNumber =
       word.left - right < cellGap &&
+      /^[\d.,]/.test(word.text) &&
       SPLIT_NUMBER.test(`${text.slice(-8)} ${word.text.slice(0, 3)}`);
     const isSpaced = text !== '' && !isSplitNumber;
     const owner = { word, start: text.length + (isSpaced ? 1 : 0) };
@@ -101,10 +103,10 @@ export function findLines({ words, source }: Page, page: number): Line[] {
   const usual = findMedian(words.map(heightOf));
   const kept = words
     .filter(word => heightOf(word) < WATERMARK * usual || /\d/.test(word.text))
-    .map(word => ({
-      ...word,
-      text: cleanText(source === 'ocr' ? mendFigures(word.text) : word.text),
-    }))
+    .map(word => {
+      const text = cleanText(source === 'ocr' ? mendFigures(word.text) : word.text);
+      return text === word.text ? word : { ...word, text };
+    })
     .filter(word => word.text)
     .sort((a, b) => middleOf(a) - middleOf(b));
   const groups: { words: Word[]; middle: number; height: number }[] = [];

@@ -31,6 +31,8 @@ const TIME = /^(?:[01]?\d|2[0-3])[:h][0-5]\d(?::\d\d)?(?: ?[ap]m)?(?![\d.,])/i;
 const PLAIN_NUMBER = new RegExp(`^${FIGURE}`);
 const SPACED_NUMBER = new RegExp(`^${SPACED_FIGURE}`);
 const WORD = /^[^\s()[\]:;=<>≤≥]+/;
+/** Words with more words after them start no date, range, unit or flag. Most of a report is such text. */
+const PLAIN_WORDS = /^\p{L}[\p{L} ,'-]*\p{L}(?=(?: [\p{L},]+){5})/u;
 const POWER = /^10 ?(?:[\^*]|e\d|exp)/i;
 const MAX_UNIT_WORDS = 6;
 const FLAGS: [RegExp, PrintedFlag | null][] = [
@@ -83,14 +85,16 @@ function matchFlag(
   return flag ? [word.length, { kind: 'flag', flag: flag[1] }] : null;
 }
 
-function matchNumber(rest: string, startsCell: boolean): Match | null {
+function matchNumber(rest: string, isOnItsOwn: boolean): Match | null {
   const spaced = SPACED_NUMBER.exec(rest)?.[0];
   const afterSpaced = rest.slice(spaced?.length);
   const isOneNumber =
     spaced &&
     (spaced.endsWith('000') ||
       /^\s?\//.test(afterSpaced) ||
-      (startsCell && /^(?:\t|$)/.test(afterSpaced)));
+      (isOnItsOwn &&
+        !/^ ?(?:-|to|à) ?\d/.test(afterSpaced) &&
+        (/^\d\d? /.test(spaced) || /^(?:\t|$)/.test(afterSpaced))));
   const figure = isOneNumber ? spaced : PLAIN_NUMBER.exec(rest)?.[0];
   if (!figure) return null;
   const after = rest.slice(figure.length);
@@ -110,6 +114,8 @@ function matchToken(
   today: Day
 ): Match {
   const rest = text.slice(index);
+  const plain = PLAIN_WORDS.exec(rest)?.[0];
+  if (plain) return [plain.length, { kind: 'text' }];
   if (/^[:=](?![<>])|^:/.test(rest)) return [1, { kind: 'colon' }];
   if (/^.{0,28}\d/.test(rest)) {
     const day = /^(?:\d{1,4}\D|\p{L}{3})/u.test(rest) && matchDay(text, index, today);
@@ -127,7 +133,9 @@ function matchToken(
       ];
     }
   }
-  const match = matchUnit(rest, before) ?? matchNumber(rest, startsCell);
+  const match =
+    matchUnit(rest, before) ??
+    matchNumber(rest, startsCell || before?.kind === 'flag' || before?.kind === 'colon');
   if (match) return match;
   const word =
     /^(?:[*#!+↑↓▲▼]+|-+|[HL])(?=[<>]?\d+(?:[.,]\d+)?(?:\s|$))/.exec(rest)?.[0] ??
@@ -155,7 +163,10 @@ export function tokenise(line: Line, today: Day): Token[] {
   let [index, cell, depth] = [0, 0, 0];
   while (index < line.text.length) {
     const character = line.text.charAt(index);
-    if (/[\s()[\];]/.test(character) || /^[,.](?!\d)/.test(line.text.slice(index, index + 2))) {
+    if (
+      ' \t()[];'.includes(character) ||
+      (',.'.includes(character) && !/\d/.test(line.text.charAt(index + 1)))
+    ) {
       if (character === '\t') cell++;
       if ('(['.includes(character)) depth++;
       if (')]\t'.includes(character)) depth = character === '\t' ? 0 : Math.max(0, depth - 1);
@@ -165,13 +176,15 @@ export function tokenise(line: Line, today: Day): Token[] {
     const before = tokens.at(-1);
     const [length, content] = matchToken(line.text, index, before, before?.cell !== cell, today);
     const text = line.text.slice(index, index + length);
-    const token = {
-      ...content,
-      ...locate(line, index, index + length),
+    const { left, right, confidence } = locate(line, index, index + length);
+    const token = Object.assign(content, {
       text,
+      left,
+      right,
+      confidence,
       cell,
       isBracketed: depth > 0,
-    };
+    });
     if (
       token.kind === 'text' &&
       before?.kind === 'text' &&
