@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
 
-import { addDays, formatDay } from '../packages/core/src/dates';
 import { expectAccessible, press, screenshot, see, setUpApp, shown, type } from './support';
 import { result } from '../apps/server/src/__tests__/fixtures';
+import { addDays, formatDay } from '../packages/core/src/dates';
 
 const app = setUpApp({ now: '2027-01-06T09:00:00Z' });
 
