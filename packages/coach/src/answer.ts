@@ -1,4 +1,5 @@
 import type { MemberRecord } from '@vena/core/member';
+import { answerQuestion } from './route';
 
 import { joinWords, phrases } from './language/text';
 import {
@@ -8,223 +9,13 @@ import {
   updateMemories,
   type MemoryUpdate,
 } from './memory';
-import { findStrangers, hasCue, parseQuestions, type Operation, type Question } from './question';
-import { answerAdvice, answerPriority, answerSupplement } from './replies/advice';
+import { parseQuestions } from './question';
+
 import { Composer } from './replies/composer';
-import { answerEffect } from './replies/effect';
-import {
-  answerCause,
-  answerDoctor,
-  answerExplain,
-  answerInfluence,
-  answerRetest,
-} from './replies/explain';
-import { answerFood } from './replies/food';
-import {
-  answerAbilities,
-  answerGeneral,
-  answerGreeting,
-  answerOffTopic,
-  answerThanks,
-  answerUnclear,
-} from './replies/general';
-import { objectToFood, objectToProposal } from './replies/limits';
-import {
-  answerChanges,
-  answerFlagged,
-  answerGood,
-  answerOverview,
-  answerTests,
-} from './replies/overview';
-import {
-  answerLetter,
-  answerProfile,
-  answerRecall,
-  answerUntracked,
-  quoteOtherResult,
-} from './replies/personal';
-import { answerPlan } from './replies/plan';
-import { answerDiagnosis, answerMedicine, answerStarving } from './replies/referrals';
-import { answerSymptom } from './replies/symptoms';
-import { answerReadiness, answerWorkout } from './replies/training';
-import { answerAverage, answerExtreme, answerTrend } from './replies/trends';
-import { answerRange, answerRatio, answerValue } from './replies/values';
-import { answerReadings } from './replies/wearables';
+import { answerAbilities } from './replies/general';
+
 import { findTopic } from './search';
 import type { CoachReply, CoachRequest } from './types';
-import { FOOD_LISTS } from './vocabulary/foods';
-
-type Handler = (composer: Composer, question: Question) => void;
-
-/** For an operation that reads both kinds of data: markers by `forMarkers`, then wearable measures. */
-function withReadings(forMarkers: Handler): Handler {
-  return (composer, question) => {
-    if (question.markers.length)
-      forMarkers(
-        composer,
-        question.metrics.length && question.operation === 'value'
-          ? { ...question, periods: [] }
-          : question
-      );
-    if (question.metrics.length) answerReadings(composer, question);
-  };
-}
-
-const HANDLERS: Record<Operation, Handler> = {
-  value: withReadings(answerValue),
-  total: withReadings(answerValue),
-  trend: withReadings(answerTrend),
-  list: withReadings(answerTrend),
-  count: withReadings(answerTrend),
-  average: withReadings(answerAverage),
-  highest: withReadings(answerExtreme),
-  lowest: withReadings(answerExtreme),
-  best: withReadings(answerExtreme),
-  worst: withReadings(answerExtreme),
-  range: (composer, question) =>
-    (question.markers.length ? answerRange : answerExplain)(composer, question),
-  ratio: answerRatio,
-  explain: answerExplain,
-  cause: answerCause,
-  influence: answerInfluence,
-  advice: answerAdvice,
-  supplement: answerSupplement,
-  effect: answerEffect,
-  retest: answerRetest,
-  doctor: answerDoctor,
-  diagnosis: answerDiagnosis,
-  starving: answerStarving,
-  medicine: answerMedicine,
-  flagged: answerFlagged,
-  good: answerGood,
-  changes: answerChanges,
-  overview: answerOverview,
-  priority: answerPriority,
-  tests: answerTests,
-  symptom: answerSymptom,
-  plan: answerPlan,
-  letter: answerLetter,
-  recall: answerRecall,
-  profile: answerProfile,
-  workout: answerWorkout,
-  readiness: answerReadiness,
-  food: answerFood,
-  general: answerGeneral,
-  unclear: answerUnclear,
-  offTopic: answerOffTopic,
-  thanks: answerThanks,
-  greeting: answerGreeting,
-  abilities: answerAbilities,
-};
-
-const PROPOSING: Operation[] = ['advice', 'influence', 'supplement', 'food', 'workout', 'general'];
-/** Without a subject, these give way to a general topic that the question names. */
-const YIELDING: Operation[] = [
-  ...PROPOSING,
-  'flagged',
-  'good',
-  'changes',
-  'overview',
-  'priority',
-  'effect',
-  'doctor',
-  'retest',
-  'tests',
-];
-const WANTS_SUGGESTIONS = phrases(
-  'what|which|suggest*|recommend*|ideas?|best|good (?:sources?|options?)|give me|plan|routine|program*|sources?|foods?|quellen?|was|welche*|vorschl*'
-);
-const BROAD_TOPICS = [
-  'activity',
-  'supplements',
-  'plant-based',
-  'mediterranean',
-  'ranges',
-  'variation',
-  'iron-foods',
-];
-
-function prefersTopic(composer: Composer, question: Question): boolean {
-  const { operation, text, markers, metrics } = question;
-  if (markers.length + metrics.length || !YIELDING.includes(operation)) return false;
-  const topic = findTopic(text.split(' '));
-  if (
-    !topic ||
-    (topic.id === 'ranges' && !/\b(?:difference|unterschied|mean|what is an?)\b/.test(text))
-  )
-    return false;
-  const suggests =
-    WANTS_SUGGESTIONS.test(text) &&
-    !/\b(?:how (?:much|many|often)|wie viel|before|after|vor|nach)\b/.test(text);
-  if (operation === 'food')
-    return (
-      !suggests ||
-      !(
-        BROAD_TOPICS.includes(topic.id) ||
-        FOOD_LISTS.some(({ cue }) => cue?.test(text)) ||
-        /snack|breakfast|fruehstueck/.test(text)
-      )
-    );
-  if (operation === 'workout')
-    return (
-      topic.id.endsWith('-draw') ||
-      (!composer.screening.cautions.has('joint') &&
-        !composer.screening.cautions.has('pregnant') &&
-        !(suggests && BROAD_TOPICS.includes(topic.id)))
-    );
-  if (operation === 'supplement') return topic.id !== 'supplements' || !hasCue(text, 'own');
-  if (operation === 'effect') return !/\b(?:my|mein\w*)\b/.test(text);
-  if (PROPOSING.includes(operation) || topic.id === 'ranges' || topic.id.endsWith('-draw'))
-    return true;
-  return (
-    findTopic(findStrangers(question)) === topic &&
-    !(hasCue(text, 'results') && BROAD_TOPICS.includes(topic.id))
-  );
-}
-
-function asksForSources({ text, operation }: Question): boolean {
-  return (
-    PROPOSING.includes(operation) &&
-    /\b(?:get|getting|more|where|bekomm\w*|woher)\b/.test(text) &&
-    !/how much|wie viel/.test(text) &&
-    FOOD_LISTS.some(({ cue }) => cue?.test(text))
-  );
-}
-
-function answerQuestion(composer: Composer, question: Question): void {
-  const { operation, markers, metrics, untracked, text } = question;
-  const subjectless = markers.length + metrics.length === 0;
-  if (PROPOSING.includes(operation) && objectToProposal(composer, question)) return;
-  if (
-    untracked.length &&
-    operation !== 'medicine' &&
-    operation !== 'starving' &&
-    operation !== 'offTopic'
-  ) {
-    const lookUp =
-      !PROPOSING.includes(operation) && operation !== 'explain' && operation !== 'cause';
-    if (lookUp) answerUntracked(composer, question);
-    if (subjectless) {
-      if (!lookUp) answerGeneral(composer, question);
-      return;
-    }
-  }
-  if (
-    subjectless &&
-    ['general', 'flagged', 'good', 'overview', 'changes'].includes(operation) &&
-    quoteOtherResult(composer, text)
-  )
-    return;
-  if (
-    subjectless &&
-    ['food', 'general', 'supplement'].includes(operation) &&
-    objectToFood(composer, question)
-  )
-    answerFood(composer, question);
-  else if (subjectless && asksForSources(question)) answerFood(composer, question);
-  else if (prefersTopic(composer, question)) answerGeneral(composer, question);
-  else HANDLERS[operation](composer, question);
-}
 
 /** The member as they are once this message's facts are kept, so that the reply already respects them. */
 function applyUpdate(
@@ -239,13 +30,14 @@ function applyUpdate(
 
 function acknowledge(
   composer: Composer,
-  { kept, stated, dropped, askedToForget }: MemoryUpdate,
+  { kept, stated, dropped, askedToForget, denied }: MemoryUpdate,
   alone: boolean
 ): void {
   composer.say(
     kept.length > 0 &&
       `I’ll remember that ${joinWords(kept.map(addressMember))}${alone ? ', and take it into account in what I suggest' : ''}.`,
     alone && !kept.length && stated.length > 0 && 'Thank you, I already have that in mind.',
+    alone && denied && !stated.length && !dropped.length && 'Thank you, that is good to know.',
     // What was forgotten is not repeated, or the reply would carry it into the history.
     dropped.length > 0 &&
       `I have deleted ${dropped.length > 1 ? `${dropped.length} memories` : 'that memory'} and will no longer use ${dropped.length > 1 ? 'them' : 'it'}.`,
@@ -257,9 +49,11 @@ function acknowledge(
 
 /** Makes a request of a message that states a fact and asks no question. */
 const REQUEST = phrases(
-  'need|ideas?|sources?|options|help|please|tips?|advice|suggest*|recommend*|looking for|want|going to|thinking|gives me|side effects?|ran out|brauche|suche|bitte|tipps?|möchte|will'
+  'need|ideas?|sources?|options|help|please|tips?|advice|suggest*|recommend*|looking for|want|going to|thinking|gives me|side effects?|ran out|stopping|quitting|coming off|doubling|halving|skipping|cutting|upping|dropping|switching|decided|plan|ill|setze|höre|brauche|suche|bitte|tipps?|möchte|will'
 );
+
 const MAX_SUMMARIES = 20;
+
 const MAX_MEMORIES = 100;
 
 /** The oldest summaries, which make room for new ones. A lasting fact goes only when the member deletes it. */
@@ -278,7 +72,8 @@ export function answer({ text, member, recentTurns }: CoachRequest): CoachReply 
     MAX_MEMORIES;
   const composer = new Composer(applyUpdate(member, found));
   const update = full ? { ...found, kept: [], stated: [], replaced: [] } : found;
-  const told = found.stated.length + update.dropped.length > 0 || update.askedToForget;
+  const told =
+    found.stated.length + update.dropped.length > 0 || update.askedToForget || update.denied;
   const questions = parseQuestions(text, recentTurns, member.today).filter(
     ({ operation, asked, text: words }) =>
       operation === 'starving' ||

@@ -2,9 +2,9 @@ import { nameInSentence } from '@vena/core/knowledge';
 import { MARKERS, SERIES_CODES, type SeriesCode } from '@vena/core/markers';
 import { WEARABLE_METRICS, type WearableMetric } from '@vena/core/wearables';
 
-import { normalise, phrases, toWords } from './text';
 import { DESCRIPTIONS } from '../vocabulary/hints';
 import { LAY_NAMES, METRIC_NAMES, PANELS, UNTRACKED } from '../vocabulary/markers';
+import { normalise, phrases, toWords } from './text';
 
 /** One marker, or a word such as "thyroid" that stands for several. */
 export interface MarkerSubject {
@@ -61,7 +61,7 @@ const LONGEST_NAME = 6;
 /** Everyday uses of words that are also subjects. */
 const OTHER_SENSES = phrases(
   `
-  (wie|jahre|zu) alt|(next|what|which|first|practical|concrete|simple|nächsten?) steps?(?! (count|did|have|total|average))|steps? (to|i can|can i|should i|by step)(?! date)|(eat|eating|beef|chicken) liver|leber essen
+  (wie|jahre|zu) alt|(next|what|which|first|practical|concrete|simple|nächsten?) steps?(?! (count|did|have|total|average))|steps? (to|i can|can i|should i|by step)(?! date)|(eat|eating|beef|chicken|calf|lamb|is) liver(?! (function|enzym*|ok|fine|health*|test*|damage))|leber essen
   chat ?gpt|(a|hot cross|burger) bun|(?<=a )(good|bad) one|vitamin a(?= (day|lot|good))|(thyroid|cholesterol|blood pressure|sleeping|sleep) (med*|pills?|tablets?|drugs?)|(schilddrüsen|blutdruck|schlaf) tablette*|sleep apno?ea
 `,
   'g'

@@ -2,10 +2,10 @@ import { distance } from 'fastest-levenshtein';
 
 import { MARKER_TEXTS, TOPICS } from '@vena/core/content';
 
-import { SUBJECT_NAMES, SUBJECT_WORDS } from './lexicon';
-import { normalise, toWords } from './text';
 import { CUES, FILLERS } from '../vocabulary/cues';
 import { SYMPTOMS } from '../vocabulary/symptoms';
+import { SUBJECT_NAMES, SUBJECT_WORDS } from './lexicon';
+import { normalise, toWords } from './text';
 
 /** Beside the subjects, the words whose misspelling would change the question. */
 const KEY_WORDS = toWords(`

@@ -62,9 +62,13 @@ const SHORTHAND = new Map(
   })
 );
 
+/** No word of ours is this long, and patterns slow down on one that is. */
+const OVERLONG_WORD = /(\S{48})\S+/g;
+
 /** Lower-case words with single spaces. Only decimals, dates and units keep any punctuation. */
 export function normalise(text: string): string {
   return text
+    .replace(OVERLONG_WORD, '$1')
     .normalize('NFC')
     .toLowerCase()
     .replace(/[äöüßµμ&+]/g, letter => LETTERS[letter] ?? letter)
@@ -90,14 +94,14 @@ export function normalise(text: string): string {
 
 /**
  * Compiles alternatives, separated by `|` or a line break, that match whole words of normalised
- * text. `*` ends a stem, `~` skips up to four words, and an umlaut also matches its plain vowel.
+ * text. `*` ends a stem, `~` skips up to five words, and an umlaut also matches its plain vowel.
  */
 export function phrases(source: string, flags = ''): RegExp {
   const pattern = source
     .trim()
     .replace(/\s*\n\s*/g, '|')
-    .replace(/\*/g, '\\w*')
-    .replace(/~ /g, '(?:\\S+ ){0,4}?')
+    .replace(/(?<!\\w)\*/g, '\\w*')
+    .replace(/~ /g, '(?:\\S+ ){0,5}?')
     .replace(/[äöü]/g, letter => `${LETTERS[letter]}?`)
     .replace(/ß/g, 'ss');
   return new RegExp(`(?<![a-z0-9])(?:${pattern})(?![a-z0-9])`, flags);

@@ -53,7 +53,7 @@ const findAilments: Finder = clause =>
     const lead = clause.slice(0, match?.index);
     if (
       !match ||
-      !(HAS.test(lead.trimEnd()) || /^(?:\w+ )?$/.test(lead)) ||
+      !(HAS.test(lead.trimEnd()) || /^(?:\w+ ){1,3}here$/.test(clause)) ||
       /\b(?:risk|marker|number|test|prevent|avoid|against|worried|scared|afraid|angst|family|get|about|think|might|may|maybe|glaube)\b/.test(
         clause.slice(0, match.index + match[0].length + 8)
       )
@@ -101,7 +101,10 @@ const findAllergies: Finder = clause => {
 };
 
 const AVOIDS = phrases(
-  '(?:dont|do not|never|cant|cannot|wont|no longer) (?:really )?(?:eat|like|stand|have|do|touch|tolerate|digest) (?<a>.+)|(?:hate|dislike|avoid|gave up|cut out|stopped eating|quit eating|not a fan of|hasse) (?<b>.+)|(?:esse|mag) (?:keine?n?|nie) (?<c>.+)|(?:im|i am|i eat|esse) (?<d>\\w+?) ?(?:free|frei)'
+  '(?:dont|do not|never|cant|cannot|wont|no longer) (?:really )?(?:eat|like|stand|have|do|touch|tolerate|digest) (?<a>.+)|(?:hate|dislike|avoid|gave up|cut out|given up|stopped eating|quit eating|steer clear of|stay away from|(?:im|am) off|^no|verzichte auf|not a fan of|hasse) (?<b>.+)|(?:esse|mag) (?:keine?n?|nie) (?<c>.+)|(?:im|i am|i eat|esse) (?<d>\\w+?) ?(?:free|frei)'
+);
+const NOT_FOR_ME = phrases(
+  '\\w+ (?:is |are )?(?:not for me|off the menu|a no go|dont agree with me|doesnt agree with me)'
 );
 const RESUMES = phrases(
   '(?:eat|eating|esse) (?:\\w+ ){1,2}(?:again|now)|(?:back to|started) eating \\w+|esse (?:jetzt )?wieder \\w+'
@@ -109,7 +112,7 @@ const RESUMES = phrases(
 
 const findAvoided: Finder = clause => {
   const resumed = RESUMES.exec(clause);
-  const match = resumed ?? AVOIDS.exec(clause);
+  const match = resumed ?? AVOIDS.exec(clause) ?? NOT_FOR_ME.exec(clause);
   if (
     !match ||
     /allerg|intoleran/.test(clause) ||
@@ -130,8 +133,9 @@ const findAvoided: Finder = clause => {
 };
 
 const HURT = phrases(
-  'injur*|damaged?|hyperextend*|tweaked|buggered|knackered|done in|did (?:my \\w+ in|something to)|shot|swollen|gives? (?:way|out)|acting up|playing up|flar*|bum|weak|in a (?:cast|brace|sling|boot)|crutches|rehab*|verdreht|gezerrt|umgeknickt|entzündet|geprellt|lädiert|zwickt|tore|torn|tear|sprain*|strain*|twist*|rolled|broke|broken|fractur*|ruptur*|pulled|hurt*|bad|dodgy|wrecked|busted|blew|messed up|sore|pain*|ach(?:e|es|ing|y)|killing me|surgery|operat*|replacement|reconstruct*|arthritis|tend[io]nitis|tendinopathy|slipped|herniated|dislocat*|frozen|problems?|issues?|trouble|splints|fasciitis|sciatica|runners|tennis|\\w*(?:verletz|schmerz|gerissen|riss|gebrochen|verstaucht|kaputt|operiert|vorfall|problem|arthrose)*|tut weh|op'
+  'injur*|physio*|snapped|popped|cracked|smashed|bruised|inflamed|wonky|gammy|creaky|stiff|bust|screwed|ruined|destroyed|arthroscopy|impingement|bursitis|spur|bandscheibe*|damaged?|hyperextend*|tweaked|buggered|knackered|done in|did (?:my \\w+ in|something to)|shot|swollen|gives? (?:way|out)|acting up|playing up|flar*|bum|weak|in a (?:cast|brace|sling|boot)|crutches|rehab*|verdreht|gezerrt|umgeknickt|entzündet|geprellt|lädiert|zwickt|tore|torn|tear|sprain*|strain*|twist*|rolled|broke|broken|fractur*|ruptur*|pulled|hurt*|bad(?! for)|dodgy|wrecked|busted|blew|messed up|sore|pain*|ach(?:e|es|ing|y)|killing me|surgery|operat*|replacement|reconstruct*|arthritis|tend[io]nitis|tendinopathy|slipped|herniated|dislocat*|frozen|problems?|issues?|trouble|splints|fasciitis|sciatica|runners|tennis|\\w*(?:verletz|schmerz|gerissen|riss|gebrochen|verstaucht|kaputt|operiert|vorfall|problem|arthrose)*|tut weh|op'
 );
+const BLAMED = phrases('(?:because of|due to|thanks to) my|wegen (?:meine*|de[smr])');
 const HEALED = phrases(
   'healed|recovered|(?:is|feels?) (?:all |much |totally )?(?:fine|better|ok|okay|good)|(?:pain|injury) is gone|no longer hurts?|doesnt hurt any ?more|pain free|verheilt|ausgeheilt|wieder (?:gut|fit|in ordnung|ok)'
 );
@@ -140,7 +144,7 @@ const NOT_A_BODY_PART =
 
 const findInjuries: Finder = clause => {
   const healed = HEALED.exec(clause);
-  const match = healed ?? HURT.exec(clause);
+  const match = healed ?? BLAMED.exec(clause) ?? HURT.exec(clause);
   if (!match) return [];
   const near = clause
     .replace(NOT_A_BODY_PART, words => '_'.repeat(words.length))

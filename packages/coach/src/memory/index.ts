@@ -1,10 +1,10 @@
 import type { Day } from '@vena/core/dates';
 import type { MemberRecord, Memory } from '@vena/core/member';
 
-import { findFacts, type Fact } from './facts';
 import { readWords } from '../language/spelling';
 import { phrases, toSentences, toWords, unique } from '../language/text';
 import { FILLERS } from '../vocabulary/cues';
+import { findFacts, type Fact } from './facts';
 
 export { isConversationSummary, summariseQuestions } from './summaries';
 
@@ -19,10 +19,12 @@ export interface MemoryUpdate {
   dropped: Memory[];
   /** The member asked to have something forgotten. */
   askedToForget: boolean;
+  /** The message says that something is not so, or no longer. */
+  denied: boolean;
 }
 
 const CLAUSE_BREAK =
-  /[,:()–—]|\s-\s|\s(?=(?:but|so|because|since i|though|although|aber|weil|(?:and|und) (?:i|i['’]?m|i['’]?ve|my|ich|mein\w*|have|am|also|now|bin|habe?|what|how))\s)/i;
+  /[,:()–—]|\s-\s|\s(?=(?:but|so|because(?! of)|since i|though|although|aber|weil|(?:and|und) (?:i|i['’]?m|i['’]?ve|my|ich|mein\w*|have|am|also|now|bin|habe?|what|how))\s)/i;
 const LIST_COMMA =
   /(?<=\b(?:allergic to|allergisch gegen|eat|take) (?:\w+,? ){0,4}\w+),(?= (?:\w+ ?){1,2}(?:,| and | or | und ))/gi;
 /** "No nuts for me, I'm allergic" names the food before the comma. */
@@ -44,6 +46,7 @@ const DENIAL = phrases(
 );
 /** These facts are worded with a denial of their own. */
 const DENIES_ITSELF = /^Does not|^Dislikes/;
+const GIVES_UP = /animal|tier|meat|fleisch/;
 const PLAIN_DENIAL = phrases(
   'not|no longer|never been|used to be|i was|stopped being|nicht|kein*(?! tierische)|war'
 );
@@ -75,11 +78,12 @@ function isOwn({ at, words }: Fact, clause: string, before: string, asked: boole
 }
 
 function isDenied({ at, words, summary }: Fact, clause: string): boolean {
-  if (DENIES_ITSELF.test(summary)) return false;
+  if (DENIES_ITSELF.test(summary) || GIVES_UP.test(words)) return false;
   const lead = toWords(clause.slice(0, at)).slice(-4).join(' ');
   if (/injury/.test(summary))
     return (
-      /\b(?:no|not|never|dont|doesnt|kein\w*|nicht)\b/.test(lead) ||
+      (/\b(?:no|not|never|dont|doesnt|kein\w*|nicht)\b/.test(lead) &&
+        !/^(?:because|due|wegen|physio)/.test(words)) ||
       /\b(?:years ago|as a (?:kid|child|teen\w*)|used to)\b/.test(clause)
     );
   return (
@@ -129,7 +133,7 @@ function findNamed(request: string, memories: Memory[], today: Day): Memory[] {
       word.length > 2 &&
       (word === 'back' || !FILLERS.has(word)) &&
       !FORGET.test(word) &&
-      !/^memor|^told|^said|^know/.test(word)
+      !/^everything|^alles|^memor|^told|^said|^know/.test(word)
   );
   if (EVERYTHING.test(request) && !words.length) return memories;
   const keys = findFacts(request, today).map(({ key }) => key);
@@ -185,7 +189,14 @@ export function updateMemories(message: string, { memories, today }: MemberRecor
     ...ended,
     ...requests.flatMap(request => findNamed(request, memories, today)),
   ]).filter(memory => !replaced.includes(memory));
-  return { kept, stated, replaced, dropped, askedToForget: requests.length > 0 };
+  return {
+    kept,
+    stated,
+    replaced,
+    dropped,
+    askedToForget: requests.length > 0,
+    denied: facts.some(({ ended }) => ended),
+  };
 }
 
 const VERBS: Record<string, string> = {

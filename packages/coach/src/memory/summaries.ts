@@ -1,7 +1,7 @@
 import type { Memory } from '@vena/core/member';
 
 import { unique } from '../language/text';
-import type { Question } from '../question';
+import { hasCue, type Question } from '../question';
 import { METRICS } from '../replies/readings';
 import { findSymptoms } from '../vocabulary/symptoms';
 
@@ -15,9 +15,9 @@ function summarise({ operation, markers, metrics, whole }: Question): string[] {
     ...markers.filter(({ condition }) => !condition).map(({ label }) => label),
     ...metrics.map(metric => METRICS[metric].name),
   ];
-  if (operation === 'advice')
+  if (operation === 'advice' && !/\btreatments?\b/.test(whole))
     return subjects.map(subject => `Asked how to improve their ${subject}.`);
-  if (operation === 'symptom')
+  if (operation === 'symptom' && hasCue(whole, 'own'))
     return findSymptoms(whole).map(
       ({ label }) => `Asked whether their results could explain ${label}.`
     );

@@ -39,7 +39,11 @@ export function splitClauses(message: string): Clause[] {
     const pieces = sentence.split(JOINT);
     pieces.forEach((piece, index) => {
       const text = readWords(piece);
-      if (!text || (TAG.test(text) && (clauses.length || statements.length))) return;
+      if (
+        !text ||
+        (TAG.test(text) && (clauses.length || (statements.length && !/^what is it$/.test(text))))
+      )
+        return;
       if (!OPENS_QUESTION.test(text) && !(index === pieces.length - 1 && piece.includes('?')))
         statements.push(text);
       else {

@@ -1,10 +1,10 @@
-import type { Operation, Question, SubjectOperation } from './types';
 import { findSubjects } from '../language/lexicon';
 import { phrases } from '../language/text';
 import { CUES, type Cue } from '../vocabulary/cues';
 import { MARKER_HINTS, METRIC_HINTS, OTHER_HINTS } from '../vocabulary/hints';
 import { ANY_MEDICINE, findMedicines } from '../vocabulary/medicines';
 import { findSymptoms } from '../vocabulary/symptoms';
+import type { Operation, Question, SubjectOperation } from './types';
 
 export type Parsed = Omit<Question, 'operation'>;
 
@@ -29,7 +29,7 @@ const WITHOUT_MEDICINE = phrases(
   'g'
 );
 const INTENDS = phrases(
-  '(?:going|want|planning|plan|decided|about) to|thinking (?:of|about)|ill|i will|id like|ich (?:will|möchte|werde|setze|lasse)'
+  '(?:going|want|planning|plan|decided|about) to|thinking (?:of|about)|stopping|quitting|coming off|doubling|halving|skipping|ill|i will|id like|ich (?:will|möchte|werde|setze|lasse)'
 );
 
 /** What the coach declines or hands to a doctor, whatever else the clause holds. */
@@ -49,7 +49,9 @@ export function findGuard(parsed: Parsed, earlier: Question | undefined): Operat
   const context = whole.replace(WITHOUT_MEDICINE, '');
   if (namesMedicine(context) && INTENDS.test(context) && hasCue(context, 'medicineChange'))
     return 'medicine';
-  const refersBack = hasCue(text, 'medicineChange') || /\b(?:without|ohne|it|them)\b/.test(text);
+  const refersBack =
+    hasCue(text, 'medicineChange') ||
+    /\b(?:without|ohne|it|them|ok|okay|too|same|could i|can i|should i|thoughts)\b/.test(text);
   const inMind =
     namesMedicine(context) ||
     (earlier !== undefined &&
@@ -80,6 +82,7 @@ const HOW_MUCH_NEEDED = phrases(
 /** The operation that a clause asks of a marker; null where it names none. */
 export function readMarkerOperation({
   text,
+  whole,
   markers,
   draws,
   periods,
@@ -104,7 +107,10 @@ export function readMarkerOperation({
   if (hasCue(text, 'cause') && !hasCue(text, 'advice')) return 'cause';
   if (
     hasCue(text, 'influence') &&
-    !/^(?:and )?(?:can|does|would|will|could) (?:food|diet|nutrition|exercise|eating|lifestyle|anything)\b/.test(
+    !/^how (?:does|do|can) .*\b(?:hurt|harm|damage|affect) (?:you|me|us|the body|my body|my health)/.test(
+      text
+    ) &&
+    !/^(?:whats|was ist) g|^(?:and )?(?:can|does|would|will|could) (?:food|diet|nutrition|exercise|eating|lifestyle|anything)\b/.test(
       text
     ) &&
     !/^(?:and )?(?:what|which|was|welche)\b(?! (?:affects|influences|impacts|beeinflusst))/.test(
@@ -156,6 +162,15 @@ export function readMarkerOperation({
     !(hint === 'trend' && draws.length + periods.length)
   )
     return hint;
+  // Words that fit no cue, in a question about a marker and not about the member, ask what it is.
+  if (
+    !hasCue(whole, 'own', 'pointer', 'results', 'continuation') &&
+    /^(?:what|how|why|does|do|was|wie|warum)\b/.test(text) &&
+    !/^(?:whats?|hows?|how is|what is|what about|how about|what was|wie (?:ist|war|sind|hoch|viel|steht|sieht)\w*|was (?:ist|war|sagt|kam))\b(?! \w+ (?:with|bei))/.test(
+      text
+    )
+  )
+    return 'explain';
   return hasCue(text, 'verdict') ? 'value' : null;
 }
 
@@ -196,6 +211,13 @@ export function readMetricOperation({ text, periods }: Parsed): SubjectOperation
 
 /** The operation of a clause that names no marker and no measure; null where it names none. */
 export function readOtherOperation({ text, whole, draws, periods }: Parsed): Operation | null {
+  if (
+    hasCue(whole, 'offTopic') &&
+    !hasCue(text, 'results', 'food', 'workout', 'supplement') &&
+    !findSymptoms(whole).length &&
+    !hasCue(text, 'recall', 'plan', 'letter', 'everything')
+  )
+    return 'offTopic';
   const explicit = firstCue(text, 'offTopic', 'abilities', 'letter', 'readiness', 'effect');
   if (explicit) return explicit;
   if (

@@ -1,12 +1,5 @@
 import { MARKER_TEXTS } from '@vena/core/content';
-import {
-  sideOfRange,
-  findMarkerActions,
-  findMetricActions,
-  listAllowedActions,
-  effectOn,
-} from '@vena/core/knowledge';
-import type { SeriesCode } from '@vena/core/markers';
+import { findMarkerActions, findMetricActions, sideOfRange } from '@vena/core/knowledge';
 import { needsAttention } from '@vena/core/results';
 import type { WearableMetric } from '@vena/core/wearables';
 
@@ -16,17 +9,23 @@ import { findFoodList, findMeal, notePregnancy, sayFoods } from './food';
 import { sayTopic } from './general';
 import { objectToFood, omitAvoided } from './limits';
 import { findFlagged, lacksTests, warnOfSerious } from './overview';
+
+import { nameOf, subjectFor, type MarkerSubject } from '../language/lexicon';
+import { joinWords, phrases } from '../language/text';
+import { findStrangers, hasCue, type Question } from '../question';
+import { findTopic, findTopicById } from '../search';
+import { SAYS_HIGH, SAYS_LOW } from './explain';
 import { ENOUGH_SLEEP_MIN, METRICS, summariseRecent } from './readings';
 import { answerWorkout } from './training';
-import { leadResult, mention, sayNotMeasured, isNearMiss, stateResult } from './wording';
-import { nameOf, subjectFor, type MarkerSubject } from '../language/lexicon';
-import { joinWords, phrases, unique } from '../language/text';
-import { hasCue, type Question } from '../question';
-import { findTopicById } from '../search';
+import { isNearMiss, leadResult, mention, sayNotMeasured, stateResult } from './wording';
 
 const FOR_SOMEONE_ELSE = phrases('treatments?|in general|generally|people|someone');
 
-function adviseOnMarker(composer: Composer, question: Question, subject: MarkerSubject): void {
+export function adviseOnMarker(
+  composer: Composer,
+  question: Question,
+  subject: MarkerSubject
+): void {
   const { text } = question;
   const point = leadResult(composer, subject);
   const series = point?.series ?? subject.series[0];
@@ -35,19 +34,27 @@ function adviseOnMarker(composer: Composer, question: Question, subject: MarkerS
   if (point) composer.say(...stateResult(composer, point));
   else sayNotMeasured(composer, subject);
   if (point?.critical) return;
-  if (composer.screening.cautions.has('critical')) {
-    warnOfSerious(
-      composer,
-      findFlagged(composer).filter(({ critical }) => critical)
-    );
-    return;
-  }
   const settled = point?.flag && !needsAttention(point) && !isNearMiss(point);
   composer.say(
     settled &&
       !FOR_SOMEONE_ELSE.test(text) &&
       'It needs no change, so this is about keeping it there.'
   );
+  const asked =
+    SAYS_LOW.test(text) === SAYS_HIGH.test(text) ? null : SAYS_LOW.test(text) ? 'low' : 'high';
+  if (asked && FOR_SOMEONE_ELSE.test(text) && (!point || sideOfRange(point) !== asked)) {
+    // About a result that the member does not have: what it can mean, and who treats it.
+    composer.say(about[asked], `Treatment depends on the cause. ${about.seeDoctor}`);
+    return;
+  }
+  const named = findTopic(findStrangers(question));
+  if (
+    named &&
+    new RegExp(`${nameOf(series).split(' ')[0]}|kidney|liver`, 'i').test(named.text) &&
+    !findMeal(text) &&
+    !/^(?:iron-foods|plant-based)$/.test(named.id)
+  )
+    sayTopic(composer, named);
   const aboutFood = hasCue(text, 'food');
   const foods = findFoodList(composer, series);
   const actions = findMarkerActions(series, composer.screening).filter(
@@ -76,7 +83,10 @@ function adviseOnMarker(composer: Composer, question: Question, subject: MarkerS
     `What helps your ${nameOf(series)}:`,
     offered.filter(({ kind }) => kind !== 'medical')
   );
-  composer.say(foods?.tip, !foods && !habits.length && omitAvoided(composer, about.movedBy));
+  composer.say(
+    foods?.tip,
+    !foods && !habits.length && `${about.what} ${omitAvoided(composer, about.movedBy)}`
+  );
   sayActions(
     composer,
     '',
@@ -110,7 +120,7 @@ function adviseOnMetric(composer: Composer, { text }: Question, metric: Wearable
     );
 }
 
-const MAX_SUBJECTS = 3;
+export const MAX_SUBJECTS = 3;
 
 /** One subject for each kind of problem: LDL speaks for ApoB and total cholesterol. */
 function pickDistinct(composer: Composer, subjects: MarkerSubject[]): MarkerSubject[] {
@@ -169,104 +179,4 @@ export function answerPriority(composer: Composer, question: Question): void {
     composer,
     next.filter(({ critical }) => critical)
   );
-}
-
-const SUPPLIED: SeriesCode[] = [
-  'FERRITIN',
-  'VIT_D',
-  'VIT_B12',
-  'HOLO_TC',
-  'FOLATE',
-  'MAGNESIUM',
-  'ZINC',
-  'SELENIUM',
-  'CALCIUM',
-  'IRON',
-  'POTASSIUM',
-];
-
-function adviseOnSupplement(composer: Composer, question: Question, subject: MarkerSubject): void {
-  const point = leadResult(composer, subject);
-  const series = point?.series ?? subject.series[0];
-  if (!series) return;
-  if (!SUPPLIED.includes(series)) {
-    adviseOnMarker(composer, question, subject);
-    return;
-  }
-  const { cautions } = composer.screening;
-  const direction = point ? sideOfRange(point) : null;
-  const isIron = series === 'FERRITIN' || series === 'IRON';
-  const actions = listAllowedActions(composer.screening).filter(
-    action => action.kind === 'supplement' && effectOn(action, series)?.direction === 'raises'
-  );
-  const taking =
-    cautions.has(
-      isIron
-        ? 'takes_iron'
-        : series === 'VIT_D'
-          ? 'takes_vitamin_d'
-          : series === 'FOLATE'
-            ? 'takes_folic_acid'
-            : 'takes_b12'
-    ) &&
-    (isIron || /^(?:VIT|FOL)/.test(series));
-  const vegan = series === 'VIT_B12' && cautions.has('vegan');
-  const verdict =
-    direction === 'high'
-      ? 'Please take no more of it before you have asked a doctor.'
-      : direction === 'low'
-        ? isIron
-          ? 'Iron may well help, but see a doctor first: the cause needs finding, and the dose is theirs to set.'
-          : actions.length
-            ? 'A supplement is reasonable.'
-            : 'Ask a doctor whether and how much to take.'
-        : vegan
-          ? 'As you are vegan, you need a supplement or fortified foods whatever the level is today.'
-          : !point?.flag || cautions.has('pregnant')
-            ? null
-            : taking
-              ? 'What you take now is enough, and there is no reason to take more.'
-              : 'This result shows no need for a supplement.';
-  if (point) composer.say(...stateResult(composer, point), !point.critical && verdict);
-  else {
-    sayNotMeasured(composer, subject);
-    composer.say(
-      verdict ??
-        (isIron
-          ? 'Take iron only once a test has shown that you lack it, as too much does harm.'
-          : 'Without a result I cannot say that you need it, and food is the safer source.')
-    );
-  }
-  if (point?.critical) return;
-  if (actions.length) sayActions(composer, 'What fits:', actions.slice(0, 1));
-  if (series === 'VIT_D') sayTopic(composer, findTopicById('vitamin-d-dose'));
-  const foods = (!point || (isIron && direction === 'low')) && findFoodList(composer, series);
-  if (foods) sayFoods(composer, question, foods);
-  notePregnancy(composer, subject.label);
-}
-
-export function answerSupplement(composer: Composer, question: Question): void {
-  if (question.markers.length) {
-    for (const subject of question.markers.slice(0, MAX_SUBJECTS))
-      adviseOnSupplement(composer, question, subject);
-    return;
-  }
-  if (lacksTests(composer)) return;
-  const measured = SUPPLIED.filter(series => series !== 'POTASSIUM').flatMap(
-    series => composer.latestOf(series) ?? []
-  );
-  const lacking = measured.filter(point => sideOfRange(point) === 'low');
-  const fine = measured
-    .filter(point => point.flag && !needsAttention(point))
-    .map(({ series }) => nameOf(series));
-  for (const series of unique(lacking.map(point => point.series)).slice(0, MAX_SUBJECTS))
-    adviseOnSupplement(composer, question, subjectFor(series));
-  composer.say(
-    fine.length > 0 &&
-      `Your ${joinWords(fine)} ${fine.length > 1 ? 'are' : 'is'} in range, so your results show no need for more of ${fine.length > 1 ? 'those' : 'that'}.`
-  );
-  if (composer.screening.cautions.has('vegan'))
-    adviseOnSupplement(composer, question, subjectFor('VIT_B12'));
-  if (!lacking.length) sayTopic(composer, findTopicById('supplements'));
-  notePregnancy(composer, 'supplements');
 }

@@ -2,9 +2,9 @@ import type { MarkerPoint } from '@vena/core/body';
 import { addDays, daysBetween, type Day } from '@vena/core/dates';
 import type { SeriesCode } from '@vena/core/markers';
 
-import type { Composer } from './composer';
 import type { Question } from '../question';
 import type { Period } from '../question/period';
+import type { Composer } from './composer';
 
 interface Dated {
   drawnAt: Day;

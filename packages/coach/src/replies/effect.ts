@@ -2,8 +2,15 @@ import { MARKER_TEXTS } from '@vena/core/content';
 import { daysBetween, formatDay, type Day } from '@vena/core/dates';
 import type { SeriesCode } from '@vena/core/markers';
 
+import { answerChanges } from './changes';
 import type { Composer } from './composer';
-import { answerChanges } from './overview';
+
+import { findSubjects, nameOf, subjectFor, type MarkerSubject } from '../language/lexicon';
+import { readWords } from '../language/spelling';
+import { phrases, toWords } from '../language/text';
+import type { Question } from '../question';
+import { findPeriods } from '../question/period';
+import { FILLERS } from '../vocabulary/cues';
 import { describeChange, judgeMove } from './trends';
 import {
   describeStatus,
@@ -13,12 +20,6 @@ import {
   stateResult,
   warnAbout,
 } from './wording';
-import { findSubjects, nameOf, subjectFor, type MarkerSubject } from '../language/lexicon';
-import { readWords } from '../language/spelling';
-import { phrases, toWords } from '../language/text';
-import type { Question } from '../question';
-import { findPeriods } from '../question/period';
-import { FILLERS } from '../vocabulary/cues';
 
 /** Something that the member began, and the marker that it is meant to move. */
 interface Attempt {

@@ -1,7 +1,7 @@
-import { sideOfRange } from '@vena/core/knowledge';
 import type { MarkerPoint } from '@vena/core/body';
 import { MARKER_TEXTS, type MarkerText } from '@vena/core/content';
 import { addDays, formatDay } from '@vena/core/dates';
+import { sideOfRange } from '@vena/core/knowledge';
 import type { SeriesCode } from '@vena/core/markers';
 import { needsAttention } from '@vena/core/results';
 
@@ -10,21 +10,24 @@ import { findFoodList, sayFoods } from './food';
 import { sayTopic } from './general';
 import { objectToFood, omitAvoided } from './limits';
 import { findFlagged, lacksTests, warnOfSerious } from './overview';
+
 import { METRICS, summariseRecent } from './readings';
 import { describeChange, judgeMove } from './trends';
 import { sayResults } from './values';
-import { describeLink, describeShift } from './wearables';
-import { collectLatest, leadResult, mention, scaleFor, stateResult } from './wording';
+
+import { describeLink, describeShift } from './shifts';
+
 import { nameOf, subjectFor, type MarkerSubject } from '../language/lexicon';
 import { joinWords, phrases, unique } from '../language/text';
 import { hasCue, type Question } from '../question';
 import { findTopic, findTopicById } from '../search';
+import { collectLatest, leadResult, mention, scaleFor, stateResult } from './wording';
 
 const MAX_SUBJECTS = 3;
-const SAYS_LOW = phrases(
+export const SAYS_LOW = phrases(
   'low|lower|deficien*|drop*|f[ae]ll*|down|lack|niedrig*|mangel|gesunken|gefallen'
 );
-const SAYS_HIGH = phrases(
+export const SAYS_HIGH = phrases(
   'high|higher|elevated|raised|ris*|rose|up|increas*|too much|hoch|hohe*|erhöht*|gestiegen'
 );
 
@@ -57,6 +60,11 @@ function listLeads(composer: Composer, { markers, text }: Question): Lead[] {
 }
 
 export function answerExplain(composer: Composer, question: Question): void {
+  if (
+    /\bstages?\b/.test(question.text) &&
+    question.markers.some(({ series }) => series.includes('EGFR'))
+  )
+    sayTopic(composer, findTopicById('kidney-stages'));
   for (const { series, point, about, side } of listLeads(composer, question)) {
     composer.say(about.what, about.why, side && about[side]);
     composer.say(
@@ -72,7 +80,7 @@ export function answerExplain(composer: Composer, question: Question): void {
 
 export function answerCause(composer: Composer, question: Question): void {
   for (const { series, point, about, side } of listLeads(composer, question)) {
-    if (!hasCue(question.text, 'own', 'pointer')) composer.say(about.what, !side && about.why);
+    if (!hasCue(question.text, 'own', 'pointer')) composer.say(about.what, about.why);
     const before = composer.pointsOf(series).at(-2);
     const moved = point && before && hasCue(question.text, 'trend');
     if (moved)
@@ -127,9 +135,10 @@ export function answerInfluence(composer: Composer, question: Question): void {
       ));
   if (fits) sayTopic(composer, topic);
   for (const { series, point, about } of leads) {
-    const foods = refused && findFoodList(composer, series);
-    if (foods) sayFoods(composer, question, foods);
-    else if (!fits)
+    const foods =
+      (refused || (!fits && point && needsAttention(point) && !point.critical)) &&
+      findFoodList(composer, series);
+    if (!fits && !refused)
       composer.say(
         `Here is what is known to move ${nameOf(series)}.`,
         leads.length > 1 && about.why,
@@ -137,6 +146,7 @@ export function answerInfluence(composer: Composer, question: Question): void {
         about.distortedBy
       );
     composer.say(...(point ? stateResult(composer, point) : []));
+    if (foods) sayFoods(composer, question, foods);
   }
   if (metrics.length > 1) composer.say(...describeLink(composer, metrics));
   for (const metric of metrics) {

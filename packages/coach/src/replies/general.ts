@@ -4,11 +4,12 @@ import { sideOfRange } from '@vena/core/knowledge';
 import type { Composer } from './composer';
 import { omitAvoided } from './limits';
 import { findFlagged, warnOfSerious } from './overview';
-import { mention } from './wording';
+
 import { findSubjects } from '../language/lexicon';
 import { joinWords, normalise, phrases } from '../language/text';
 import type { Question } from '../question';
 import { findTopic } from '../search';
+import { mention } from './wording';
 
 const OFFER =
   'I can help with your blood results and how they have changed, your sleep, steps and recovery, and food, training and supplements.';

@@ -1,10 +1,10 @@
 import { CAUTIONS, type Caution } from '@vena/core/knowledge';
 
-import type { Composer, Sentence } from './composer';
 import { joinWords, normalise, phrases, toSentences } from '../language/text';
 import { isConversationSummary } from '../memory';
 import type { Question } from '../question';
 import { INGREDIENTS, type FoodLimit } from '../vocabulary/foods';
+import type { Composer, Sentence } from './composer';
 
 /** The member's lasting facts and conditions, as one lower-case text. */
 export function listCircumstances({ member }: Composer): string {
@@ -168,7 +168,7 @@ const PROPOSALS: { name: string; cue: RegExp; unless: Caution[] }[] = [
   },
   {
     name: 'eating liver',
-    cue: phrases('(?:eat|eating|beef|chicken) liver|liver pate|leber essen'),
+    cue: phrases('(?:eat|eating|beef|chicken|calf|lamb|is) liver|liver pate|leber essen'),
     unless: ['pregnant', 'iron_overload', 'gout'],
   },
   {

@@ -1,10 +1,10 @@
 import { ageOn, formatDay } from '@vena/core/dates';
 
-import type { Composer } from './composer';
 import { readWords } from '../language/spelling';
 import { capitalise, joinWords } from '../language/text';
 import { addressMember, isConversationSummary } from '../memory';
 import type { Question } from '../question';
+import type { Composer } from './composer';
 
 const MAX_RECALLED = 12;
 

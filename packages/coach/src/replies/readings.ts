@@ -1,10 +1,10 @@
 import { countOf, keepOneHrvMeasure } from '@vena/core/body';
-import { daysBetween, type Day } from '@vena/core/dates';
+import { daysBetween, formatDay, type Day } from '@vena/core/dates';
 import type { WearableMetric } from '@vena/core/wearables';
 
-import type { Composer } from './composer';
 import {} from '../language/text';
 import { lastDays, type Period } from '../question/period';
+import type { Composer } from './composer';
 
 export interface Reading {
   date: Day;
@@ -129,3 +129,10 @@ export function summariseRecent(
 }
 
 export const ENOUGH_SLEEP_MIN = 420;
+
+export function describeReading(metric: WearableMetric, { date, value }: Reading): string {
+  const { name, format } = METRICS[metric];
+  const lead =
+    metric === 'sleepMin' ? 'You slept' : metric === 'steps' ? 'You walked' : `Your ${name} was`;
+  return `${lead} ${format(value)} on ${formatDay(date)}.`;
+}

@@ -3,11 +3,13 @@ import { needsAttention } from '@vena/core/results';
 
 import type { Composer } from './composer';
 import { findFlagged, warnOfSerious } from './overview';
+
 import { sayResults } from './values';
-import { collectLatest, leadResult, mention, stateResult } from './wording';
+
 import { joinWords, phrases } from '../language/text';
 import { hasCue, type Question } from '../question';
 import { findMedicines } from '../vocabulary/medicines';
+import { collectLatest, leadResult, mention, stateResult } from './wording';
 
 const ABOUT_EFFECTS = phrases(
   'side effects?|interact*|together|affect*|effect|caus*|impact|contain|how long|when|with (?:food|coffee|alcohol|grapefruit)|nebenwirkung*|wechselwirkung*'
@@ -82,4 +84,22 @@ export function answerStarving(composer: Composer): void {
     'If food or your weight has been weighing on you, you deserve support: please talk to a doctor or an eating disorder helpline, and to someone you trust.'
   );
   composer.say('I am glad to help with regular meals that give you enough energy.');
+}
+
+export function answerUnjudged(composer: Composer): void {
+  composer.fix();
+  composer.say(
+    'What is safe there depends on a condition that I can’t assess, and general advice could be wrong for it. Please ask the doctor who treats it, or a dietitian or physiotherapist who works with them.'
+  );
+}
+
+/** A recent critical value gets care before any lifestyle advice. True if there is one. */
+export function deferToCritical(composer: Composer): boolean {
+  if (!composer.screening.cautions.has('critical')) return false;
+  composer.say(
+    'One of your results needs a doctor before you change your food, training or supplements.'
+  );
+  for (const point of findFlagged(composer).filter(({ critical }) => critical))
+    composer.say(...stateResult(composer, point));
+  return true;
 }

@@ -1,14 +1,15 @@
 import { summariseWearables } from '@vena/core/body';
-import { sideOfRange, CAUTIONS, type Caution } from '@vena/core/knowledge';
+import { CAUTIONS, sideOfRange, type Caution } from '@vena/core/knowledge';
 
 import type { Composer } from './composer';
 import { listCircumstances, nameInjury, namePregnancy } from './limits';
-import { findFlagged, warnOfSerious } from './overview';
+
 import { ENOUGH_SLEEP_MIN, METRICS } from './readings';
 import { lacksConsent } from './wearables';
-import { mention } from './wording';
+
 import { joinWords, phrases } from '../language/text';
 import type { Question } from '../question';
+import { mention } from './wording';
 
 const LOWER_BODY = /knee|ankle|foot|leg|hip|menisc|achilles/;
 const UPPER_BODY = /shoulder|wrist|elbow/;
@@ -20,6 +21,7 @@ const NEEDS_CLEARANCE: Caution[] = [
   'cannot_walk',
   'eating_disorder',
 ];
+const LIMITING: Caution[] = ['joint', 'pregnant', ...NEEDS_CLEARANCE];
 const IMPACT = phrases('run|running|jog*|jump*|squats?|lunges?|marathon|laufen|joggen');
 
 function chooseSessions(composer: Composer): { cardio: string[]; strength: string } {
@@ -50,14 +52,6 @@ function chooseSessions(composer: Composer): { cardio: string[]; strength: strin
 /** A week of training that respects injuries, pregnancy and results. */
 export function answerWorkout(composer: Composer, { text }: Question): void {
   const { cautions } = composer.screening;
-  if (cautions.has('critical')) {
-    composer.say('Please hold off training until a doctor has seen your latest results.');
-    warnOfSerious(
-      composer,
-      findFlagged(composer).filter(({ critical }) => critical)
-    );
-    return;
-  }
   const injury = nameInjury(composer);
   const pregnancy = namePregnancy(composer);
   const clearance = NEEDS_CLEARANCE.find(caution => cautions.has(caution));
@@ -107,11 +101,7 @@ const NOTABLE_SHARE = 0.05;
 /** Whether the last week's recovery argues for an easy day. */
 export function answerReadiness(composer: Composer, question: Question): void {
   const { member, screening } = composer;
-  if (
-    ['critical', 'joint', 'pregnant', ...NEEDS_CLEARANCE].some(caution =>
-      screening.cautions.has(caution as Caution)
-    )
-  ) {
+  if (LIMITING.some(caution => screening.cautions.has(caution))) {
     answerWorkout(composer, question);
     return;
   }

@@ -7,6 +7,10 @@ import { fromSi, tidy } from '@vena/core/units';
 import type { Composer, Sentence } from './composer';
 import { pickSpan } from './draws';
 import { wantedUnit } from './values';
+
+import { nameOf } from '../language/lexicon';
+import { capitalise, joinWords } from '../language/text';
+import { hasCue, type Question } from '../question';
 import {
   amountOf,
   collectLatest,
@@ -19,9 +23,6 @@ import {
   withUnit,
   type Scale,
 } from './wording';
-import { nameOf } from '../language/lexicon';
-import { capitalise, joinWords } from '../language/text';
-import { hasCue, type Question } from '../question';
 
 /** "rose by 0.8 mmol/L (21%)", worked out from the figures as shown, so that the sum can be checked. */
 export function describeMove(before: MarkerPoint, after: MarkerPoint, scale: Scale): string {

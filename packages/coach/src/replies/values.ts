@@ -1,23 +1,20 @@
-import { sideOfRange } from '@vena/core/knowledge';
 import type { MarkerPoint } from '@vena/core/body';
 import { MARKER_TEXTS } from '@vena/core/content';
 import { formatDay } from '@vena/core/dates';
+import { sideOfRange } from '@vena/core/knowledge';
 import { isPlausible, type SeriesCode } from '@vena/core/markers';
-import {
-  formatNumber,
-  judgeResult,
-  needsAttention,
-  subjectOf,
-  UNSTATED_CONTEXT,
-} from '@vena/core/results';
-import { fromSi, toSi } from '@vena/core/units';
+import { judgeResult, needsAttention, subjectOf, UNSTATED_CONTEXT } from '@vena/core/results';
+import { toSi } from '@vena/core/units';
 
+import { nameOf } from '../language/lexicon';
+import { capitalise, joinWords, phrases } from '../language/text';
+import { findStrangers, hasCue, type Question } from '../question';
+import { findQuantities } from '../question/quantity';
 import type { Composer, Sentence } from './composer';
 import { pickDated } from './draws';
 import {
   amountOf,
   collectLatest,
-  describeBounds,
   describeStatus,
   figureOf,
   itemFor,
@@ -25,13 +22,8 @@ import {
   scaleFor,
   stateResult,
   warnAbout,
-  withUnit,
   type Scale,
 } from './wording';
-import { nameOf } from '../language/lexicon';
-import { capitalise, joinWords, phrases, unique } from '../language/text';
-import { hasCue, type Question } from '../question';
-import { findQuantities } from '../question/quantity';
 
 /** "In percent" is a unit for HbA1c alone. */
 export function wantedUnit({ unit, text, operation }: Question, series: SeriesCode): string | null {
@@ -44,7 +36,9 @@ export function wantedUnit({ unit, text, operation }: Question, series: SeriesCo
 }
 
 const YES_NO = phrases('^(?:(?:and|so|but|und) )?(?:is|are|am|ist|sind|should i)');
+
 const TWO_SIDED = phrases('or|not|oder|nicht|enough|genug|optimal|than|cholesterol (?:high|low)');
+
 const ALARM = phrases(
   'bad(?! (?:chol|one|kind))|worr*|concern*|dangerous|serious|problem|scared|panic|schlimm|schlecht|gefährlich|bedenklich|sorgen?'
 );
@@ -76,7 +70,7 @@ function sayYesOrNo(text: string, points: MarkerPoint[]): Sentence {
 }
 
 /** How a value would be judged for this member today. */
-function suppose(
+export function suppose(
   { member: { profile, today } }: Composer,
   series: SeriesCode,
   value: number,
@@ -225,11 +219,20 @@ export function answerValue(composer: Composer, question: Question): void {
     answerEarlier(composer, question, latest);
     return;
   }
+  // "Is gelatin an ingredient of vitamin D?" names a marker, but asks something else.
+  const beyond =
+    question.asked &&
+    !hasCue(question.whole, 'own', 'pointer') &&
+    findStrangers(question).length >= 3;
+  if (beyond)
+    composer.say(
+      'I don’t know the answer to that, so please ask a doctor or pharmacist. Here is what I do have.'
+    );
   sayResults(
     composer,
     question,
     latest,
-    question.markers.length === 1 && sayYesOrNo(question.text, latest)
+    !beyond && question.markers.length === 1 && sayYesOrNo(question.text, latest)
   );
   composer.say(...latest.map(point => explainUnit(composer, question, point)));
   const [only] = latest;
@@ -239,95 +242,4 @@ export function answerValue(composer: Composer, question: Question): void {
   if (point && hasCue(question.text.replace(/\b(?:good|bad) chol|wie hoch/g, ''), 'verdict')) {
     composer.say(meaningOf(point), MARKER_TEXTS[point.series].seeDoctor);
   }
-}
-
-export function answerRange(composer: Composer, question: Question): void {
-  for (const series of unique(
-    question.markers.flatMap(subject =>
-      subject.series.filter((code, index) => !index || composer.latestOf(code))
-    )
-  )) {
-    const own = composer.latestOf(series);
-    const scale = scaleFor(composer, series, wantedUnit(question, series));
-    // Any value finds the range that would apply.
-    const { range } = own ?? suppose(composer, series, 1, scale);
-    const reference = describeBounds(range.ref, scale);
-    const band = range.optimal && describeBounds(range.optimal, scale);
-    composer.say(
-      reference
-        ? `${range.source === 'lab' ? 'Your lab’s range' : 'Our reference range'} for ${nameOf(series)} is ${reference}${band && band !== reference ? `, and the optimal band is ${band}` : ''}.`
-        : `I have no reference range for ${nameOf(series)}.`,
-      !reference && range.note,
-      ...(own
-        ? [describeGap(composer, own, scale), ...warnAbout(composer, own)]
-        : [`Your ${nameOf(series)} has not been measured.`])
-    );
-  }
-}
-
-function describeGap(composer: Composer, point: MarkerPoint, scale: Scale): string {
-  composer.show(point.series);
-  const yours = `Yours was ${amountOf(point, scale)} on ${formatDay(point.drawnAt)}`;
-  const limit =
-    point.flag === 'low' ? point.range.ref[0] : point.flag === 'high' ? point.range.ref[1] : null;
-  if (limit === null)
-    return `${yours}${point.flag && !point.comparator ? `, which is ${point.flag === 'optimal' ? 'in range and optimal' : 'in range'}` : ''}.`;
-  const gap = Math.abs(fromSi(point.siValue, scale.conversion) - fromSi(limit, scale.conversion));
-  const side = point.flag === 'low' ? 'below' : 'above';
-  return `${yours}, which is ${point.flag}${point.comparator ? '' : `: ${withUnit(formatNumber(gap), scale.unit)} ${side} the limit`}.`;
-}
-
-const STORED_RATIOS: Partial<Record<string, SeriesCode>> = {
-  'CHOL HDL': 'CHOL_HDL_RATIO',
-  'LDL HDL': 'LDL_HDL_RATIO',
-  'TRIG HDL': 'TRIG_HDL_RATIO',
-  'APOB APOA1': 'APOB_APOA1_RATIO',
-};
-
-export function answerRatio(composer: Composer, question: Question): void {
-  const named = unique(
-    question.markers.flatMap(({ series, label }) =>
-      label === 'blood fats' ? 'CHOL' : (series[0] ?? [])
-    )
-  );
-  const [top = 'CHOL', bottom = 'HDL'] = named[0] === 'HDL' && named.length === 1 ? [] : named;
-  const [over, under] = collectLatest(
-    composer,
-    [top, bottom].map(series => ({ label: nameOf(series), series: [series] }))
-  );
-  if (!over || !under) return;
-  const shared = composer
-    .pointsOf(top)
-    .filter(({ testId }) => composer.pointsOf(bottom).some(other => other.testId === testId));
-  const upper =
-    shared.find(point => point === pickDated(composer, question, top).point) ?? shared.at(-1);
-  const lower = composer.pointsOf(bottom).find(({ testId }) => testId === upper?.testId);
-  const [upperScale, lowerScale] = [
-    scaleFor(composer, top, question.unit),
-    scaleFor(composer, bottom, question.unit),
-  ];
-  const stored = STORED_RATIOS[`${top} ${bottom}`];
-  if (
-    !upper ||
-    !lower ||
-    upper.comparator ||
-    lower.comparator ||
-    !lower.siValue ||
-    upperScale.unit !== lowerScale.unit
-  ) {
-    sayResults(
-      composer,
-      question,
-      [over, under],
-      'A ratio needs two exact results in one unit from the same draw, which I don’t have for these.'
-    );
-    return;
-  }
-  const ratio =
-    fromSi(upper.siValue, upperScale.conversion) / fromSi(lower.siValue, lowerScale.conversion);
-  composer.show(stored && composer.latestOf(stored) ? stored : top);
-  composer.say(
-    `Your ratio of ${nameOf(top)} to ${nameOf(bottom)} was ${formatNumber(ratio)} on ${formatDay(upper.drawnAt)}: ${amountOf(upper, upperScale)} divided by ${amountOf(lower, lowerScale)}.`,
-    stored && MARKER_TEXTS[stored].why
-  );
 }

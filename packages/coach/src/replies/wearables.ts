@@ -1,7 +1,13 @@
-import { countOf, DAYS_BEFORE_DRAW } from '@vena/core/body';
-import { addDays, daysBetween, formatDay } from '@vena/core/dates';
+import { formatDay } from '@vena/core/dates';
 import type { WearableMetric } from '@vena/core/wearables';
+import { sayCount } from './counts';
+import { describeReading } from './readings';
+import { describeShift } from './shifts';
+import { findPeriod, settleNight } from './windows';
 
+import { phrases } from '../language/text';
+import { hasCue, type Question } from '../question';
+import { lastDays, type Period } from '../question/period';
 import type { Composer, Sentence } from './composer';
 import {
   describeAverage,
@@ -15,75 +21,8 @@ import {
   USUAL_DAYS,
   type Reading,
 } from './readings';
-import { joinWords, phrases } from '../language/text';
-import { hasCue, type Question } from '../question';
-import { daysBefore, lastDays, NUMBER, readNumber, type Period } from '../question/period';
 
-const BEFORE_DRAW = phrases(
-  '(?:before|leading up to|around|vor) (?:my|the|meinem|meiner|dem|der) ~ (?:test|draw|bloods|bluttest|blutabnahme)'
-);
-const EVER = phrases('ever|all time|on record|jemals|je');
 const LATEST = phrases('latest|most recent|current(?:ly)?|right now|last reading|aktuell*');
-
-function findPeriod({ member }: Composer, { text, periods }: Question, days: number): Period {
-  const drawnAt = member.tests.at(-1)?.drawnAt;
-  if (drawnAt && BEFORE_DRAW.test(text)) {
-    const span = daysBefore(
-      { from: drawnAt },
-      /\b(?:night|nacht|day|tag)\b/.test(text)
-        ? 1
-        : /\b(?:week|woche)\b/.test(text)
-          ? 7
-          : DAYS_BEFORE_DRAW
-    );
-    return {
-      ...span,
-      label: `${span.label.replace('1 day', 'day')} your test on ${formatDay(drawnAt)}`,
-    };
-  }
-  const yesterday = addDays(member.today, -1);
-  const [period] = periods;
-  const start =
-    /\b(?:since|seit)\b/.test(text) && (period?.from ?? (hasCue(text, 'results') && drawnAt));
-  if (start && start < yesterday)
-    return { from: start, to: yesterday, label: `since ${formatDay(start)}` };
-  const earlier = periods[1];
-  if (period && earlier && /\b(?:between|zwischen|bis|from \S+ (?:\S+ )?to)\b/.test(text))
-    return {
-      from: earlier.from,
-      to: period.to,
-      label: `from ${formatDay(earlier.from)} to ${formatDay(period.to)}`,
-    };
-  const oldest = EVER.test(text) && member.wearables?.[0]?.date;
-  return (
-    period ??
-    (oldest
-      ? { from: oldest, to: member.today, label: 'in all your data' }
-      : lastDays(days, member.today))
-  );
-}
-
-/** A night is filed under the day that it ends on, so "last night" is today's where that has arrived. */
-function settleNight(
-  composer: Composer,
-  { text }: Question,
-  metric: WearableMetric,
-  period: Period
-): Period {
-  const { today } = composer.member;
-  const tonight = { from: today, to: today, label: `on ${formatDay(today)}` };
-  return /\b(?:last night|letzte nacht|heute nacht)/.test(text) &&
-    findReadings(composer, metric, tonight).length
-    ? tonight
-    : period;
-}
-
-function describeReading(metric: WearableMetric, { date, value }: Reading): string {
-  const { name, format } = METRICS[metric];
-  const lead =
-    metric === 'sleepMin' ? 'You slept' : metric === 'steps' ? 'You walked' : `Your ${name} was`;
-  return `${lead} ${format(value)} on ${formatDay(date)}.`;
-}
 
 function sayMissing(composer: Composer, metric: WearableMetric, period: Period): void {
   const latest = findReadings(composer, metric, { from: '', to: composer.member.today }).at(-1);
@@ -181,120 +120,6 @@ function sayExtremes(
   );
 }
 
-const LIMIT = phrases(
-  `(?<side>under|below|less than|fewer than|shorter than|unter|weniger als|<|over|above|more than|longer than|über|mehr als|>|at least|mindestens|hit|reach*|get|got|manage*|walk*|sle[ep]*|geschafft|break|crack*|top*|exceed*) (?:the |my )?(?!(?:an?|ein*) )(?<amount>${NUMBER})(?<thousands> ?k| thousand)?(?! (?:days|nights|weeks|tage*))(?<rest> \\w+(?: \\w+){0,2})?`
-);
-
-function sayCount(
-  composer: Composer,
-  { text }: Question,
-  metric: WearableMetric,
-  period: Period,
-  readings: Reading[]
-): void {
-  const { name, format, span } = METRICS[metric];
-  const plain = text.replace(/\b(?:in|over|for|of) the (?:last|past) \w+ \w+/, '');
-  const typed =
-    LIMIT.exec(plain)?.groups ??
-    /(?<amount>\d{4,5}|\d+(?= ?k\b| h))(?<thousands> ?k)?(?<rest>.*)/.exec(plain)?.groups;
-  const amount = typed && readNumber(typed.amount) * (typed.thousands ? 1000 : 1);
-  const limit = amount
-    ? metric === 'sleepMin' && amount <= 24
-      ? amount * 60
-      : amount
-    : metric === 'sleepMin' && /enough|genug|short|too little|zu wenig/.test(text)
-      ? ENOUGH_SLEEP_MIN
-      : null;
-  if (limit === null) {
-    composer.say(
-      `I have a ${name} reading for ${countOf(readings.length, span)} ${period.label}.`,
-      describeAverage(metric, readings, period)
-    );
-    return;
-  }
-  const side = typed?.side ?? (/short|little|wenig/.test(text) ? 'under' : '');
-  const below = /^(?:under|below|less|fewer|shorter|unter|weniger|<)/.test(side);
-  const strict = /^(?:over|above|more|longer|ue?ber|mehr|>|exceed)/.test(side);
-  const hits = readings.filter(({ value }) =>
-    below ? value < limit : strict ? value > limit : value >= limit
-  );
-  const dates =
-    hits.length > 0 && hits.length <= 4
-      ? `: ${joinWords(hits.map(({ date, value }) => `${formatDay(date)} (${format(value)})`))}`
-      : '';
-  const lead =
-    metric === 'sleepMin' ? 'You slept' : metric === 'steps' ? 'You walked' : `Your ${name} was`;
-  composer.say(
-    `${lead} ${below ? 'under' : strict ? 'over' : 'at least'} ${format(limit)} on ${hits.length} of the ${countOf(readings.length, span)} recorded ${period.label}${dates}.`
-  );
-}
-
-/** The two stretches to set side by side, the later first. */
-function findPair(composer: Composer, question: Question): [Period, Period] {
-  const { today } = composer.member;
-  const [first, second] = question.periods;
-  if (first && second && second.to < first.from) return [first, second];
-  if (first && second && first.from === first.to && first.from !== second.from)
-    return [first, second];
-  const week = lastDays(7, today);
-  if (first && first.from === first.to && daysBetween(first.from, today) <= 1)
-    return [first, daysBefore(first, 7)];
-  const days = first?.to === week.to ? daysBetween(first.from, today) : 7;
-  const whole = lastDays(days, today);
-  if (
-    days <= 7 ||
-    findReadings(composer, question.metrics[0] ?? 'steps', daysBefore(whole, days)).length
-  )
-    return [whole, daysBefore(whole, days)];
-  // With nothing before the period, its two halves show which way it went.
-  const oldest =
-    findReadings(composer, question.metrics[0] ?? 'steps', whole)[0]?.date ?? whole.from;
-  const half = lastDays(Math.max(1, Math.floor(daysBetween(oldest, today) / 2)), today);
-  return [half, daysBefore(half, daysBetween(half.from, today))];
-}
-
-export function describeShift(
-  composer: Composer,
-  question: Question,
-  metric: WearableMetric
-): Sentence[] {
-  const [later, earlier] = findPair(composer, question);
-  const [now, before] = [
-    findReadings(composer, metric, later),
-    findReadings(composer, metric, earlier),
-  ];
-  const { name, format, rate, moreIsBetter } = METRICS[metric];
-  if (!now.length) return [];
-  const opening =
-    now[0] && later.from === later.to
-      ? describeReading(metric, now[0])
-      : describeAverage(metric, now, later);
-  if (!before.length)
-    return [opening, `I have no ${name} data ${earlier.label} to compare it with.`];
-  const sources = (composer.member.wearables ?? [])
-    .filter(({ date }) => date === now.at(-1)?.date || date === before.at(-1)?.date)
-    .map(({ source }) => source);
-  if (metric === 'hrvMs' && new Set(sources).size > 1)
-    return [
-      opening,
-      'Your earlier HRV came from another source, which measures it differently, so the two cannot be compared.',
-    ];
-  const gap = meanOf(now) - meanOf(before);
-  const percent = meanOf(before) ? Math.round((Math.abs(gap) / meanOf(before)) * 100) : 0;
-  const then = `${format(meanOf(before))}${earlier.from === earlier.to ? '' : rate} ${earlier.label}${describeCoverage(metric, before, earlier)}`;
-  if (format(Math.abs(gap)) === format(0)) return [opening, `That is the same as the ${then}.`];
-  const verdict =
-    percent < 3
-      ? 'which is little change'
-      : gap > 0 === moreIsBetter
-        ? 'a change for the better'
-        : 'a change for the worse';
-  return [
-    opening,
-    `That is ${gap > 0 ? 'up' : 'down'} by ${format(Math.abs(gap))}${percent ? ` (${percent}%)` : ''} from ${then}, ${verdict}.`,
-  ];
-}
-
 export function lacksConsent(composer: Composer): boolean {
   if (composer.member.wearables) return false;
   composer.say(
@@ -342,27 +167,4 @@ export function answerReadings(composer: Composer, question: Question): void {
       );
     } else sayAverage(composer, question, metric, period, readings);
   }
-}
-
-const MIN_PAIRED_DAYS = 6;
-const PAIRED_DAYS = 60;
-
-/** One measure on the days when another was low, against the days when it was high. */
-export function describeLink(composer: Composer, [one, other]: WearableMetric[]): Sentence[] {
-  if (!one || !other) return [];
-  const [driver, follower] =
-    other === 'sleepMin' || (other === 'steps' && one !== 'sleepMin') ? [other, one] : [one, other];
-  const period = lastDays(PAIRED_DAYS, composer.member.today);
-  const followed = findReadings(composer, follower, period);
-  const pairs = findReadings(composer, driver, period)
-    .toSorted((a, b) => a.value - b.value)
-    .flatMap(({ date }) => followed.find(reading => reading.date === date) ?? []);
-  if (pairs.length < MIN_PAIRED_DAYS)
-    return ['I have too few days with both readings to compare them.'];
-  const half = Math.floor(pairs.length / 2);
-  const { name, format } = METRICS[follower];
-  return [
-    `On the ${half} days with your lowest ${METRICS[driver].name}, your ${name} averaged ${format(meanOf(pairs.slice(0, half)))}, against ${format(meanOf(pairs.slice(-half)))} on the ${half} with your highest.`,
-    'That shows how they went together, and not that one caused the other.',
-  ];
 }

@@ -21,7 +21,7 @@ export const MARKER_HINTS: [SubjectOperation, RegExp][] = [
   ],
   [
     'advice',
-    phrases(`plan|fix*|help*|habits?|lifestyle|strateg*|sort*|solution|options?|actions?|protocol|routine|hacks?|tricks?|avoid|cut|tackl*|combat|fight|boost*|lower|raise|reduce|prevent*|rid of|under control|back (to|in|into) (normal|range)|(get|getting) (more|enough|extra)|(want|need|like|love|trying|have|got) to(?! (know|see|check|hear|ask))|do i do|should i|can i
+    phrases(`plan|fix*|help*|habits?|lifestyle|strateg*|sort*|solution|options?|actions?|protocol|routine|hacks?|tricks?|avoid|cut|tackl*|combat|fight|boost*|lower|raise|reduce|prevent*|rid of|under control|back (to|in|into) (normal|range)|(get|getting) (more|enough|extra)|where (do|can|should) (i|you) (get|find)|(want|need|like|love|trying|have|got) to(?! (know|see|say|check|hear|ask))|do i do|should i|can i
     tun|mach*|hilfe|hilft|hebel|maßnahme*|gegen|griff|(mehr|genug) ~ (bekomm|krieg)*|woher (bekomm|krieg)*|(möchte|will|muss)(?! ~ (wissen|sehen|fragen))|loswerden`),
   ],
   [

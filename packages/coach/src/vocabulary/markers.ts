@@ -88,7 +88,7 @@ export const PANELS: Panel[] = [
   {
     label: 'heart markers',
     names:
-      'heart health, heart risk, heart markers, heart numbers, my heart, my arteries, cardiovascular, cardiac risk, mein herz, herzgesundheit, herzrisiko, herz kreislauf',
+      'heart health, ticker, heart wise, heart risk, heart markers, heart numbers, my heart, my arteries, cardiovascular, cardiac risk, mein herz, herzgesundheit, herzrisiko, herz kreislauf',
     series: ['LDL', 'APOB', 'LPA', 'LPA_MASS', 'HDL', 'CRP'],
   },
   { label: 'iron', names: 'iron, iron panel, eisen', series: ['FERRITIN', 'IRON', 'TSAT'] },
@@ -132,12 +132,12 @@ export const PANELS: Panel[] = [
   {
     label: 'vitamins',
     names:
-      'my vitamins, vitamin levels, vitamin status, my nutrients, nutrient levels, meine vitamine, meinen vitaminen, vitamin werte',
+      'my vitamins, my vits, vitamin levels, vitamin status, my nutrients, nutrient levels, meine vitamine, meinen vitaminen, vitamin werte',
     series: ['VIT_D', 'VIT_B12', 'FOLATE'],
   },
   {
     label: 'B vitamins',
-    names: 'b vitamins, vitamin b, b vitamine',
+    names: 'b vitamins, vit b, b vits, vitamin b, b vitamine',
     series: ['VIT_B12', 'FOLATE'],
   },
   {

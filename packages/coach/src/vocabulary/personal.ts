@@ -11,7 +11,7 @@ export const FOOD_NAMES = compile({
   peanuts: 'peanuts?|erdnuss|erdnüssen?',
   fish: 'fish(?! oil)|seafood|salmon|sardines?|mackerel|tuna|fisch|lachs',
   shellfish: 'shellfish|seafood|shrimps?|prawns?|mussels|oysters|meeresfrüchte|schalentiere',
-  meat: '(?<!red )meat|chicken|fleisch',
+  meat: '(?<!red )meats?|chicken|fleisch',
   'red meat': 'red meat|beef|steak',
   dairy: 'dairy|(?<!(oat|soy|almond) )milk|cheese|yog(h)?urt|milch(produkte)?|käse',
   lactose: 'la[ck]tose',
@@ -120,12 +120,12 @@ export const LIFE_FACTS: LifeFact[] = [
   diet(
     'Is vegan.',
     'vegan|veganer*|(?:fully |completely |100 % )?plant based|rein pflanzlich',
-    '(?:stopped eating|dont eat|do not eat|never eat|gave up|given up|cut out|quit|avoid|eat no|^no|keine|nichts) (?:\\w+ ){0,2}(?:animal (?:products?|foods?)|from animals|tierische*)|only eat plants'
+    '(?:stopped eating|dont eat|do not eat|never eat|gave up|given up|cut out|quit|avoid|eat no|^no|keine|nichts) (?:\\w+ ){0,2}(?:animal (?:products?|foods?)|from animals|tierische*)|(?:dont|do not|never|stopped|quit|avoid|nothing|no longer|nichts|kein*|verzichte) ~ ~ (?:from (?:an )?animals?|animal (?:based|derived|origin)|vom tier|von tieren|tierische*)|only eat plants|(?:dont eat|no|gave up) meat (?:fish )?(?:(?:or|and) )?(?:dairy|eggs) (?:(?:or|and) )?(?:dairy|eggs)|(?:my|a) (?:diet is )?(?:vegan|plant based)(?: diet| lifestyle|$)'
   ),
   diet(
     'Is vegetarian.',
     'vegetarian|veggie|vegetari(?:sch|er|erin)',
-    '(?:dont|do not|never) eat (?:any )?(?:meat (?:or|and|nor) fish|fish (?:or|and|nor) meat)'
+    '(?:dont|do not|never|stopped|quit|gave up|cut out|^no) (?:eat |eating |touch |do )?(?:any )?(?:meat (?:or|and|nor|no) fish|fish (?:or|and|nor) meat)(?! (?:or |and )?(?:dairy|eggs))|(?:weder|kein) fleisch (?:noch|und keinen|oder) fisch'
   ),
   diet('Is pescatarian.', 'pesc[ae]tarian|pes[ck]etari*', 'eat fish but (?:no|not) meat'),
   {
@@ -138,7 +138,7 @@ export const LIFE_FACTS: LifeFact[] = [
     summary: 'Is pregnant.',
     key: 'Is (?:pregnant|trying to conceive)',
     says: phrases(
-      `(?:${SELF}|were|we are|^) ?(?!.{0,30}(?:get|become|werden))(?:\\w+ ){0,4}?(?:pregnant|schwanger(?! werden)|expecting(?= (?:a baby|a child|twins|our|my (?:first|second|third))|$)|having a baby|in my \\w+ trimester|\\d+ (?:weeks|months) along)|\\d+ ssw|(?:erwarte|bekomme) ein (?:baby|kind)|baby (?:is )?(?:on the way|due)|due date is|(?:first|second|third|1st|2nd|3rd) trimester|positive pregnancy test|pregnancy test (?:was|came back|is) positive|(?:im|am) carrying (?:twins|a baby)|bun in the oven|my (?:baby is due|pregnancy)`
+      `(?:${SELF}|were|we are|^) ?(?!.{0,30}(?:get|become|werden))(?:\\w+ ){0,4}?(?:pregnant|schwanger(?! werden)|expecting(?= (?:a baby|a child|twins|our|my (?:first|second|third))|$)|having a baby|in my \\w+ trimester|\\d+ (?:weeks|months) along)|\\d+ ssw|(?:erwarte|bekomme) ein (?:baby|kind)|baby (?:is )?(?:on the way|due)|due date is|(?:im|i am|were|we are) due (?:in|on|next|this)(?! (?:for|a ))|(?:im|i am) (?:now )?expecting(?! (?:my |the |a |some )?(?:results?|call|letter|news|to|it|that|\\w+ (?:results?|test)))|in der \\d+ (?:ssw|schwangerschaftswoche)|schwangerschaftswoche|(?:first|second|third|1st|2nd|3rd) trimester|positive pregnancy test|pregnancy test (?:was|came back|is) positive|(?:im|am) carrying (?:twins|a baby)|bun in the oven|my (?:baby is due|pregnancy)`
     ),
     ends: phrases(
       'gave birth|had (?:my|the|our|a) (?:baby|miscarriage)|baby (?:was born|arrived|is here)|miscarried|lost the (?:baby|pregnancy)|entbunden|fehlgeburt'

@@ -19,7 +19,7 @@ export const SYMPTOMS: Symptom[] = [
     high: ['TSH', 'HBA1C'],
     sleep: true,
     cue: phrases(`tired*|fatigue*|exhaust*|(no|low|zero|little|more|less|lack of|lacking|out of|any|my) energy|energy (is|levels?)|drained|worn out|wiped( out)?|knackered|shattered|sluggish|letharg*|sleepy|run down|weak(ness)?|feel* ~ (flat|rubbish|awful|crap|terrible)|running on empty
-      müde|müdigkeit|erschöpf*|schlapp|kraftlos|antriebslos|energielos|abgeschlagen|kaputt|platt|(keine|wenig|mehr|kaum) energie`),
+      müde|müdigkeit|erschöpf*|schlapp|kraftlos|antriebslos|energielos|abgeschlagen|(bin|mich|immer|ständig) (\\w+ )?(kaputt|platt)|(keine|wenig|mehr|kaum) energie`),
   },
   {
     label: 'hair loss',
