@@ -34,7 +34,7 @@ export const MARKER_NAMES: Partial<Record<MarkerCode, string>> = {
     'apo a 1|apo a i|apo a|apolipoprotein a|apolipoprotein a 1|apolipoprotein a i|apolipoproteine a 1|apolipoproteines a 1|apolipoproteina a 1|apolipoproteina a i',
   LPA: 'lp a|lipoprotein a|lipoproteine a|lipoproteina a',
   GLUCOSE:
-    'glucos|glu|gluc|glycemi|glucemi|glicos|glucosi|sugar|blutzucker|bloedsuiker|bz|fbs|fbg|fpg|rbs',
+    'glucos|glu|gluc|glycemi|glucemi|glicos|glucosi|sugar|blood sugar|blutzucker|bloedsuiker|bz|fbs|fbg|fpg|rbs',
   HBA1C: 'hba 1 c|a 1 c|hb a 1 c|hgb a 1 c|hbaic|hbalc|glycohemoglobin|glicoemoglobin|glyco hb',
   INSULIN: 'insulin',
   SODIUM: 'sodium|natrium|sodio|na|natremi|sodiemi',

@@ -22,7 +22,7 @@ export const QUALIFIERS = {
   percent: 'percent|percentag|pct|porcentaj|prozent|relativ|rel|%',
   /** Another way to arrive at the marker, which gives way to the plain result. */
   variant:
-    'corrected|corr|adjusted|adj|korrigiert|korr|corrige|corregid|corrigid|corrett|gecorrigeerd|random|rbs|african|africn|afr|black|pm|evening',
+    'corrected|corr|adjusted|adj|korrigiert|korr|corrige|corregid|corrigid|corrett|gecorrigeerd|random|african|africn|afr|black|pm|evening',
 } as const;
 
 export type Qualifier = keyof typeof QUALIFIERS;
@@ -40,7 +40,7 @@ export const RELATIVES = [
   'vldl|idl|very low|muy baja|remnant|particl|small|dense|sd|sdldl|oxidized|oxidised|oxidiert|ox|size|large|medium|peak|pattern|ldl p|hdl p|hdl 2|hdl 3|apo a 2|apo e|apolipoprotein e|pla 2',
   'average|eag|abg|mbg|post|postprandial|prandial|pp|ppbs|ogtt|gtt|toleran|tolerance|load|belastung|sobrecarga|charge|carico|dehydrogenas|pos prandial',
   'ionized|ionised|ionisiert|ionise|ionic|ionizad|ionizzat|geioniseerd|ica|calcitriol|calcitonin|procalcitonin|1 25|dihydroxy|di oh|oh 2|24 25|ergocalciferol',
-  'indirect|indirett|unconjugated|unkonjugiert|ongeconjugeerd|neonatal|urobilinogen',
+  'indirect|indirett|unconjugated|unkonjugiert|ongeconjugeerd|neonatal|delta|urobilinogen',
   'unsaturated|uibc|latent|soluble|loslich|solubil|receptor|recepteur|deficient|cdt',
   'mb|isoenzym|bone|knochen|osseu|pancreatic|pancreas|pancreatiqu|acid phosphatas|creatin|lactat|clearance|clairance|aclaramiento|depuracion|klaring',
   'prealbumin|microalbumin|globulin|electrophores|elektrophores|alpha 1|alpha 2|fraction|myoglobin|methemoglobin|carboxy|oxyhemoglobin|haptoglobin|a 2|a 0|a 1 a|a 1 b|hb f|hb a|hb s|fetal|foetal',
@@ -51,9 +51,9 @@ export const RELATIVES = [
   'target|goal|zielwert|ziel|objectif|objetivo|meta|streefwaarde|desirable|optimal|borderline|previous|vorwert|anterior|anterieur|precedent|dose|tablet|tablets',
 ].join('|');
 
-/** Relatives told by one letter, which in the lists would pass for a word's ending. */
+/** Relatives told by a letter or sign that the lists would overlook: Protein S, Ca++, 24 h. */
 export const LETTERED_RELATIVES =
-  /\b(?:h(?:a?e|ä|é)moglobin[ea]? [acfs]|prote[ií]n[ea]? [cs])\b(?![ -]?(?:1|r[eé]a))/i;
+  /\b(?:h(?:a?e|ä|é)moglobin[ea]? [acfs]|prote[ií]n[ea]? [cs])\b(?![ -]?(?:1|r[eé]a))|\bca ?(?:\+\+|2\+)|\b24 ?(?:h|u)/i;
 
 /** Words that leave a name's meaning as it is: methods, timing, grammar. */
 export const FILLERS = [
@@ -62,7 +62,7 @@ export const FILLERS = [
   'fasting|fast|nuchtern|nuechtern|nuchter|jeun|ayunas|ayuno|jejum|digiuno|basal|am|morning|morgens|matin|matutin|manha|ochtend|baseline',
   'calc|calculated|calculation|calcule|calculad|calcolat|berechnet|ber|berekend|rechnerisch|estimated|est|estime|estimad|stimat|geschatzt|geschat|measured|mesure|gemessen|formula|formel|formule|equation|friedewald|martin|hopkins|sampson|nih|vermeulen|american|amer|female|male',
   'hs|high sensitivity|high sensitive|highly sensitive|high sens|sensitiv|sensitivity|hochsensitiv|ultra|ultrasensitiv|sensibl|sensibil|sensivel|alta sensibilidad|cardio|cardiac|quantitativ|quant|cuantitativ|qn|generation|gen|3 rd|3 a|3 e|3 eme|third|reflex|standardised|standardized|aligned|iq',
-  'ifcc|ngsp|dcct|hplc|ise|eclia|clia|cmia|cia|eia|elisa|ria|ia|lc|ms|icp|aas|uv|idms|jaffe|enzym|enzymatic|enzymatisch|enzymatiqu|kinetic|photometr|photometry|colorimetr|turbidimetr|immunoassay|chemiluminescen|hexokinas|biuret|bcg|bcp|plp|p 5 p|westergren|wintrobe|auto|automated|automat|manual|method|metod|modified|predicted|sq|m|glutamic|observation|typical|tipic|square metres|ise indirect|indirect ise|direct ise|ise direct|ion selective|indirect potentiometry|potentiometrie indirecte|dialysis|impedance|electrod|roche|abbott|siemens|beckman|si|units|mass|moles|entitic',
-  'transaminas|aminotransferas|transferas|transpeptidas|amino|hormon|hormoni|hormoon|ormon|antigen|antigeen|ag|vitamin|vit|25|oh|hydroxy|idrossi|3|d 3|d 2 d 3|inorganic|inorganisch|anorganisch|anorg|inorg|ion|rate|vitesse|velocidad|velocita|geschwindigkeit|ritmo|debit|hour|hr|1 st|first|1 ere|1 a|1 h|heure|hora|ora|stunde|uur|na 1 uur',
+  'ifcc|ngsp|dcct|hplc|ise|eclia|clia|cmia|cia|eia|elisa|ria|ia|lc|ms|icp|aas|uv|idms|jaffe|enzym|enzymatic|enzymatisch|enzymatiqu|kinetic|photometr|photometry|colorimetr|turbidimetr|immunoassay|chemiluminescen|hexokinas|biuret|bcg|bcp|plp|p 5 p|westergren|wintrobe|auto|automated|automat|manual|method|metod|modified|predicted|sq|m|glutamic|observation|typical|tipic|square metres|ise indirect|indirect ise|direct ise|ise direct|ion selective|indirect potentiometry|potentiometrie indirecte|dialysis|impedance|electrod|spectrophotometr|spectrophotometry|nephelometr|nephelometry|turbidimetry|immunoturbidimetr|immunoturbidimetry|colorimetry|microscopy|microscopic|flow cytometry|electrochemiluminescen|chemiluminescence|ureas|uricas|gldh|god|pod|chod|gpo|pap|diazo|arsenazo|oxidas|peroxidas|cyanmeth|sls|derived|rechn|37|roche|abbott|siemens|beckman|si|units|mass|moles|entitic',
+  'transaminas|aminotransferas|transferas|transpeptidas|amino|hormon|hormoni|hormoon|ormon|antigen|antigeen|ag|vitamin|vit|25|oh|hydroxy|idrossi|3|d 3|d 2 d 3|inorganic|inorganisch|anorganisch|anorg|inorg|ion|rate|vitesse|velocidad|velocita|geschwindigkeit|ritmo|debit|hour|hr|1 st|first|premier|primer|prima|primeira|erste|1 ere|1 a|1 h|heure|hora|ora|stunde|uur|na 1 uur',
   'corpuscular|corpusculair|corpuscolar|corp|korpuskular|globular|globulair|cell|cellular|zell|granulocyt|polynucleair|poly|segment|fixation|fijacion|fixacao|ligacao|legante|amplitud|ancho|ampiezza|lipoprotein|differential|diff',
 ].join('|');

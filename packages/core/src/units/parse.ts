@@ -34,21 +34,21 @@ const PREFIXES: Record<string, number> = {
 
 const AMOUNTS: [RegExp, Dimension][] = [
   [/^([munpf]?)mole?s?$/, 'moles'],
-  [/^([munp]?)(?:g|gm|gms|gr|grams?)$/, 'grams'],
+  [/^([munp]?)(?:g|gm|gms|grs?|grams?)$/, 'grams'],
   [/^(m?)(?:eq|val)$/, 'equivalents'],
-  [/^([kmu]?)(?:iu|ui|ie|u|e|units?)$/, 'units'],
+  [/^([kmu]?)(?:iu|lu|ui|ul|ie|u|e|units?)$/, 'units'],
   [/^([un])kat$/, 'katals'],
 ];
 
 const MULTIPLES: [RegExp, number][] = [
-  [/^(?:|1)$/, 1],
+  [/^[1np#]?$/, 1],
   [/^(?:k|th|thou|thous|thousands?|tsd|tys|mil|miles|mille|mila|1[.,]?000)$/, 1e3],
   [/^(?:lakhs?|lacs?)$/, 1e5],
   [
     /^(?:m|mil|mill|millions?|millones|milhoes|milioni|mio|milj|miljoen|mln|1[.,]?000[.,]?000)$/,
     1e6,
   ],
-  [/^(?:g|giga|gpt|mrd|bil|billion)$/, 1e9],
+  [/^(?:g|giga|gpt|mrd|bill?|billion)$/, 1e9],
   [/^(?:t|tera|tpt|tril|trillion)$/, 1e12],
 ];
 
@@ -56,17 +56,17 @@ const WHOLE_UNITS: [RegExp, Dimension, number][] = [
   [/^(?:%|percent|vol%|%(?:ngsp|dcct|cv|hb)|%of(?:total)?(?:hgb|hb))$/, 'fraction', 0.01],
   [/^(?:l\/l|ratio|fraction)$/, 'fraction', 1],
   [/^mmol\/mol(?:hb|ifcc)?$/, 'molarRatio', 1],
-  [/^(?:fl|u(?:m)?\^?3|cumicrons?|femtolit(?:re|er)s?)$/, 'cellVolume', 1],
-  [/^(?:pg|picograms?|uug)(?:\/(?:cell|ery|zelle))?$/, 'cellMass', 1],
+  [/^(?:fl|u(?:m)?\^?3|cumicrons?|micras?3|femtolit(?:re|er)s?)$/, 'cellVolume', 1],
+  [/^(?:pg|pgs|picogram(?:s|os|mes)?|uug)(?:\/(?:cell|ery|zelle))?$/, 'cellMass', 1],
   [/^fmol(?:\/(?:cell|ery))?$/, 'cellMoles', 1],
   [/^umol\/(?:s[/*·x]?l|l[/*·x]?s)$/, 'katals', 1e-6],
   [/^amol$/, 'cellMoles', 1e-3],
   [
-    /^mm(?:nw|(?:\/|in|at)?(?:1(?:st|a|e|ere)?|first)?(?:h|hr|hrs|hour|std|u|uur|hora|heure|ora))?$/,
+    /^mm(?:nw|\/60min|(?:\/|in|at(?:the)?endof|at)?(?:1(?:st|a|e|ere)?|first)?(?:h|hr|hrs|hour|std|u|uur|hora|heure|ora))?$/,
     'sedimentation',
     1,
   ],
-  [/^ml\/(?:min|mn)(?:\/?1[.,]73(?:m\^?2?|qm|sqm)?(?:kof)?)?$/, 'filtration', 1],
+  [/^ml\/(?:min|mn)(?:\/?1[.,]73?(?:m\^?2?|qm|sqm)?(?:kof?)?|\/bsa)?$/, 'filtration', 1],
   [/^ml\/s(?:ec)?(?:\/?1[.,]73(?:m\^?2?)?)?$/, 'filtration', 60],
 ];
 
@@ -76,9 +76,10 @@ function normalise(text: string): string {
     .toLowerCase()
     .replace(/\bper\b/g, '/')
     .replace(/[\u0300-\u036f\s()[\]]|\.(?!\d)/g, '')
-    .replace(/μ|micro|mc(?=[glmiuk])/g, 'u')
+    .replace(/μ|micro(?!ns?$)|mc(?=[glmiuk])/g, 'u')
     .replace(/milli(?!on)/g, 'm')
     .replace(/×/g, 'x')
+    .replace(/[{}_-]|37°c?$/g, '')
     .replace(/^(m?g|gms?|ug)%$/, '$1/dl');
 }
 
@@ -96,7 +97,7 @@ function amounts(text: string): UnitReading[] {
     if (size) readings.push({ dimension, size });
   }
   const multiple = text.replace(/^[x*]/, '').replace(/(?:cells?|celulas|zellen|cel)$/, '');
-  const power = /^10(?:\^|\*{1,2}|e|exp)?(3|5|6|9|12)$/.exec(multiple)?.[1];
+  const power = /^(?:10(?:\^|\*{1,2}|e\+?|exp|s|x)?|e)(3|5|6|9|12)$/.exec(multiple)?.[1];
   if (power) readings.push({ dimension: 'cells', size: 10 ** Number(power) });
   for (const [pattern, size] of MULTIPLES) {
     if (pattern.test(multiple)) readings.push({ dimension: 'cells', size });

@@ -23,7 +23,7 @@ const LABELS = {
   reported:
     /report|result|issued|releas|print|druck|befund|ausgang|edit|valid|imp?r[ei]|emis|inform|refert|stampa|liber|generat|authori|verif|approv|sign/,
   birth:
-    /birth|\bd\.?o\.?b|born|\bgeb|nee? ?e? le|naissance|\bnac|\bnasc|\bnat[oa]\b|\bdn\b|\bddn\b|°$|^\*$/,
+    /birth|\bd\.?o\.?b|born|\bgeb|nee? ?e? le|naissance|\bnac|\bnasc|\bnat[oa]\b|\bdn\b|\bddn\b|°$/,
   other:
     /previous|prior|last|vorwert|vorbefund|anter|preced|vorig|menses|lmp|effective|expir|since|next|revis|version/,
 };

@@ -11,7 +11,7 @@ import {
 } from './dates';
 import { keepNewest, readHeadings, stackHeadings, type Column } from './layout/columns';
 import { splitEntries } from './layout/entries';
-import { FindingList, type Finding } from './layout/findings';
+import { FindingList, hasLostValue, type Finding } from './layout/findings';
 import { keepNewestRows } from './layout/series';
 import { findSexOfPatient } from './patient';
 import { buildRows } from './rows';
@@ -52,7 +52,7 @@ function collectFindings(lines: TokenLine[], order: DayOrder, drawDays: Day[]): 
     const last = list.findings.at(-1);
     if (last?.identity && last.values.at(-1)?.line === line) headedAt = -Infinity;
   });
-  return list.findings.filter(({ values }) => values.length);
+  return list.findings.filter(finding => finding.values.length || hasLostValue(finding));
 }
 
 /** Reads results, ranges and dates from a report's positioned words. */
@@ -80,8 +80,8 @@ export function interpretPages(pages: Page[], { today, country }: Hints): Report
   );
   const rows = buildRows(results, pages);
   const columnDays = [...new Set(results.flatMap(({ finding }) => finding.columns))].flatMap(
-    ({ role, readings }): PrintedDay[] =>
-      role === 'result' && readings ? [{ readings, label: 'column' }] : []
+    ({ role, readings, isVague }): PrintedDay[] =>
+      role === 'result' && readings && !isVague ? [{ readings, label: 'column' }] : []
   );
   const drawDays = chooseDrawDays(
     [...days, ...columnDays, ...(newest ? [{ readings: newest, label: 'column' as const }] : [])],

@@ -1,10 +1,8 @@
 import { MARKERS } from '@vena/core/markers';
-import type { PagePlace, ReadRow, UnreadRow } from '@vena/core/uploads';
+import type { PagePlace, ReadRow } from '@vena/core/uploads';
 
 import type { Entry } from './layout/entries';
-import { writeName, type Finding } from './layout/findings';
-import { isPaperwork, isWordResult } from './layout/labels';
-import type { Measure } from './layout/measures';
+import { writeName } from './layout/findings';
 import { findClashes, findDoubt } from './meaning/doubts';
 import type { Result } from './meaning/results';
 import { countDecimals } from './text/figures';
@@ -13,9 +11,8 @@ import type { Page } from '../page';
 
 /** Laboratories convert with rounded factors; insulin's two customary ones differ most. */
 const CONVERSION_SLACK = { usual: 0.03, insulin: 0.17 };
-const MAX_NAME_WORDS = 9;
 
-function findPlace(entries: Entry[], pages: Page[]): PagePlace | null {
+export function findPlace(entries: Entry[], pages: Page[]): PagePlace | null {
   const { page = 0, source } = entries.at(-1)?.line ?? {};
   const size = pages[page];
   if (!size || source === 'table') return null;
@@ -98,57 +95,4 @@ export function buildRows(results: Result[], pages: Page[]): ReadRow[] {
       },
     ];
   });
-}
-
-/** A finding that gave no result, as printed, if it looks like one. */
-export function buildUnread(
-  finding: Finding,
-  measure: Measure | undefined,
-  pages: Page[]
-): UnreadRow | null {
-  const name = writeName(finding.name);
-  const [entry] = finding.values;
-  if (
-    !entry ||
-    !/\p{L}/u.test(name) ||
-    name.split(' ').length > MAX_NAME_WORDS ||
-    (!finding.identity && isPaperwork(name))
-  )
-    return null;
-  const place = findPlace([finding.head, entry], pages);
-  if (!measure) {
-    const word = entry.rest.find(({ kind, text }) => kind === 'text' && isWordResult(text));
-    return word
-      ? {
-          name: name.slice(0, 120),
-          value: word.text.slice(0, 60),
-          unit: null,
-          range: null,
-          flag: null,
-          place,
-        }
-      : null;
-  }
-  const [unit] = measure.units;
-  const [range] = measure.ranges;
-  const standsApart =
-    finding.head.name.every(({ cell }) => cell !== measure.value.cell) || entry !== finding.head;
-  const isProse =
-    /^\p{Ll}+ \p{Ll}/u.test(name) ||
-    entry.rest.some(
-      ({ kind, text }) => kind === 'text' && text.split(' ').length > 4 && !standsApart
-    );
-  const looksLikeResult =
-    measure.value.comparator && !range
-      ? unit && standsApart
-      : (unit ?? (standsApart && (range ?? finding.identity)));
-  if (isProse || !looksLikeResult) return null;
-  return {
-    name: name.slice(0, 120),
-    value: measure.value.text.replace(/\s+/g, ' ').slice(0, 60),
-    unit: unit?.text.slice(0, 40) ?? null,
-    range: range?.token.text.replace(/\s+/g, ' ').slice(0, 120) ?? null,
-    flag: measure.flag,
-    place,
-  };
 }

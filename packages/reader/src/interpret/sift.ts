@@ -4,10 +4,11 @@ import type { UnreadRow } from '@vena/core/uploads';
 
 import type { Page } from '../page';
 import type { Finding } from './layout/findings';
-import { castVotes, listMeasures } from './layout/measures';
+import { castVotes, listMeasures, type Measure } from './layout/measures';
 import type { Conventions } from './meaning/ranges';
 import { couldBeReal, resolveMeasure, type Result } from './meaning/results';
-import { buildUnread } from './rows';
+import { measureOddness } from './meaning/typical';
+import { buildUnread } from './unread';
 
 /** How many findings on each side show where a table's columns are. */
 const NEIGHBOURS = 12;
@@ -37,6 +38,10 @@ const BLOOD_ONLY: MarkerCode[] = [
   'IRON',
 ];
 
+const hasRangeOfBlood = ({ range: { refLow, refHigh }, conversion, unitSource }: Result): boolean =>
+  unitSource === 'printed' &&
+  [refLow, refHigh].every(end => end && measureOddness(end, conversion) < 1.2);
+
 /** Other markers are seldom too low or high to measure, so their bare "< 2" is a target. */
 const isOftenBeyondLimits = (code: MarkerCode): boolean =>
   MARKERS[code].category === 'hormones' ||
@@ -45,6 +50,8 @@ const isOftenBeyondLimits = (code: MarkerCode): boolean =>
 /** Words, a number and a unit in one run of a sentence, with no range or colon, are prose. */
 function isProse({
   code,
+  value,
+  conversion,
   comparator,
   identity,
   measure,
@@ -58,10 +65,11 @@ function isProse({
     name.at(-1)?.cell === measure.value.cell &&
     !rest.some(({ kind }) => kind === 'colon');
   if (range.printed) return false;
+  if (unitSource === 'guessed' && measureOddness(value, conversion) > 5) return true;
   if (comparator && !isOftenBeyondLimits(code)) return true;
   const hasTail = rest.some(
     ({ kind, text, cell }) =>
-      kind === 'text' && cell === measure.value.cell && text.split(' ').length > 2
+      kind === 'text' && cell === measure.value.cell && /^\p{Ll}+ /u.test(text)
   );
   return (
     (identity.strangers > 0 &&
@@ -82,6 +90,10 @@ export function siftFindings(
   );
   const results: Result[] = [];
   const unread = new Map<string, UnreadRow>();
+  const list = (finding: Finding, measure: Measure | undefined): void => {
+    const row = buildUnread(finding, measure, pages);
+    if (row && unread.size < MAX_OTHER_RESULTS) unread.set(`${row.name} ${row.value}`, row);
+  };
   let isBackInBlood = false;
   findings.forEach((finding, index) => {
     const around = votes
@@ -103,12 +115,22 @@ export function siftFindings(
             result.unitSource === 'printed' &&
             couldBeReal(result)
         ));
-    if (resolved.length && !earlier.has(finding) && (!finding.isInOtherFluid || isBackInBlood)) {
+    if (
+      resolved.length &&
+      !earlier.has(finding) &&
+      (!finding.isInOtherFluid || isBackInBlood || resolved.some(hasRangeOfBlood))
+    ) {
       results.push(...resolved);
       return;
     }
-    const row = buildUnread(finding, measures[0], pages);
-    if (row && unread.size < MAX_OTHER_RESULTS) unread.set(`${row.name} ${row.value}`, row);
+    list(finding, measures[0]);
   });
-  return { results, unread: [...unread.values()] };
+  const named = new Set(
+    results.filter(({ identity }) => !identity.strangers).map(({ code }) => code)
+  );
+  // Beside the marker under its own name, a name with unknown words is some relative of it.
+  const isRelative = ({ identity, code }: Result): boolean =>
+    identity.strangers > 0 && named.has(code);
+  for (const { finding, measure } of results.filter(isRelative)) list(finding, measure);
+  return { results: results.filter(result => !isRelative(result)), unread: [...unread.values()] };
 }

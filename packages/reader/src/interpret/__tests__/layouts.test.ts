@@ -66,3 +66,15 @@ test('a value that OCR robbed of its decimal point is never passed unmarked', ()
     { ...RUNS, numRuns: 60 }
   );
 });
+
+test.each([-7, 7])('names set %d points off their values stay with them', offset => {
+  const [page] = typeset(
+    'Sodium       140   mmol/L\n\nChloride     101   mmol/L\n\nBicarbonate  25    mmol/L'
+  );
+  const words = page.words.map(word =>
+    word.left ? word : { ...word, top: word.top + offset, bottom: word.bottom + offset }
+  );
+  expect(
+    describeRows(interpretPages([{ ...page, words }], { today: TODAY, country: null }))
+  ).toEqual(parseRows('SODIUM 140 mmol/L; CHLORIDE 101 mmol/L; BICARBONATE 25 mmol/L'));
+});

@@ -3,7 +3,7 @@ import type { Day } from '@vena/core/dates';
 
 import { WORDS, type Role } from './labels';
 import { remember } from '../remember';
-import type { DayOrder, DayReadings } from '../text/days';
+import { matchDay, type DayOrder, type DayReadings } from '../text/days';
 import { measureGap, type Line, type Span } from '../text/lines';
 import { pickTokens, type Token } from '../text/tokens';
 
@@ -11,6 +11,8 @@ export interface Column extends Span {
   role: Role;
   /** The date that heads a column of results. */
   readings?: DayReadings;
+  /** Only its month or year was printed. */
+  isVague?: boolean;
   /** A unit given once, in the heading. */
   unit?: Token;
 }
@@ -56,8 +58,35 @@ function readWordHeadings(tokens: Token[]): Column[] {
   );
 }
 
+/** Columns headed by a month or a year alone, such as "Nov 2026". */
+function readPeriods(tokens: Token[]): Column[] {
+  return tokens.flatMap((token, index): Column[] => {
+    const before = tokens[index - 1]?.cell === token.cell ? tokens[index - 1] : undefined;
+    const [, month, year] = /^(?:(\d\d?)[/.])?(20\d\d)$/.exec(token.text) ?? [];
+    const printed = before ? `1 ${before.text} ${year}` : `1.${month ?? 1}.${year}`;
+    const readings = year && matchDay(printed, 0, `${year}-12-31`)?.readings;
+    return readings
+      ? [
+          {
+            role: 'result',
+            left: (before ?? token).left,
+            right: token.right,
+            readings,
+            isVague: true,
+          },
+        ]
+      : [];
+  });
+}
+
 /** The columns that a line heads: by words, by dates, or both. Empty for any other line. */
 export function readHeadings(tokens: Token[], isUnderHeadings: boolean): Column[] {
+  const periods = readPeriods(tokens);
+  const others =
+    periods.length > 1
+      ? readWordHeadings(tokens.filter(token => periods.every(period => measureGap(period, token))))
+      : [];
+  if (others.length) return [...others, ...periods].sort((a, b) => a.left - b.left);
   if (
     tokens.some(
       ({ kind, isBracketed }, index) =>
@@ -146,6 +175,18 @@ export function keepNewest(columns: Column[], order: DayOrder, drawDays: Day[]):
       ? { ...column, role: 'previous' }
       : column
   );
+}
+
+/** False where a row's unit and range both stand away from their headings, which were then another table's. */
+export function fitsColumns(columns: Column[], tokens: Token[], line: Line): boolean {
+  return (['unit', 'range'] as const).some(kind => {
+    const [token] = pickTokens(tokens, kind);
+    return (
+      !token ||
+      columns.every(({ role }) => role !== kind) ||
+      findColumn(columns, token, line)?.role === kind
+    );
+  });
 }
 
 /** The column that something stands under. Figures are set left, right or centred, so any edge counts. */

@@ -54,7 +54,7 @@ function isInName(tokens: Token[], index: number): boolean {
       `${before?.text} ${token.figure}`
     )
   )
-    return hasLaterFigure || after?.kind !== 'unit';
+    return hasLaterFigure || after?.kind !== 'unit' || after.cell !== token.cell;
   if (!hasLaterFigure || after?.kind === 'unit') return false;
   if (token.isBracketed || (!before && joinsRight)) return true;
   const nextFigure = tokens.slice(index + 1).find(isFigure);
@@ -94,10 +94,25 @@ function absorbNumbers(tokens: Token[]): Token[] {
   return joined;
 }
 
+const TRAILING_LABEL =
+  /(?: view trends?)? ((?:normal|reference|ref\.?|standard) (?:range|value|interval)|your (?:value|result)(?: is)?)$/i;
+
+/** Portals run a label on after the name: "Hemoglobin Normal range". */
+function partLabel(token: Token): Token[] {
+  const match = token.kind === 'text' ? TRAILING_LABEL.exec(token.text) : null;
+  return match?.[1]
+    ? [
+        { ...token, text: token.text.slice(0, match.index) },
+        { ...token, text: match[1] },
+      ]
+    : [token];
+}
+
 const HEADS_RANGE = /^(?:normal|reference) /i;
 const namesMarker = (token: Token): boolean =>
   token.kind === 'text' &&
   !token.isBracketed &&
+  !saysPending(token.text) &&
   identify({ main: token.text, asides: [] })?.strangers === 0;
 const isLabel = (text: string): boolean =>
   isRangeLabel(text) || isEarlierLabel(text) || isResultLabel(text);
@@ -125,7 +140,13 @@ function startsEntry(tokens: Token[], index: number, current: Entry): boolean {
           text === token.text || (HEADS_RANGE.test(text) && HEADS_RANGE.test(token.text))
       )
     );
-  if (saysBand(token.text) || isFragment(token.text) || token.text.length < 3) return false;
+  if (
+    saysBand(token.text) ||
+    saysPending(token.text) ||
+    isFragment(token.text) ||
+    token.text.length < 3
+  )
+    return false;
   const [first, second] = ahead;
   return (
     first?.kind === 'number' &&
@@ -137,7 +158,7 @@ function startsEntry(tokens: Token[], index: number, current: Entry): boolean {
 
 /** Cuts a line into entries. */
 export function splitEntries(line: Line, printed: Token[]): Entry[] {
-  const tokens = absorbNumbers(printed);
+  const tokens = absorbNumbers(printed).flatMap(partLabel);
   // A row's own number or code, printed before its name.
   while (
     tokens[0]?.kind === 'number' &&
@@ -166,6 +187,13 @@ export function splitEntries(line: Line, printed: Token[]): Entry[] {
       isNamed = false;
     }
     isNamed ||= endsName(token);
+    if (
+      !isNamed &&
+      current.rest.some(({ kind }) => kind === 'date') &&
+      namesMarker(token) &&
+      !current.name.some(namesMarker)
+    )
+      current.name = [];
     const isLabelInName =
       current.name.length > 0 &&
       token.kind === 'text' &&

@@ -1,4 +1,4 @@
-import type { Column } from './columns';
+import { fitsColumns, type Column } from './columns';
 import { isFigure, listNames, type Entry } from './entries';
 import {
   isBloodHeading,
@@ -9,9 +9,17 @@ import {
   isUnitLabel,
   isWordResult,
   saysBand,
+  saysHealthy,
   saysPending,
 } from './labels';
-import { identify, isFragment, mentions, type Identity, type PrintedName } from '../meaning/names';
+import {
+  identify,
+  isFragment,
+  isMethod,
+  mentions,
+  type Identity,
+  type PrintedName,
+} from '../meaning/names';
 import { measureGap, type Line, type Span } from '../text/lines';
 import { pickTokens } from '../text/tokens';
 
@@ -55,6 +63,18 @@ const joinNames = (a: PrintedName, b: PrintedName): PrintedName => ({
   main: `${a.main} ${b.main}`.trim(),
   asides: [...a.asides, ...b.asides],
 });
+
+/** A marker's row in a picture, with its range and no value: a stamp or a fold may hide it. */
+export function hasLostValue({ identity, head, values, columns }: Finding): boolean {
+  return (
+    identity !== null &&
+    !values.length &&
+    head.line.source === 'ocr' &&
+    hasKind([head], 'range') &&
+    head.rest.every(({ cell }) => cell !== head.name[0]?.cell) &&
+    columns.some(({ role }) => role === 'result')
+  );
+}
 
 function chooseName(entry: Entry): { name: PrintedName; identity: Identity | null } {
   const [first = { main: '', asides: [] }, ...later] = listNames(entry);
@@ -164,8 +184,18 @@ export class FindingList {
       right: Infinity,
     };
     if (sibling) sibling.zone.right = zone.left;
-    if (!identity && this.parent && isFragment(name.main) && hasFigures && owner) {
-      const joined = joinNames(this.parent, name);
+    if (
+      !identity &&
+      this.parent &&
+      isFragment(name.main) &&
+      !isMethod(name.main) &&
+      hasFigures &&
+      owner
+    ) {
+      const joined = joinNames(
+        { main: this.parent.main.replace(/\b(?:tota+l\w*|gesamt)/i, ''), asides: [] },
+        name
+      );
       identity = identify(joined);
       if (identity) name = joined;
     } else {
@@ -179,7 +209,7 @@ export class FindingList {
       head: entry,
       values: hasNumber(entry) || isClosed(entry) ? [entry] : [],
       notes: [],
-      columns,
+      columns: fitsColumns(columns, entry.rest, entry.line) ? columns : [],
       isInOtherFluid: this.isInOtherFluid,
       zone,
       lastLine: entry.line,
@@ -192,7 +222,9 @@ export class FindingList {
 
   private noteSpecimen({ name, rest }: Entry): void {
     const text = [...name, ...pickTokens(rest, 'text')].map(token => token.text).join(' ');
-    const isSentence = text.split(' ').length > MAX_HEADING_WORDS || /^\p{Ll}/u.test(text);
+    const isSentence =
+      text.split(' ').length > MAX_HEADING_WORDS ||
+      /^\p{Ll}|\p{L}{3}\.$|\b(?:not|please|suggest)\b/u.test(text);
     if (isSentence || rest.some(({ kind }) => kind === 'unit')) return;
     const [fluid, blood] = [mentions(text, 'fluid'), mentions(text, 'blood')];
     if (fluid) this.isInOtherFluid = !blood && !identify({ main: text, asides: [] });
@@ -218,19 +250,18 @@ export class FindingList {
     const numbers = pickTokens(entry.rest, 'number');
     const isLabelled = isResultLabel(name.main);
     const hasPlainNumber = numbers.some(({ comparator }) => !comparator);
-    const isBand = label !== '' && !isLabelled && (isRangeLabel(label) || saysBand(label));
+    const isBand =
+      label !== '' && !isLabelled && (isRangeLabel(label) || saysBand(label) || saysHealthy(label));
     if (isBand && (!hasPlainNumber || /^\W*(?:ref|valor|valeur|norm|interv)/i.test(label))) {
       if (entry.rest.some(isFigure)) owner.notes.push(entry);
       return entry.rest.some(isFigure) || isRangeLabel(label);
     }
-    const isMethod =
-      isDetailLabel(label) ||
-      (isFragment(label) &&
-        identify(joinNames(owner.name, name))?.code === owner.identity?.code &&
-        !mentions(label, 'relative') &&
-        !mentions(label, 'fluid'));
-    if (name.main && !isLabelled && !(isMethod && !owner.values.length && numbers.length))
-      return false;
+    const isOwnLine = isMethod(label)
+      ? !owner.values.length || hasKind([entry], 'unit')
+      : isDetailLabel(label) && !owner.values.length;
+    if (isDetailLabel(label) && !hasPlainNumber && entry.rest.some(isFigure))
+      return owner.notes.push(entry) > 0;
+    if (name.main && !isLabelled && !(isOwnLine && numbers.length && owner.identity)) return false;
     if (!numbers.length) {
       if (isClosed(entry) && !owner.values.length) owner.values.push(entry);
       else if (entry.rest.length) owner.notes.push(entry);
@@ -291,7 +322,9 @@ export class FindingList {
       !identity.strangers &&
       (isTail || !owner.identity || owner.identity.strangers + owner.identity.slips > 0) &&
       (isTail || owner.values.length > 0 || !identify(name));
-    if (isUnfinished || makesRelative || completes)
+    const addsNothing =
+      owner.values.length > 0 && isTail && identity?.code === owner.identity?.code;
+    if (isUnfinished || makesRelative || (completes && !addsNothing))
       Object.assign(owner, { name: joined, identity });
     else if (!isTail || (name.main && (owner.values.length || mentions(name.main, 'relative'))))
       return false;

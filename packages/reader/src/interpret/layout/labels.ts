@@ -7,13 +7,13 @@ export const WORDS = {
   name: 'test ?name|test description|tests?|analy[sz]es?|analytes?|analyt|analisis?|investigations?|parameters?|parametr[eoi]s?|component|description|untersuchung(?:en)?|bezeichnung|examens?|examenes|examination|exames?|esam[ei]|pruebas?|determinacion(?:es)?|estudio|onderzoek|bepaling|(?:bio)?markers?|name',
   previous:
     '(?:valeurs?|resultats?|resultados?|valor(?:es|i)?|risultat[oi]) (?:anteri\\w+|preced\\w+|previos?)|(?:previous|prev|prior|past|last|earlier|historical|vorige?|letzter)\\.?(?: (?:results?|values?|wert|uitslag|waarde|resultaat))?|history|vorwerte?|vorbefunde?|anteriorites?|antecedents?|anterieure?s?|anterior(?:es)?|precedent[eis]?|historico|historie|storico|eerdere?',
+  low: '(?:ref(?:erence)?[ _.]*|range[ _])?(?:low(?:er)?(?: limit)?|min(?:imum)?)|untergrenze|ondergrens',
+  high: '(?:ref(?:erence)?[ _.]*|range[ _])?(?:high|upper(?: limit)?|max(?:imum)?)|obergrenze|bovengrens',
   range:
     '(?:bio(?:logical)?\\.? ?)?(?:ref(?:erence)?|normal|standard|expected)\\.? ?(?:ranges?|intervals?|values?|limits?)|(?:valeurs?|valor(?:es|i)?|intervall?[eoi]s?|rangos?|limites?|range|faixa|val\\.?|v\\.) ?(?:de |di )?(?:ref\\w*|rif\\w*|norma\\w*|usuelles)|referen[czt]\\w*(?: ?(?:bereich|waarden?))?|ref\\.?[ -]?(?:bereich|werte?|waarden?)|riferimento|norm(?:al)?(?:bereich|werte?)|normaalwaarden?|richtwerte?|normales|normes?|norm|ranges?|interval|limits|ref|v\\.?r|v\\.?n',
   result:
     '(?:in|out of|within|outside) range|(?:current|latest|your|observed|patient|test) (?:results?|values?)|results?|values?|observation|current|abnormal|ergebnis(?:se)?|resultate?s?|resultaa?t(?:en)?|messwerte?|wert|befund|aktuell|valeurs?|resultados?|valor(?:es|e)?|actual|atual|risultat[oi]|esito|uitslag(?:en)?|waarde',
   unit: 'units?(?: of measure)?|uom|einheit(?:en)?|dimension|unites?|unidad(?:es?)?|unita(?: di misura)?|u\\.? ?m|eenhe(?:id|den)',
-  low: '(?:ref(?:erence)?[ _.]*|range[ _])?(?:low(?:er)?(?: limit)?|min(?:imum)?)|untergrenze|ondergrens',
-  high: '(?:ref(?:erence)?[ _.]*|range[ _])?(?:high|upper(?: limit)?|max(?:imum)?)|obergrenze|bovengrens',
   date: '(?:collection |test |sample )?date|collected|datum|fecha|data',
   other:
     'flags?|status|lab|site|methode?|metodo|methodology|technology|specimen|material|comments?|notes?|remarks?|bewertung|graph|grafik|trend|change|difference|code|loinc|optimal(?: range)?|target',
@@ -31,7 +31,7 @@ const FEMALE =
 const MALE =
   'm|males?|m[ae]n|mann(?:er|en)?|mannlich|hommes?|masculin[oa]?|hombres?|varon(?:es)?|uom(?:o|ini)|maschi[o]?|home(?:m|ns)';
 const HEALTHY =
-  'normal[ei]?|desirable|optimal[e]?|sufficien\\w+|adequate|non[- ]?diabetic|adult\\w*|erwachsene|deseable|optimo|suficien\\w+|desejavel|otimo|desiderabile|ottimale|souhaitable|ausreichend|wunschenswert|low risk';
+  'normal[ei]?|desirable|optimal[e]?|sufficien\\w+|adequate|non[- ]?diabetic|adult\\w*|erwachsene|deseable|optimo|suficien\\w+|desejavel|otimo|desiderabile|ottimale|souhaitables?|ausreichend|wunschenswert|low risk';
 const UNHEALTHY =
   'borderline|near|above|high|low|very|moderate|elevated|risk|(?:pre-?)?diabet\\w+|deficien\\w+|insuf+icien\\w+|toxi\\w+|toxisch|mangel|carence|limitrofe|alto|baixo|bajo|elevado|risco|riesgo|rischio|child\\w*|kinder|criancas?|ninos|newborn|pregnan\\w+|trimest\\w+|fol+i[ck]ul\\w+|lute\\w+|ovula\\w+|mid-?cycle|\\w*menopaus\\w*|goal|target';
 
@@ -43,7 +43,7 @@ export const saysBand = matcher(`(?<!non[- ])\\b(?:${UNHEALTHY})\\b(?<!low risk)
 export const isRangeLabel = matcher(`^\\W*(?:${WORDS.range}|n|${FEMALE}|${MALE}|${HEALTHY})\\b`);
 export const isEarlierLabel = matcher(`\\b(?:${WORDS.previous}|was)\\b`);
 export const isResultLabel = matcher(
-  `^\\W*(?:${WORDS.result}|soit|ou|or|d\\.?h|entspricht|equivale\\w*)\\W*$`
+  `^\\W*(?:${WORDS.result}|soit|ou|or|d\\.?h|entspricht|equivale\\w*)(?: is)?\\W*$`
 );
 export const isUnitLabel = matcher(`^(?:${WORDS.unit})\\W*$`);
 export const isNameLabel = matcher(`^(?:${WORDS.name})\\W*$`);

@@ -128,7 +128,8 @@ function chooseByPosition(
     (token.comparator && limits === 1 ? -2 : 0) +
     (findUnitAfter(entry, token) && !token.comparator ? 1 : 0);
   const [value, second] = numbers.toSorted((a, b) => rate(b) - rate(a));
-  if (!value || count(value) < (value.comparator ? 0 : -1))
+  const isLabelled = value && !value.comparator && findUnitAfter(entry, value)?.cell === value.cell;
+  if (!value || (!isLabelled && count(value) < (value.comparator ? 0 : -1)))
     return { value: undefined, hasRival: false };
   const isSideBySide =
     second &&
@@ -255,9 +256,16 @@ function listRanges(
   );
   const token = low ?? high;
   const underHeading = ranges.filter(
-    range => findColumn(columns, range.token, entry.line)?.role !== 'other'
+    range => findColumn(columns, range.token, entry.line)?.role === 'range'
   );
-  if (!token && underHeading.length) return underHeading;
+  if (
+    !token &&
+    underHeading.length &&
+    ranges.every(range => range.low && range.high) &&
+    values.length < 2 &&
+    ranges.some(range => findColumn(columns, range.token, entry.line)?.role === 'other')
+  )
+    return underHeading;
   if (!token && !ranges.length) return listOpenRanges(entry, values);
   return token && !isNote
     ? [
@@ -287,6 +295,7 @@ export function listMeasures(finding: Finding, votes: Votes): Measure[] {
     const { values, hasRival } = chooseValues(entry, finding, votes);
     const ranges = listRanges(entry, columns, values, false);
     const inOrder = values.toSorted((a, b) => a.left - b.left);
+    const isInterleaved = ranges.some(({ token }) => token.left < (inOrder.at(-1)?.left ?? 0));
     return values
       .filter(value => !isAdvice(entry, value))
       .map((value): Measure => {
@@ -302,6 +311,7 @@ export function listMeasures(finding: Finding, votes: Votes): Measure[] {
           token =>
             token.flag &&
             isOwn(token) &&
+            !(token.text === '-' && token.cell === entry.name.at(-1)?.cell) &&
             [-1, 1].some(
               step =>
                 entry.rest[entry.rest.indexOf(value) + step] === token || !/^[+-]/.test(token.text)
@@ -319,7 +329,10 @@ export function listMeasures(finding: Finding, votes: Votes): Measure[] {
             ...[
               ...ranges.filter(({ token }) => isOwn(token)),
               ...ranges.filter(({ token }) => !isOwn(token)),
-            ].map(range => ({ ...range, isShared: values.length > 1 })),
+            ].map(range => ({
+              ...range,
+              isShared: values.length > 1 && !(isOwn(range.token) && isInterleaved),
+            })),
             ...noteRanges.map(range => ({
               ...range,
               isShared: values.length + entries.length > 2,

@@ -40,7 +40,7 @@ export function keepNewestRows(
       const date = findRowDate(entry, finding);
       return !date || !newest || daysBetween(dayOf(date), dayOf(newest)) <= ONE_DRAW_DAYS;
     });
-    if (!values.length) earlier.add(finding);
+    if (finding.values.length && !values.length) earlier.add(finding);
     return values.length ? { ...finding, values } : finding;
   });
   return { findings, earlier, newest };

@@ -49,6 +49,12 @@ function isFractionAsPercent({ code, value, range, conversion }: Result): boolea
   );
 }
 
+/** No laboratory's upper limit for urea is as low as this, in mmol/L; BUN's read as urea is. */
+const LOWEST_UREA_LIMIT = 4.5;
+
+const mayBeNitrogen = ({ unit, range, conversion }: Result): boolean =>
+  unit.endsWith('urea') && (range.refHigh ?? Infinity) * conversion.factor < LOWEST_UREA_LIMIT;
+
 type Check = (result: Result) => string | false;
 
 const CHECKS: Check[] = [
@@ -70,6 +76,8 @@ const CHECKS: Check[] = [
   ({ range, conversion }) =>
     measureRangeOddness(range, conversion) > FOREIGN_RANGE &&
     'The printed range is unusual for this marker and unit.',
+  result =>
+    mayBeNitrogen(result) && 'The range looks like that of urea nitrogen (BUN). Check the unit.',
   result => contradictsFlag(result) && "The laboratory's flag does not fit this value and range.",
   result => mayHaveLostPoint(result) && 'A decimal point may have been missed.',
   ({ measure }) => measure.value.confidence < MIN_CONFIDENCE && 'The number was hard to read.',

@@ -32,6 +32,11 @@ const DECISIVE = new Set<Meaning>([
 ]);
 const LIPID_RATIO =
   /(?:chol\p{L}*|tc|ct|total|tg|trig\p{L}*)\.? ?[/:] ?(?:c-?|chol\p{L}*\.? ?)?[hl]dl|[hl]dl\S* ?\/ ?(?:total|chol)/iu;
+/** Made of common words, and yet a whole name: Vitamin E, pH, C3. */
+const NAME_OF_ITS_OWN = /\b(?:vit|antig|transamin)|^\W*[a-z]{1,2}\W?\d*\W*$/i;
+const URINE_CODE = /^[dD]?U[rR]?(?:$|[- ](?!S\b)\p{L})|(?:\bi\. ?|[,/ ])U[rR]?\.?$/u;
+/** Cells hold more of these elements than serum does. */
+const WHOLE_BLOOD = /whole|vollblut|\bVB\b|sang total|sangre total/i;
 const FOLLOW_UP = /\b(?:reflex|rflx?|rfx)\b.*/i;
 const AFTER_A_LOAD =
   /\b(?:[12] ?(?:h|hrs?|hours?|std|horas?|heures?|ore)|(?:30|60|90|120) ?(?:min\w*|'))(?!\w)/i;
@@ -53,7 +58,8 @@ function combine(phrases: Phrase[]): MarkerCode | null {
 
 function workOut(main: string, asides: string[]): Identity | null {
   const whole = [main, ...asides].join(' ');
-  if (main.length > LONGEST_NAME) return null;
+  if (main.length > LONGEST_NAME || [main, ...asides].some(part => URINE_CODE.test(part)))
+    return null;
   if (LIPID_RATIO.test(whole) || LETTERED_RELATIVES.test(main)) return null;
   const words = main.replace(FOLLOW_UP, '');
   // Guessing at misspellings is slow, and cannot rescue a sentence.
@@ -68,6 +74,8 @@ function workOut(main: string, asides: string[]): Identity | null {
   if (!code || strangers > MAX_STRANGERS) return null;
   if ((code === 'GLUCOSE' || code === 'INSULIN') && AFTER_A_LOAD.test(whole)) return null;
   if (MARKERS[code].category === 'hormones' && /\b(?:index|[ií]ndice)\b/i.test(whole)) return null;
+  if (code === 'BILI_DIRECT' && listMeanings(all).includes('total')) return null;
+  if (['MAGNESIUM', 'ZINC', 'SELENIUM'].includes(code) && WHOLE_BLOOD.test(whole)) return null;
   if (code === 'ESR' && /\b(?:2|second|zweite)/i.test(whole)) return null;
   if (code === 'VIT_D' && /\bd ?2\b/i.test(whole) && !/d ?3|total/i.test(whole)) return null;
   // An abbreviation in brackets vouches for a long name that we know only in part.
@@ -91,8 +99,21 @@ export const identify = ({ main, asides }: PrintedName): Identity | null =>
 
 /** True for words such as "Total" or "(absolute)", which need a name from another line. */
 export function isFragment(text: string): boolean {
-  return findExactPhrases(text).every(
-    phrase => !isStranger(phrase) && !isMarkerCode(phrase.meaning)
+  return (
+    !NAME_OF_ITS_OWN.test(text) &&
+    findExactPhrases(text).every(({ meaning, text: word }) =>
+      meaning ? !isMarkerCode(meaning) : /^\d/.test(word)
+    )
+  );
+}
+
+/** True for words such as "Hexokinase" or "calculated", which say how and not what. */
+export function isMethod(text: string): boolean {
+  return (
+    isFragment(text) &&
+    findExactPhrases(text).every(
+      ({ meaning }) => !meaning || meaning === 'filler' || meaning === 'blood'
+    )
   );
 }
 

@@ -42,10 +42,9 @@ const guessPhrase = remember((text: string): Phrase | null => {
     if (Math.max(key.length, text.length) < SHORTEST_MISSPELT || key.length < SHORTEST_MISSPELT - 1)
       continue;
     const isCutOff =
-      text.length >= 5 &&
+      text.length >= (isMarkerCode(meaning) ? 5 : 4) &&
       key.length - text.length <= 6 &&
-      key.startsWith(text) &&
-      isMarkerCode(meaning);
+      key.startsWith(text);
     if (!isCutOff && (!allowed || Math.abs(key.length - text.length) > allowed + 2)) continue;
     // A first letter can be misread, but one more or less makes another word: ALKALINE, F. ALCALINA.
     if (key[0] !== text[0] && key[1] !== text[1]) continue;

@@ -28,6 +28,9 @@ export interface Result {
   measure: Measure;
 }
 
+/** Per day, per gram of creatinine, per field of view. */
+const NOT_BLOOD = /\/(?:24|day|die$|g$|g ?cr|mmol|[hl]pf|campo|kg|100 ?(?:wbc|leu))/i;
+
 export const couldBeReal = ({
   conversion,
   siValue,
@@ -41,8 +44,11 @@ function rate(result: Result): number {
   const { range, conversion, value } = result;
   const byValue = value ? measureOddness(value, conversion) : 1;
   return (
-    (range.printed ? measureRangeOddness(range, conversion) * byValue ** 0.1 : byValue) *
-    (couldBeReal(result) ? 1 : 1000)
+    (range.printed
+      ? measureRangeOddness(range, conversion) *
+        byValue ** 0.1 *
+        (range.refLow ? measureOddness(range.refLow, conversion) ** 0.1 : 1)
+      : byValue) * (couldBeReal(result) ? 1 : 1000)
   );
 }
 
@@ -109,7 +115,7 @@ export function resolveMeasure(
   if (mended && rate(mended) < (printed ? 3 : FOREIGN_RANGE)) return mended;
   if (printed) return printed;
   // A sound unit of another kind means another quantity under the same name.
-  if (units.some(unit => parseUnit(unit).length)) return null;
+  if (units.some(unit => parseUnit(unit).length || NOT_BLOOD.test(unit))) return null;
 
   const [best, ...others] = rank(listPossibleUnits(identity, readings), 'inferred');
   if (!best) return null;

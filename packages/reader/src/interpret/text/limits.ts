@@ -37,6 +37,7 @@ const SIGNED = new RegExp(
 );
 /** Unlike "up to", these words are also used for results. */
 const STRICT = /^(?:less|greater|inf|sup|menor|mayor|maior|minore|maggiore|kleiner|gr[oö])/i;
+const VALUE_CELL = /\t[^\p{L}\t\d(]*\d[\d.,]*(?: ?[^\s\d-]+)?\t/u;
 const FURTHER_END = new RegExp(String.raw`^${TO}\d`, 'i');
 
 function matchAt(pattern: RegExp, text: string, index: number): RegExpExecArray | null {
@@ -51,8 +52,8 @@ function matchAt(pattern: RegExp, text: string, index: number): RegExpExecArray 
 function bridgesCells(range: string, before: string, after: string): boolean {
   if (FURTHER_END.test(after)) return false;
   if (/\t.*\t/.test(range)) return true;
-  const followsValue = /(?:^|\t)[^\p{L}\t]*\d/u.test(before) || !/\t/.test(before);
-  return range.includes('-') && (followsValue || /\t- /.test(range));
+  const followsValue = VALUE_CELL.test(before) || !before.includes('\t');
+  return /\d\s*-/.test(range) && (followsValue || /\t- /.test(range));
 }
 
 function matchBetween(text: string, index: number): LimitsMatch | null {

@@ -14,6 +14,7 @@ export interface Line extends Box {
 
 /** In heights of the text. */
 const SAME_LINE = 0.5;
+const OFFSET_NAME = 0.95;
 const CELL_GAP = 0.85;
 const WATERMARK = 2.6;
 /** No result is this long, and the patterns need not face more. */
@@ -41,6 +42,8 @@ const cleanText = remember(text => {
     .replace(/(\d)·(?=\d\d?\b(?![\^/]))/g, '$1.')
     .replace(/\( ?a ?\)/gi, ' a')
     .replace(/\(oh\)/gi, 'OH')
+    .replace(/^[°*](?=\d+[./]\d+[./]\d)/, '° ')
+    .replace(/10\((\d\d?)\)/, '10^$1')
     .replace(/(?<=10)[~'"”°^]+(?=\d)/g, '^')
     .replace(/\.{2,}(?!\d)|\.{3,}|_{2,}|-{4,}|[|│]/g, '\t')
     .replace(/[\u0400-\u1dff\u2e80-\ud7ff\ue000-\uf8ff\u200b-\u200f]+/g, '')
@@ -53,6 +56,12 @@ function mendFigures(text: string): string {
     /^[(<>]?[\dOoIl]+(?:[.,][\dOoIl]+)?(?:-[\dOoIl]+(?:[.,][\dOoIl]+)?)?\)?$/.test(text) &&
     /\d/.test(text) &&
     !/^[Oo]2$/.test(text);
+  if (
+    /^(?:[<>][\dBDS.,]{2,}|[\dBDS]+[.,][\dBDS]+)$/.test(text) &&
+    /\d/.test(text) &&
+    !/^[BD]\d+,/.test(text)
+  )
+    return text.replace(/B/g, '8').replace(/D/g, '0').replace(/S/g, '5');
   if (isFigure) return text.replace(/o/gi, '0').replace(/[Il]/g, '1');
   return text
     .replace(/(?<=\p{L}\/[dmuµμ]?)[1I|]$/u, 'l')
@@ -99,17 +108,52 @@ function joinWords(words: Word[], page: number, source: Page['source']): Line {
   };
 }
 
+/** Words at one height. */
+interface Band {
+  words: Word[];
+  middle: number;
+  height: number;
+}
+
+const holdsNumber = ({ words }: Band): boolean =>
+  words.some(({ text }) => /^[<>]?[\d.,]+$/.test(text));
+
+/** A name centred in a tall cell stands half a line off its value, and still belongs to that line. */
+function joinOffsetNames(bands: Band[]): Band[] {
+  const joined = new Set<Band>();
+  bands.forEach((band, index) => {
+    if (joined.has(band) || !holdsNumber(band)) return;
+    const [name] = [bands[index - 1], bands[index + 1]]
+      .filter(other => other !== undefined)
+      .filter(
+        other =>
+          Math.abs(other.middle - band.middle) < OFFSET_NAME * band.height && !joined.has(other)
+      )
+      .filter(other => {
+        const start = band.words.reduce((least, { left }) => Math.min(least, left), Infinity);
+        return other.words.every(({ right }) => right < start);
+      });
+    if (!name) return;
+    band.words = band.words.concat(name.words);
+    joined.add(name);
+  });
+  return bands.filter(band => !joined.has(band));
+}
+
 export function findLines({ words, source }: Page, page: number): Line[] {
   const usual = findMedian(words.map(heightOf));
   const kept = words
     .filter(word => heightOf(word) < WATERMARK * usual || /\d/.test(word.text))
     .map(word => {
       const text = cleanText(source === 'ocr' ? mendFigures(word.text) : word.text);
-      return text === word.text ? word : { ...word, text };
+      const isMended = source === 'ocr' && /[BDS]/.test(word.text) && !/\p{L}/u.test(text);
+      return text === word.text
+        ? word
+        : { ...word, text, confidence: isMended ? 0 : word.confidence };
     })
     .filter(word => word.text)
     .sort((a, b) => middleOf(a) - middleOf(b));
-  const groups: { words: Word[]; middle: number; height: number }[] = [];
+  const groups: Band[] = [];
   for (const word of kept) {
     const group = groups.at(-1);
     if (
@@ -123,7 +167,7 @@ export function findLines({ words, source }: Page, page: number): Line[] {
       groups.push({ words: [word], middle: middleOf(word), height: heightOf(word) });
     }
   }
-  return groups.map(group => joinWords(group.words, page, source));
+  return joinOffsetNames(groups).map(group => joinWords(group.words, page, source));
 }
 
 export interface Span {

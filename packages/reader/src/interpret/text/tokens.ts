@@ -54,7 +54,7 @@ function matchUnit(rest: string, before: Token | undefined): Match | null {
     !(followsNumber && /^1(?:0 ?\d\d?|[.,]?000)?\s?\//.test(rest))
   )
     return null;
-  const cell = /^[^\t:;<>]{1,32}/.exec(rest)?.[0] ?? '';
+  const cell = /^[^\t:;<>]{1,32}/.exec(rest.replace(/^([^\t/]+)\t(?=\/)/, '$1 '))?.[0] ?? '';
   if (!/[/%]|^(?:f[lme]|pg|pico|mm|[uµμ]|cu|cmm|amol|percent|ratio)/i.test(cell)) return null;
   const ends = [...cell.matchAll(/[^\s()[\]](?=[\s()[\]]|,(?!\d)|$)/g)].slice(0, MAX_UNIT_WORDS);
   for (const { index } of ends.reverse()) {
@@ -114,6 +114,8 @@ function matchToken(
   today: Day
 ): Match {
   const rest = text.slice(index);
+  if (/^(?:>>|<<)/.test(rest))
+    return [2, { kind: 'flag', flag: rest.startsWith('>') ? 'high' : 'low' }];
   const plain = PLAIN_WORDS.exec(rest)?.[0];
   if (plain) return [plain.length, { kind: 'text' }];
   if (/^[:=](?![<>])|^:/.test(rest)) return [1, { kind: 'colon' }];
@@ -138,7 +140,7 @@ function matchToken(
     matchNumber(rest, startsCell || before?.kind === 'flag' || before?.kind === 'colon');
   if (match) return match;
   const word =
-    /^(?:[*#!+↑↓▲▼]+|-+|[HL])(?=[<>]?\d+(?:[.,]\d+)?(?:\s|$))/.exec(rest)?.[0] ??
+    /^(?:[*#!+↑↓▲▼]+|-+|[HL])(?=[<>]?\d+(?:[.,]\d+)?(?:[\s*]|$))/.exec(rest)?.[0] ??
     WORD.exec(rest)?.[0] ??
     rest.charAt(0);
   const isOtherUnit =
