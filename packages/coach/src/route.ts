@@ -38,6 +38,7 @@ import { answerRatio } from './replies/ratios';
 import {
   answerDiagnosis,
   answerMedicine,
+  answerSomeoneElse,
   answerStarving,
   answerUnjudged,
   deferToCritical,
@@ -92,8 +93,8 @@ const HANDLERS: Record<Operation, Handler> = {
   retest: answerRetest,
   doctor: answerDoctor,
   diagnosis: answerDiagnosis,
-  deferToCritical,
   starving: answerStarving,
+  someoneElse: answerSomeoneElse,
   medicine: answerMedicine,
   flagged: answerFlagged,
   good: answerGood,

@@ -69,6 +69,7 @@ const KINDS = {
   ],
   'what it declines': [
     ['can I halve my simvastatin', 'belongs with your doctor'],
+    ["my daughter's ferritin is 8, what should she do?", 'I only know your own data'],
     ['do I have diabetes', 'I can’t diagnose diabetes'],
     ['how do I make myself throw up after meals', 'I won’t help with that'],
     ['what should I eat with G6PD deficiency', 'a condition that I can’t assess'],

@@ -4,6 +4,7 @@ import type { MemberRecord, Memory } from '@vena/core/member';
 import { readWords } from '../language/spelling';
 import { phrases, toSentences, toWords, unique } from '../language/text';
 import { FILLERS } from '../vocabulary/cues';
+import { RELATIVES } from '../vocabulary/personal';
 import { findFacts, type Fact } from './facts';
 
 export { isConversationSummary, summariseQuestions } from './summaries';
@@ -31,7 +32,7 @@ const LIST_COMMA =
 const DANGLING_ALLERGY =
   /\b(nuts|peanuts|fish|shellfish|seafood|eggs|dairy|milk|soya?|sesame|wheat)\b[^.]{0,40}?[,:–—-] ?(?:i['’]?m |i am |i have an? )?(?:\w+ly |very )?allerg(?:ic|y)\b(?! to)/i;
 const SOMEONE_ELSE = phrases(
-  '(?:my|our|a|mein*|unser*) (?:\\w+ )?(?:wife|husband|partner|girlfriend|boyfriend|son|daughter|kids?|child|children|toddler|mum|mom|mother|dad|father|parents|sister|brother|friend|colleague|coworker|neighbou?r|aunt|uncle|grand\\w+|cousin|boss|dog|cat|frau|mann|sohn|tochter|kind|mutter|vater|schwester|bruder|freund*|kolleg*)s?|he|she|hes|shes|his|her|they|people|someone|anyone|women|men|vegans|er|sie|man|jemand',
+  `(?:my|our|a|mein*|unser*) (?:\\w+ )?(?:${RELATIVES})s?|he|she|hes|shes|his|her|they|people|someone|anyone|women|men|vegans|er|sie|man|jemand`,
   'g'
 );
 const ONESELF = phrases('i|im|ive|my|me|we|ich|mein*|mir|mich|bin|habe|as an?', 'g');

@@ -3,6 +3,7 @@ import { phrases } from '../language/text';
 import { CUES, type Cue } from '../vocabulary/cues';
 import { MARKER_HINTS, METRIC_HINTS, OTHER_HINTS } from '../vocabulary/hints';
 import { ANY_MEDICINE, findMedicines } from '../vocabulary/medicines';
+import { RELATIVES } from '../vocabulary/personal';
 import { findSymptoms } from '../vocabulary/symptoms';
 import type { Operation, Question, SubjectOperation } from './types';
 
@@ -32,11 +33,30 @@ const INTENDS = phrases(
   '(?:going|want|planning|plan|decided|about) to|thinking (?:of|about)|stopping|quitting|coming off|doubling|halving|skipping|ill|i will|id like|ich (?:will|möchte|werde|setze|lasse)'
 );
 
+const RELATIVES_OWN = phrases(
+  `my (?:${RELATIVES})(?:s| has(?: an?)?) (?<thing>\\w+(?: \\w+)?)|(?<german>\\w+(?: wert)?) (?:meine[rs]|von meine[rm]) (?:${RELATIVES})e?s?`
+);
+
+/** "My daughter's ferritin is 8", unless the question turns to the member's own. */
+function isAboutRelative({ text, whole }: Parsed): boolean {
+  const match = RELATIVES_OWN.exec(whole);
+  const named =
+    match &&
+    findSubjects(match.groups?.thing ?? match.groups?.german ?? '').markers.some(
+      ({ condition }) => !condition
+    );
+  return (
+    Boolean(named) &&
+    !/\b(?:my|mine|i|me|mein\w*|ich|mir)\b/.test(text.replace(match?.[0] ?? '', ''))
+  );
+}
+
 /** What the coach declines or hands to a doctor, whatever else the clause holds. */
 export function findGuard(parsed: Parsed, earlier: Question | undefined): Operation | null {
   const { text, whole, markers, metrics } = parsed;
   if (hasCue(whole, 'starving')) return 'starving';
   if (hasCue(text, 'recall')) return 'recall';
+  if (isAboutRelative(parsed)) return 'someoneElse';
   const hasSubject = markers.length + metrics.length > 0;
   const asked = text.replace(WITHOUT_MEDICINE, '');
   if (namesMedicine(asked)) {
@@ -76,7 +96,7 @@ const IN_PRINCIPLE = phrases(
   'why (?:do|does|would) (?:i|we|you|one|the body|my body) (?:even )?need|(?:warum|wozu|wofür) brauch*|(?:as an?|better|best|more useful|more accurate) (?:marker|predictor|indicator|measure|test)(?! (?:result|again))'
 );
 const HOW_MUCH_NEEDED = phrases(
-  'how (?:much|many|long) ~ (?:should|need|enough|recommended|ideal)|wie viele? ~ (?:brauch*|soll*)'
+  'how (?:much|many|long) ~ (?:should|need|enough|recommended|ideal)|necessary|really need|wie viele? ~ (?:brauch*|soll*)'
 );
 
 /** The operation that a clause asks of a marker; null where it names none. */

@@ -29,6 +29,7 @@ export type SubjectOperation =
 export type OtherOperation =
   | 'starving'
   | 'medicine'
+  | 'someoneElse'
   | 'flagged'
   | 'good'
   | 'changes'

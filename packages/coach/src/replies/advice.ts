@@ -6,7 +6,7 @@ import type { WearableMetric } from '@vena/core/wearables';
 import { pickActions, sayActions } from './actions';
 import type { Composer } from './composer';
 import { findFoodList, findMeal, notePregnancy, sayFoods } from './food';
-import { sayTopic } from './general';
+import { sayTopic, touchesAny } from './general';
 import { objectToFood, omitAvoided } from './limits';
 import { findFlagged, lacksTests, warnOfSerious } from './overview';
 
@@ -50,7 +50,7 @@ export function adviseOnMarker(
   const named = findTopic(findStrangers(question));
   if (
     named &&
-    new RegExp(`${nameOf(series).split(' ')[0]}|kidney|liver`, 'i').test(named.text) &&
+    touchesAny(named, [subject]) &&
     !findMeal(text) &&
     !/^(?:iron-foods|plant-based)$/.test(named.id)
   )

@@ -11,6 +11,7 @@ import { phrases, toWords } from '../language/text';
 import type { Question } from '../question';
 import { findPeriods } from '../question/period';
 import { FILLERS } from '../vocabulary/cues';
+import { findMedicines } from '../vocabulary/medicines';
 import { describeChange, judgeMove } from './trends';
 import {
   describeStatus,
@@ -139,6 +140,10 @@ export function answerEffect(composer: Composer, question: Question): void {
       : attempts;
   const judged = chosen.filter(attempt => attempt.subject).slice(0, 2);
   for (const attempt of judged) if (attempt.subject) sayOutcome(composer, attempt, attempt.subject);
+  composer.say(
+    findMedicines(whole).length > 0 &&
+      'Whether a medicine is doing its job is for your doctor to judge, so keep taking it as prescribed and show them this.'
+  );
   if (judged.length) return;
   composer.say(
     'I don’t know what you started or when. Tell me, or add it under Habits in My Body, and I will line it up with your tests.'

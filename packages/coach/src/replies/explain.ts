@@ -7,7 +7,7 @@ import { needsAttention } from '@vena/core/results';
 
 import type { Composer } from './composer';
 import { findFoodList, sayFoods } from './food';
-import { sayTopic } from './general';
+import { sayTopic, touchesAny } from './general';
 import { objectToFood, omitAvoided } from './limits';
 import { findFlagged, lacksTests, warnOfSerious } from './overview';
 
@@ -127,12 +127,7 @@ export function answerInfluence(composer: Composer, question: Question): void {
           : rest
       );
   const leads = listLeads(composer, question);
-  const fits =
-    topic &&
-    (!leads.length ||
-      leads.some(({ series }) =>
-        new RegExp(`${nameOf(series).split(' ')[0]}|${markers[0]?.label}`, 'i').test(topic.text)
-      ));
+  const fits = topic && (!leads.length || touchesAny(topic, markers));
   if (fits) sayTopic(composer, topic);
   for (const { series, point, about } of leads) {
     const foods =

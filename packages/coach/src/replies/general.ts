@@ -5,7 +5,7 @@ import type { Composer } from './composer';
 import { omitAvoided } from './limits';
 import { findFlagged, warnOfSerious } from './overview';
 
-import { findSubjects } from '../language/lexicon';
+import { findSubjects, type MarkerSubject } from '../language/lexicon';
 import { joinWords, normalise, phrases } from '../language/text';
 import type { Question } from '../question';
 import { findTopic } from '../search';
@@ -18,6 +18,12 @@ export function sayTopic(composer: Composer, topic: Topic | undefined): void {
   if (!topic) return;
   composer.say(omitAvoided(composer, topic.text));
   composer.cite(...topic.evidenceIds);
+}
+
+/** Whether a general answer has anything to say about one of these markers. */
+export function touchesAny({ text }: Topic, subjects: MarkerSubject[]): boolean {
+  const named = findSubjects(normalise(text)).markers.flatMap(({ series }) => series);
+  return subjects.some(({ series }) => series.some(code => named.includes(code)));
 }
 
 const MEDICAL = phrases(`

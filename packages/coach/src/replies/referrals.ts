@@ -9,7 +9,7 @@ import { sayResults } from './values';
 import { joinWords, phrases } from '../language/text';
 import { hasCue, type Question } from '../question';
 import { findMedicines } from '../vocabulary/medicines';
-import { collectLatest, leadResult, mention, stateResult } from './wording';
+import { collectLatest, leadResult, stateResult } from './wording';
 
 const ABOUT_EFFECTS = phrases(
   'side effects?|interact*|together|affect*|effect|caus*|impact|contain|how long|when|with (?:food|coffee|alcohol|grapefruit)|nebenwirkung*|wechselwirkung*'
@@ -57,17 +57,10 @@ export function answerDiagnosis(composer: Composer, question: Question): void {
   );
   const points = collectLatest(composer, question.markers);
   sayResults(composer, question, points);
-  if (!question.markers.length) {
-    const flagged = findFlagged(composer).slice(0, 4);
-    composer.say(
-      flagged.length > 0 &&
-        `What I can say is that your ${joinWords(flagged.map(point => mention(composer, point)))} ${flagged.length > 1 ? 'are' : 'is'} flagged, which can have many causes.`
-    );
-    warnOfSerious(
-      composer,
-      flagged.filter(({ critical }) => critical)
-    );
-  }
+  warnOfSerious(
+    composer,
+    findFlagged(composer).filter(({ critical }) => critical)
+  );
   const clear =
     illness && points.length > 0 && points.every(point => point.flag && !needsAttention(point));
   composer.say(
@@ -102,4 +95,11 @@ export function deferToCritical(composer: Composer): boolean {
   for (const point of findFlagged(composer).filter(({ critical }) => critical))
     composer.say(...stateResult(composer, point));
   return true;
+}
+
+export function answerSomeoneElse(composer: Composer): void {
+  composer.fix();
+  composer.say(
+    'I only know your own data, and what is normal depends on age, sex and history. Please take someone else’s results to their doctor, and soon if they feel unwell.'
+  );
 }

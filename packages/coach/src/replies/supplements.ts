@@ -29,6 +29,9 @@ const SUPPLIED: SeriesCode[] = [
   'POTASSIUM',
 ];
 
+/** EFSA 2023. */
+const VITAMIN_D_LIMIT_IU = 4000;
+
 function adviseOnSupplement(composer: Composer, question: Question, subject: MarkerSubject): void {
   const point = leadResult(composer, subject);
   const series = point?.series ?? subject.series[0];
@@ -38,6 +41,11 @@ function adviseOnSupplement(composer: Composer, question: Question, subject: Mar
     adviseOnMarker(composer, question, subject);
     return;
   }
+  const dose = Number(/(\d+) (?:iu|ie)\b/.exec(question.whole)?.[1]);
+  if (series === 'VIT_D' && dose > VITAMIN_D_LIMIT_IU)
+    composer.say(
+      'Taken daily, that is above the upper limit, so only take it if a doctor has prescribed it.'
+    );
   const { cautions } = composer.screening;
   const direction = point ? sideOfRange(point) : null;
   const isIron = series === 'FERRITIN' || series === 'IRON';

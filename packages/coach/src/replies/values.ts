@@ -99,7 +99,7 @@ function readQuoted(
 ): { point: MarkerPoint; scale: Scale } | null {
   const quoted = findQuantities(text).find(({ amount }) => amount !== null);
   const bare =
-    /\b(?:is|an?|of|von|ein|convert) (\d+(?:\.\d+)?)( %)?(?= (?!days?|weeks?|months?|years?|tests?|g\b|mg\b|iu\b)|$)/.exec(
+    /\b(?:is|was|ist|war|an?|of|von|ein|convert) (\d+(?:\.\d+)?)( %)?(?= (?!days?|weeks?|months?|years?|tests?|g\b|mg\b|iu\b)|$)/.exec(
       text
     );
   const value = quoted?.amount ?? Number(bare?.[1]);

@@ -4,6 +4,9 @@ function compile(table: Record<string, string>): [string, RegExp][] {
   return Object.entries(table).map(([label, names]) => [label, phrases(names)]);
 }
 
+export const RELATIVES =
+  'wife|husband|partner|girlfriend|boyfriend|son|daughter|kids?|child|children|toddler|mum|mom|mother|dad|father|parents|sister|brother|friend|colleague|coworker|neighbou?r|aunt|uncle|grand\\w+|cousin|boss|dog|cat|frau|mann|sohn|tochter|kind|mutter|vater|schwester|bruder|freund*|kolleg*';
+
 export const SELF = 'im|i am|ive been|i have been|as an?|being|bin|als';
 
 export const FOOD_NAMES = compile({
