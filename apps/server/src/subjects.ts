@@ -2,11 +2,13 @@ import { account } from './account';
 import { auth } from './auth';
 import { body } from './body';
 import { booking } from './booking';
+import { cycle } from './cycle';
 import { doctor } from './doctor';
 import { habits } from './habits';
 import { health } from './health';
-import { laboratory } from './laboratory';
 import { journey } from './journey';
+import { laboratory } from './laboratory';
+import { learning } from './learning';
 import { mail } from './mail';
 import { memories } from './memories';
 import { notifications } from './notifications';
@@ -35,5 +37,7 @@ export const SUBJECTS: Subject[] = [
   shop,
   booking,
   laboratory,
+  cycle,
+  learning,
   journey,
 ];

@@ -19,6 +19,7 @@ import { BODY, testResource } from '@/services/body';
 import { formatDay } from '@vena/core/dates';
 import { CATEGORY_NAMES, MARKERS, type Category } from '@vena/core/markers';
 
+import { CycleRow } from './CycleRow';
 import { MarkerList } from './MarkerList';
 import { Overview } from './Overview';
 import { SearchResults } from './SearchResults';
@@ -81,6 +82,7 @@ export function BodyScreen(): ReactNode {
                   <Button kind="secondary" label="Buy test" onPress={() => navigate('Shop')} />
                 </EmptyState>
                 <WearableCard panel={overview.wearables} />
+                <CycleRow />
               </>
             );
           }

@@ -29,6 +29,7 @@ import {
 import { CATEGORIES, CATEGORY_NAMES, MARKERS, type Category } from '@vena/core/markers';
 import { needsAttention } from '@vena/core/results';
 
+import { CycleRow } from './CycleRow';
 import { MarkerCards } from './MarkerList';
 import { WearableCard } from './WearableCard';
 
@@ -130,6 +131,7 @@ export function Overview({
           detail="See them on your charts"
           onPress={() => navigate('Habits')}
         />
+        <CycleRow />
       </Section>
       <Section title="Your tests">
         {tests.slice(0, LISTED_TESTS).map(test => (

@@ -6,6 +6,7 @@ import { CriticalNotice } from '@/components/health';
 import { SourceLink } from '@/components/health/SourceLink';
 import type { ScreenProps } from '@/navigation/types';
 import { OfferList } from '@/screens/health/habits/OfferList';
+import { MarkerLessons } from '@/screens/main/explore/LessonRows';
 import { isSeriesCode, MARKERS, type SeriesCode } from '@vena/core/markers';
 
 import { BeforeDraws } from './BeforeDraws';
@@ -50,6 +51,7 @@ function Details({ series, view }: { series: SeriesCode; view: MarkerView }): Re
       {latest && <RangeCard latest={latest} context={view.context} />}
       <BeforeDraws draws={view.beforeDraws} />
       <Background series={series} />
+      <MarkerLessons series={series} />
       {latest && <History latest={latest} points={view.points} />}
       <Disclaimer />
     </>

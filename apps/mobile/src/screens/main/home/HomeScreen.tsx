@@ -7,6 +7,7 @@ import {
   Column,
   Disclaimer,
   IconDisc,
+  ListRow,
   Notice,
   RoundButton,
   Row,
@@ -66,6 +67,12 @@ export function HomeScreen(): ReactNode {
     >
       {next && <NextActionCard {...next} />}
       <LatestResults />
+      <ListRow
+        icon="school-outline"
+        title="Explore"
+        detail="Short modules and explainers"
+        onPress={() => navigate('Explore')}
+      />
       {sample && <Notice text="This is a sample member. The results are made up." />}
       <Disclaimer />
     </Screen>
