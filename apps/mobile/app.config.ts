@@ -2,6 +2,14 @@ import type { ExpoConfig } from 'expo/config';
 
 const INDIGO = '#2B216C';
 const APP_ID = process.env.VENA_APP_ID ?? 'com.example.vena';
+const HEALTH_DATA = [
+  'SLEEP',
+  'HEART_RATE_VARIABILITY',
+  'RESTING_HEART_RATE',
+  'STEPS',
+  'MENSTRUATION',
+  'HEALTH_DATA_HISTORY',
+];
 
 const config: ExpoConfig = {
   name: 'Vena',
@@ -15,12 +23,26 @@ const config: ExpoConfig = {
   updates: { enabled: false },
   ios: { bundleIdentifier: APP_ID },
   // A backup would hold the sealed cache without its key.
-  android: { package: APP_ID, allowBackup: false },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    permissions: HEALTH_DATA.map(kind => `android.permission.health.READ_${kind}`),
+  },
   web: { output: 'single', favicon: './assets/icon.png', themeColor: INDIGO },
   plugins: [
     'expo-secure-store',
     'expo-localization',
     'expo-font',
+    'expo-video',
+    'react-native-health-connect',
+    [
+      '@kingstinct/react-native-healthkit',
+      {
+        background: false,
+        NSHealthShareUsageDescription:
+          'Vena shows your sleep, HRV, resting pulse and steps beside your results, and can import your period days.',
+      },
+    ],
     [
       'expo-camera',
       {

@@ -1,6 +1,13 @@
-jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest/async-storage-mock'));
-jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock')
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock')
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default
+);
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 
 jest.mock('expo-constants', () => ({
@@ -23,5 +30,15 @@ jest.mock('expo-secure-store', () => {
 });
 
 // The library's own web implementation, on Node's WebCrypto, stands in for the native module.
-jest.mock('expo-crypto/build/aes/ExpoCryptoAES', () => require('expo-crypto/build/aes/ExpoCryptoAES.web'));
-jest.mock('expo-crypto', () => ({ ...jest.requireActual('expo-crypto/build/aes'), randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto/build/aes/ExpoCryptoAES', () =>
+  require('expo-crypto/build/aes/ExpoCryptoAES.web')
+);
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto/build/aes'),
+  randomUUID: require('node:crypto').randomUUID,
+}));
+
+jest.mock('@kingstinct/react-native-healthkit', () => ({}));
+jest.mock('react-native-health-connect', () => ({}));
+jest.mock('expo-video', () => ({}));
+jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));

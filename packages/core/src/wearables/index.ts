@@ -1,3 +1,4 @@
+export * from './collate';
 export * from './merge';
 export * from './schemas';
 export * from './types';

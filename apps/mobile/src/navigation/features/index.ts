@@ -1,10 +1,11 @@
 import type { Feature } from '../types';
 import { account } from './account';
 import { body } from './body';
+import { connections } from './connections';
 import { cycle } from './cycle';
 import { learning } from './learning';
 import { shop } from './shop';
 import { upload } from './upload';
 
 /** Tabs appear in this order. */
-export const FEATURES: Feature[] = [account, body, upload, cycle, learning, shop];
+export const FEATURES: Feature[] = [account, body, upload, cycle, learning, connections, shop];

@@ -68,6 +68,12 @@ export function ProfileScreen(): ReactNode {
         detail="What you allow, purpose by purpose"
         onPress={() => navigate('Privacy')}
       />
+      <ListRow
+        icon="watch-outline"
+        title="Wearable connections"
+        detail="Apple Health and Health Connect"
+        onPress={() => navigate('Connections')}
+      />
       <Section title="Units">
         <Chips
           label="Units"
