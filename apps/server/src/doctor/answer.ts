@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import {
   CLAIM_MINUTES,
+  composeThread,
   linkToThread,
   suggestRetestMarkers,
   suggestUrgency,
@@ -111,20 +112,18 @@ export async function sendLetter(
   const test = await loadTest(member, current.testId);
   const findings = findingsOf(test, current);
   const thread: StoredThread = {
-    doctorName: authorName,
-    letter: input.text,
-    urgency: input.urgency ?? suggestUrgency(findings, test.drawnAt, member.today),
-    sentAt: member.now.toISOString(),
-    markers: test.results.map(result => result.series),
-    retestDate: input.retestDate,
-    retestMarkers: input.retestDate
-      ? [...new Set(input.retestMarkers ?? suggestRetestMarkers(findings))]
-      : [],
-    retestDone: false,
-    testChange: null,
-    unread: true,
-    messages: input.questions.map(text =>
-      composeMessage(member, { author: 'doctor', authorName, kind: 'question', text })
+    ...composeThread(
+      {
+        ...input,
+        urgency: input.urgency ?? suggestUrgency(findings, test.drawnAt, member.today),
+        retestMarkers: input.retestMarkers ?? suggestRetestMarkers(findings),
+      },
+      {
+        doctorName: authorName,
+        markers: test.results.map(result => result.series),
+        now: member.now,
+        makeId: randomUUID,
+      }
     ),
     knownTests: (await listTests(member))
       .filter(({ drawnAt }) => drawnAt > test.drawnAt)

@@ -1,6 +1,7 @@
 import { collectSeries, summariseMarkers } from '@vena/core/body';
 import { ageOn } from '@vena/core/dates';
 import { draftLetter, QUEUES, type DoctorCase } from '@vena/core/doctor';
+import { findPatterns } from '@vena/core/knowledge';
 
 import type { Scope } from '../access';
 import { loadTests } from '../tests';
@@ -11,7 +12,8 @@ import { viewItem } from './queues';
 
 /** Built field by field from tests, threads and the profile, so that nothing else can reach a doctor. */
 export async function viewCase(doctor: Scope, member: Scope, current: Case): Promise<DoctorCase> {
-  const { name, units, sex, birthDate, conditions, medicines, allergies } = member.profile;
+  const { name, units, sex, birthDate, conditions, medicines, allergies, pregnant } =
+    member.profile;
   const { today, email, now } = member;
   const { summary, testId } = current;
   const tests = await loadTests(member);
@@ -35,6 +37,7 @@ export async function viewCase(doctor: Scope, member: Scope, current: Case): Pro
       conditions,
       medicines,
       allergies,
+      pregnant,
       email,
       today,
       age: birthDate ? ageOn(birthDate, today) : null,
@@ -47,7 +50,9 @@ export async function viewCase(doctor: Scope, member: Scope, current: Case): Pro
       : null,
     reviewed: summary.reviewed,
     trends,
-    patterns: [],
+    patterns: test
+      ? findPatterns(test, member).filter(({ urgency }) => urgency !== 'critical')
+      : [],
     suggested: test
       ? draftLetter({
           memberName: name,

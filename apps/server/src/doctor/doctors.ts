@@ -1,8 +1,10 @@
+import { nameStaff } from '@vena/core/doctor';
+
 import { Scope } from '../access';
 import { queueMail } from '../mail';
 
 export function nameOf(staff: Scope): string {
-  return staff.profile.name ?? (staff.role === 'doctor' ? 'A Vena doctor' : 'Vena operations');
+  return nameStaff(staff.role, staff.profile.name);
 }
 
 /** Takes no lock: a doctor's request locks doctor then member, and the reverse order would deadlock. */

@@ -1,3 +1,5 @@
+import type { Role } from '../account';
+
 /** What a doctor can do to a member's data, in the words that the member reads. */
 const DOCTOR_ACTIONS = {
   case_listed: 'Saw your name and flagged results in a list',
@@ -19,4 +21,9 @@ export type AuditAction = keyof typeof DOCTOR_ACTIONS;
 export function describeAction(action: string): string {
   const known: Partial<Record<string, string>> = DOCTOR_ACTIONS;
   return known[action] ?? action.replace(/_/g, ' ').replace(/^./, first => first.toUpperCase());
+}
+
+/** A staff account may have no name, and its email address is not for members. */
+export function nameStaff(role: Role, name: string | null): string {
+  return name ?? (role === 'doctor' ? 'A Vena doctor' : 'Vena operations');
 }

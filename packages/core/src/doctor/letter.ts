@@ -63,9 +63,7 @@ function explainResult(result: Result, { units, trends }: LetterFacts): string {
   const meaning = result.guideline
     ? `This is ${result.guideline.text.replace(/^./, first => first.toLowerCase())}`
     : (result.flag === 'low' || result.flag === 'high') && texts[result.flag];
-  return [stateResult(result, units), change, meaning, needsAttention(result) && texts.seeDoctor]
-    .filter(Boolean)
-    .join(' ');
+  return [stateResult(result, units), meaning, change].filter(Boolean).join(' ');
 }
 
 function stateOther({ name, value, unit, flag }: OtherResult): string {
@@ -103,6 +101,7 @@ export function suggestRetestMarkers({ results }: Findings): MarkerCode[] {
 /** A starting point for the doctor, who edits or approves it. When to retest is left to them. */
 export function draftLetter(facts: LetterFacts): LetterDraft {
   const { memberName, test, findings, today, units } = facts;
+  const urgency = suggestUrgency(findings, test.drawnAt, today);
   const compose = (describe: (result: Result) => string): string =>
     [
       memberName ? `Dear ${memberName},` : 'Hello,',
@@ -114,6 +113,7 @@ export function draftLetter(facts: LetterFacts): LetterDraft {
       ),
       ...findings.others.map(stateOther),
       describeRest(facts),
+      urgency === 'soon' && 'Please book a visit with your own doctor, and bring this letter.',
       'You can reply here if anything is unclear.',
     ]
       .filter(Boolean)
@@ -121,7 +121,7 @@ export function draftLetter(facts: LetterFacts): LetterDraft {
   const full = compose(result => explainResult(result, facts));
   return {
     text: full.length <= MAX_LETTER_LENGTH ? full : compose(result => stateResult(result, units)),
-    urgency: suggestUrgency(findings, test.drawnAt, today),
+    urgency,
     questions: [],
     retestDate: null,
     retestMarkers: suggestRetestMarkers(findings),

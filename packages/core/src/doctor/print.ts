@@ -1,57 +1,70 @@
 import { dayIn, formatDay } from '../dates';
 import { MARKERS } from '../markers';
+import { composePage, html, type Markup, type PrintedPage } from '../print';
 import { URGENCY_TEXTS } from './letter';
 import { TEST_CHANGE_TEXTS } from './review';
 import type { DoctorThread } from './types';
 
-function escapeHtml(text: string): string {
-  return text.replace(/[&<>"']/g, character => `&#${character.charCodeAt(0)};`);
+function paragraph(text: string): Markup {
+  return html`<p
+    style="margin: 8pt 0; font-size: 11pt; white-space: pre-wrap; overflow-wrap: anywhere"
+  >
+    ${text}
+  </p>`;
 }
 
-const STYLE = `
-  @page { margin: 22mm }
-  body { font: 11.5pt/1.5 Helvetica, Arial, sans-serif; color: #1b1b2f }
-  h1 { font-size: 18pt; color: #2b216c; margin: 0 }
-  h2 { font-size: 12pt; margin: 18pt 0 0; break-after: avoid }
-  p { white-space: pre-wrap; overflow-wrap: anywhere }`;
+function section(title: string, text: string): Markup | false {
+  return (
+    text !== '' &&
+    html`<h2>${title}</h2>
+      ${paragraph(text)}`
+  );
+}
 
 /** The letter as a page to print. Addenda always go with it, since they correct it. */
 export function printLetter(
   thread: DoctorThread,
   memberName: string | null,
   timeZone: string | null
-): string {
+): PrintedPage {
+  const {
+    drawnAt,
+    doctorName,
+    sentAt,
+    urgency,
+    testChange,
+    letter,
+    messages,
+    retestDate,
+    retestMarkers,
+  } = thread;
   const dayOf = (instant: string): string => formatDay(dayIn(timeZone, new Date(instant)));
-  const block = (tag: 'h1' | 'h2' | 'p', text: string | null): string =>
-    text ? `<${tag}>${escapeHtml(text)}</${tag}>` : '';
-  const section = (title: string, text: string): string =>
-    text && block('h2', title) + block('p', text);
-  const title = `Letter about the blood test of ${formatDay(thread.drawnAt)}`;
-  const retested = thread.retestMarkers.map(code => MARKERS[code].name).join(', ');
-  const body = [
-    block('h1', title),
-    block(
-      'p',
-      `From ${thread.doctorName}${memberName ? ` to ${memberName}` : ''}, ${dayOf(thread.sentAt)}`
-    ),
-    block('h2', URGENCY_TEXTS[thread.urgency].advice),
-    block('h2', thread.testChange && TEST_CHANGE_TEXTS[thread.testChange]),
-    block('p', thread.letter),
-    ...thread.messages
+  const warnings = [URGENCY_TEXTS[urgency].advice, testChange && TEST_CHANGE_TEXTS[testChange]];
+  const parts = [
+    paragraph(`From ${doctorName}${memberName ? ` to ${memberName}` : ''}, ${dayOf(sentAt)}`),
+    warnings.map(warning => warning && html`<h2>${warning}</h2>`),
+    paragraph(letter),
+    messages
       .filter(({ kind }) => kind === 'addendum')
       .map(({ authorName, createdAt, text }) =>
         section(`Addendum by ${authorName ?? ''}, ${dayOf(createdAt)}`, text)
       ),
     section(
       'Questions',
-      thread.messages
+      messages
         .filter(({ kind }) => kind === 'question')
         .map(({ text }) => text)
         .join('\n')
     ),
-    thread.retestDate
-      ? section('Retest', [formatDay(thread.retestDate), retested].filter(Boolean).join(': '))
-      : '',
+    retestDate &&
+      section(
+        `Retest by ${formatDay(retestDate)}`,
+        retestMarkers.map(code => MARKERS[code].name).join(', ') || 'Any blood test'
+      ),
   ];
-  return `<!doctype html><html lang="en"><head><meta charset="utf-8"><title>${title}</title><style>${STYLE}</style></head><body>${body.join('')}</body></html>`;
+  return composePage(
+    `Doctor's letter ${drawnAt}`,
+    html`<h1>Letter about the blood test of ${formatDay(drawnAt)}</h1>
+      ${parts}`
+  );
 }

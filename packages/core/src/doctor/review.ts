@@ -115,3 +115,9 @@ export function isRetestDone(
   const held = new Set(laterTests.flatMap(test => test.results.map(result => result.markerCode)));
   return laterTests.length > 0 && markers.every(code => held.has(code));
 }
+
+export function formatWait(since: string, now: Date): string {
+  const minutes = Math.max(0, Math.floor((now.getTime() - Date.parse(since)) / 60_000));
+  if (minutes < 60) return `${minutes} min`;
+  return minutes < 48 * 60 ? `${Math.floor(minutes / 60)} h` : `${Math.floor(minutes / 1440)} days`;
+}

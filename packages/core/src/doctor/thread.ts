@@ -1,6 +1,6 @@
 import { MARKERS, type SeriesCode } from '../markers';
 import { screenEmergency, type Emergency } from '../safety';
-import type { DoctorMessage, DoctorThread } from './types';
+import type { DoctorMessage, DoctorThread, LetterDraft } from './types';
 
 export interface LetterPart {
   text: string;
@@ -38,14 +38,61 @@ export function linkToThread(testId: string): string {
   return `/app/doctor/${testId}`;
 }
 
-/** Screens a reply together with the member's messages that no doctor has answered yet. */
+function findUnanswered(messages: DoctorMessage[]): DoctorMessage[] {
+  return messages.slice(messages.map(({ author }) => author).lastIndexOf('doctor') + 1);
+}
+
+/** Screens a reply together with the member's last messages that no doctor has answered yet. */
 export function screenReply(text: string, messages: DoctorMessage[]): Emergency | null {
-  const answered = messages.map(({ author }) => author).lastIndexOf('doctor');
   return screenEmergency(
     text,
-    messages
-      .slice(answered + 1)
+    findUnanswered(messages)
       .slice(-3)
       .map(message => message.text)
   );
+}
+
+/** The emergency whose advice stays on screen until a doctor has answered. */
+export function findUnansweredEmergency(messages: DoctorMessage[]): Emergency | null {
+  const last = findUnanswered(messages)
+    .filter(({ emergency }) => emergency)
+    .at(-1);
+  return last ? screenReply(last.text, messages.slice(0, messages.indexOf(last))) : null;
+}
+
+interface Sending {
+  doctorName: string;
+  markers: SeriesCode[];
+  now: Date;
+  makeId: () => string;
+}
+
+/** The thread that a letter begins. The doctor's preview and the server build it alike. */
+export function composeThread(
+  { text, urgency, questions, retestDate, retestMarkers }: LetterDraft,
+  { doctorName, markers, now, makeId }: Sending
+): Omit<DoctorThread, 'testId' | 'drawnAt'> {
+  const sentAt = now.toISOString();
+  return {
+    doctorName,
+    letter: text,
+    urgency,
+    sentAt,
+    markers,
+    retestDate,
+    retestMarkers: retestDate ? [...new Set(retestMarkers)] : [],
+    retestDone: false,
+    testChange: null,
+    unread: true,
+    messages: questions.map(question => ({
+      id: makeId(),
+      author: 'doctor',
+      authorName: doctorName,
+      kind: 'question',
+      text: question,
+      replyTo: null,
+      emergency: false,
+      createdAt: sentAt,
+    })),
+  };
 }

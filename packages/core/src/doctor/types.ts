@@ -104,6 +104,11 @@ export interface LetterDraft {
   retestMarkers: MarkerCode[];
 }
 
+/** With the revision of the case that it was written about. */
+export interface SavedDraft extends LetterDraft {
+  revision: number;
+}
+
 export interface CaseNote {
   queue: QueueName;
   note: string;
@@ -124,7 +129,7 @@ export interface RecentTest {
 export interface DoctorCase extends QueueItem {
   /** Counts what the member has done: corrections and replies. A doctor's answer names the one that it saw. */
   revision: number;
-  member: Pick<Profile, 'sex' | 'conditions' | 'medicines' | 'allergies'> & {
+  member: Pick<Profile, 'sex' | 'conditions' | 'medicines' | 'allergies' | 'pregnant'> & {
     age: number | null;
     email: string;
     /** In the member's time zone. */
@@ -142,7 +147,7 @@ export interface DoctorCase extends QueueItem {
   queues: QueueName[];
   /** Made from the findings as they stand. Null once withdrawn. */
   suggested: LetterDraft | null;
-  saved: (LetterDraft & { revision: number }) | null;
+  saved: SavedDraft | null;
   /** How doctors dealt with the case outside the thread. The member does not see these in the app. */
   notes: CaseNote[];
   thread: DoctorThread | null;

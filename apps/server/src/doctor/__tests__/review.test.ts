@@ -3,11 +3,11 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { DEFAULT_FLAGGED_MARKERS } from '@vena/core/doctor';
 import { testSchema } from '@vena/core/results';
 
+import { findQueued, openCase, PROFILE, testOf } from './clinic';
 import { startTestServer } from '../../__tests__/harness';
 import { writeAs } from '../../access';
 import { validate } from '../../http';
 import { saveTest } from '../../tests';
-import { findQueued, openCase, PROFILE, testOf } from './clinic';
 
 let server, doctor, rival, stateWithNoDoctor;
 beforeAll(async () => {

@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 
-import { startTestServer } from '../../__tests__/harness';
 import { findQueued, openCase, testOf } from './clinic';
+import { startTestServer } from '../../__tests__/harness';
 
 let server, doctor;
 beforeAll(async () => {
