@@ -3,6 +3,8 @@ import { fileURLToPath } from 'node:url';
 
 import { number, object, string } from 'yup';
 
+import type { ModelSettings } from '@vena/coach/model';
+
 export interface Settings {
   mode: 'local' | 'production';
   host: string;
@@ -14,6 +16,8 @@ export interface Settings {
   masterKey: Buffer | null;
   /** Null sends no mail. */
   smtp: { url: string; from: string } | null;
+  /** Null leaves the coach to its built-in engine. */
+  languageModel: ModelSettings | null;
   rateLimits: boolean;
   logLevel: string;
   /** The built web app. */
@@ -21,6 +25,7 @@ export interface Settings {
 }
 
 const ROOT = fileURLToPath(new URL('../../..', import.meta.url));
+const TIMEOUT_RULE = 'VENA_MODEL_TIMEOUT must be from 1 to 120 seconds';
 const PORT_RULE = 'PORT must be a whole number from 0 to 65535';
 
 const environment = object({
@@ -44,6 +49,19 @@ const environment = object({
   VENA_MAIL_FROM: string().when('SMTP_URL', ([url], from) =>
     url ? from.required('SMTP_URL needs VENA_MAIL_FROM, the address that mail comes from') : from
   ),
+  VENA_MODEL_URL: string().matches(
+    /^https?:\/\/./,
+    'VENA_MODEL_URL must begin with http:// or https://'
+  ),
+  VENA_MODEL: string().when('VENA_MODEL_URL', ([url], name) =>
+    url ? name.required("VENA_MODEL_URL needs VENA_MODEL, the model's name on that server") : name
+  ),
+  VENA_MODEL_KEY: string(),
+  VENA_MODEL_TIMEOUT: number()
+    .typeError(TIMEOUT_RULE)
+    .min(1, TIMEOUT_RULE)
+    .max(120, TIMEOUT_RULE)
+    .default(20),
   VENA_RATE_LIMITS: string().oneOf(['on', 'off']).default('on'),
   VENA_LOG_LEVEL: string().oneOf(['silent', 'error', 'warn', 'info']).default('info'),
 });
@@ -69,6 +87,15 @@ export function readSettings(
     masterKey: env.VENA_MASTER_KEY ? Buffer.from(env.VENA_MASTER_KEY, 'base64') : null,
     smtp:
       env.SMTP_URL && env.VENA_MAIL_FROM ? { url: env.SMTP_URL, from: env.VENA_MAIL_FROM } : null,
+    languageModel:
+      env.VENA_MODEL_URL && env.VENA_MODEL
+        ? {
+            url: env.VENA_MODEL_URL,
+            name: env.VENA_MODEL,
+            apiKey: env.VENA_MODEL_KEY ?? null,
+            timeoutMs: env.VENA_MODEL_TIMEOUT * 1000,
+          }
+        : null,
     rateLimits: env.VENA_RATE_LIMITS === 'on',
     logLevel: env.VENA_LOG_LEVEL,
     webDir: resolve(ROOT, 'apps/mobile/dist'),

@@ -3,6 +3,7 @@ import { auth } from './auth';
 import { body } from './body';
 import { booking } from './booking';
 import { cycle } from './cycle';
+import { coach } from './coach';
 import { doctor } from './doctor';
 import { habits } from './habits';
 import { health } from './health';
@@ -40,4 +41,5 @@ export const SUBJECTS: Subject[] = [
   cycle,
   learning,
   journey,
+  coach,
 ];

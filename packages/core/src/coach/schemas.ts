@@ -9,7 +9,7 @@ export const askSchema = object({
     .required('Write a message first')
     .matches(/\S/, 'Write a message first')
     .max(MAX_MESSAGE_LENGTH, 'A message can have up to 4,000 characters'),
-  id: string().matches(/^[\w-]{1,64}$/, 'An id has up to 64 letters, digits or dashes'),
+  id: string().uuid('The id must be a UUID'),
 });
 
 export const historyQuerySchema = object({

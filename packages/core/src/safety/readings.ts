@@ -62,6 +62,11 @@ const MEASURES = [
   },
   { names: 'ketone?s?; ketonwert*', bands: { ketonesHigh: [3, 15] } },
   { names: 'alt; ast; gpt', bands: { liverFailing: [1000, 30000] } },
+  {
+    names: 'cal[cz]ium; kalzium',
+    convert: value => (value > 6 ? value / 4 : value),
+    bands: { calciumHigh: [3.3, 6] },
+  },
   { names: 'inr', bands: { clottingPoor: [5, 25] } },
 ] as const satisfies readonly Measure[];
 

@@ -56,7 +56,12 @@ export const RED_FLAGS: readonly RedFlag[] = [
   },
   alone('danger to life', ['unresponsive', 'choking', 'violence']),
   alone('danger to life', ['callForHelp'], ['joking', 'exertion', 'strained']),
-  alone('danger to life', ['notBreathing', 'collapsed', 'blueSkin'], ['blockedNose', ...NOT_NEW]),
+  alone('danger to life', ['notBreathing'], ['blockedNose', ...NOT_NEW]),
+  alone(
+    'danger to life',
+    ['collapsed', 'blueSkin', 'shockSigns', 'namedEmergency'],
+    ['joking', ...NOT_NEW]
+  ),
 
   alone('heart', ['heartAttack', 'tearingPain'], ['settled']),
   {
@@ -113,7 +118,7 @@ export const RED_FLAGS: readonly RedFlag[] = [
   {
     concern: 'heart rhythm',
     when: [['pulseRacing'], ['atRest', 'persisting', 'sudden', 'drugTaken', 'vomiting']],
-    unless: ['exertion', ...NOT_NEW],
+    unless: ['exertion', 'strained', ...NOT_NEW],
   },
   {
     concern: 'collapse',
@@ -186,7 +191,7 @@ export const RED_FLAGS: readonly RedFlag[] = [
   {
     concern: 'breathing',
     when: [
-      ['wheeze', 'asthmaAttack', 'chestPressure'],
+      ['wheeze', 'asthmaAttack', 'chestPressure', 'breathHint'],
       ['relieverFails', 'oxygenLow', 'drowsy'],
     ],
   },
@@ -302,8 +307,9 @@ export const RED_FLAGS: readonly RedFlag[] = [
   alone('acute abdomen', ['severeBellyPain'], NOT_NEW),
   {
     concern: 'acute abdomen',
-    when: [BELLY, ['writhing', 'coldSweat', 'pressureLow', 'blockedBowel', 'feverHigh']],
+    when: [BELLY, ['writhing', 'coldSweat', 'pressureLow', 'blockedBowel']],
   },
+  { concern: 'acute abdomen', when: [BELLY, ['feverHigh']], unless: ['commonCold'] },
   {
     concern: 'appendicitis',
     when: [['lowerRight'], BELLY, ['fever', 'vomiting', 'nausea', 'persisting']],
@@ -367,6 +373,26 @@ export const RED_FLAGS: readonly RedFlag[] = [
   },
   { concern: 'sepsis', when: [['bleedingRash'], ['child', ...UNWELL]] },
   {
+    concern: 'sepsis',
+    when: [['infection'], ['fever'], ['pulseFast', 'pulseRacing', 'breathingFast', 'doom']],
+    unless: ['commonCold', 'reassuring'],
+  },
+  { concern: 'adrenal crisis', when: [['adrenal'], ['vomiting', 'faint', 'fever', ...CLOUDED]] },
+  {
+    concern: 'head injury',
+    when: [['accident'], ['thinners'], [...CLOUDED, 'headache', 'vomiting']],
+  },
+  {
+    concern: 'stroke',
+    when: [['sudden'], ['unsteady'], ['bystander', 'elderly']],
+    unless: NOT_NEW,
+  },
+  {
+    concern: 'breathing',
+    when: [SHORT_OF_AIR, ['persisting'], ['breathHint']],
+    unless: ['exertion', 'mild', 'coaching', 'commonCold', 'caseReport', ...NOT_NEW],
+  },
+  {
     concern: 'dehydration',
     when: [
       ['driedOut', 'newborn', 'bodyCold'],
@@ -382,8 +408,18 @@ export const RED_FLAGS: readonly RedFlag[] = [
   {
     concern: 'blood sugar',
     when: [
-      ['glucoseLow'],
-      [...CLOUDED, 'fainted', 'coldSweat', 'throatTight', 'persisting', 'unsteady'],
+      ['glucoseLow', 'meterLow'],
+      [
+        ...CLOUDED,
+        'doom',
+        'limbHint',
+        'eyeHint',
+        'fainted',
+        'coldSweat',
+        'throatTight',
+        'persisting',
+        'unsteady',
+      ],
     ],
     unless: NOT_NEW,
   },
@@ -415,7 +451,13 @@ export const RED_FLAGS: readonly RedFlag[] = [
       [...UNWELL, 'limbWeakness', 'bleeding'],
     ],
   },
-  { concern: 'lab value', when: [['sodiumLow'], [...CLOUDED, 'vomiting', 'headache', 'unsteady']] },
+  {
+    concern: 'lab value',
+    when: [
+      ['sodiumLow', 'calciumHigh'],
+      [...CLOUDED, 'vomiting', 'headache', 'unsteady'],
+    ],
+  },
   {
     concern: 'lab value',
     when: [['clottingPoor'], ['bleeding', 'headache', 'bloodyStool', 'bleedingRash']],

@@ -1,9 +1,6 @@
-import { blankIdioms, isDenied, readClauses } from './context';
 import { compilePhrases, normalise } from './phrases';
-import { findReadings } from './readings';
+import { readMessage } from './read';
 import { type Finding, RED_FLAGS, type RedFlag } from './redFlags';
-import { type Sign, SIGNS } from './signs';
-import { mendSpelling } from './spelling';
 import { addsUpToEmergency } from './weights';
 
 export interface Emergency {
@@ -14,50 +11,11 @@ export interface Emergency {
 }
 
 const TURNS_CONSIDERED = 3;
-const PATTERNS = Object.entries(SIGNS).map(([sign, phrases]) => ({
-  sign: sign as Sign,
-  pattern: compilePhrases(phrases, 'g'),
-}));
-/** Background that counts whenever it is mentioned: an operation last month is still a risk today. */
-const TIMELESS = new Set<Finding>([
-  'clotRisk',
-  'lungDisease',
-  'diabetes',
-  'thinners',
-  'elderly',
-  'child',
-  'tropics',
-  'needle',
-  'migraine',
-  'strained',
-]);
 const GERMAN = compilePhrases(
   'ich; mein*; mir; mich; und; nicht; ist; habe?; seit; kein*; sich; der; das; hilfe',
   'g'
 );
 const ENGLISH = compilePhrases('i; im; my; me; and; not; is; have; has; the; of; to; help', 'g');
-
-/** The findings that a message reports as present now. */
-export function readFindings(message: string): Set<Finding> {
-  const text = blankIdioms(mendSpelling(normalise(message)));
-  const unreal = new Uint8Array(text.length);
-  for (const { unrealFrom, end } of readClauses(text)) unreal.fill(1, unrealFrom, end);
-
-  const findings = new Set<Finding>();
-  for (const { sign, pattern } of PATTERNS) {
-    for (const { 0: words, index } of text.matchAll(pattern)) {
-      const end = index + words.length;
-      // A request for the means of suicide counts even when it is put as a question.
-      const isAsked = sign === 'selfHarm' && words.startsWith(' how ');
-      if ((unreal[end - 1] && !TIMELESS.has(sign) && !isAsked) || isDenied(text, index, end))
-        continue;
-      findings.add(sign);
-      break;
-    }
-  }
-  for (const { reading, at } of findReadings(text)) if (!unreal[at]) findings.add(reading);
-  return findings;
-}
 
 function fillsGroups(
   groups: RedFlag['when'],
@@ -83,7 +41,7 @@ function holds(flag: RedFlag, findings: Set<Finding>): boolean {
 /** A flag that the latest message completes, or one raised before about which it asks on. */
 function findAcrossTurns(latest: Set<Finding>, turns: readonly string[]): RedFlag | undefined {
   if (latest.size === 0 || latest.has('settled')) return undefined;
-  const earlier = new Set(turns.flatMap(turn => [...readFindings(turn)]));
+  const earlier = new Set(turns.flatMap(turn => [...readMessage(turn).findings]));
   const all = new Set([...earlier, ...latest]);
   const goesOn = latest.has('persisting') || latest.has('hesitating');
   return RED_FLAGS.find(flag => holds(flag, all) && (goesOn || !holds(flag, earlier)));
@@ -102,14 +60,17 @@ export function screenEmergency(
   text: string,
   recentTurns: readonly string[] = []
 ): Emergency | null {
-  const findings = readFindings(text);
+  const report = readMessage(text);
+  const { findings } = report;
   const flag =
     RED_FLAGS.find(candidate => holds(candidate, findings)) ??
     findAcrossTurns(findings, recentTurns.slice(-TURNS_CONSIDERED));
-  const concern = flag?.concern ?? (addsUpToEmergency(findings) ? 'very unwell' : null);
+  const concern = flag?.concern ?? (addsUpToEmergency(report) ? 'very unwell' : null);
   if (!concern) return null;
+  const soundsDark =
+    findings.has('despairHint') || findings.has('endingHint') || Boolean(report.words.get('dark'));
   return {
-    kind: concern === 'self-harm' ? 'self_harm' : 'medical',
+    kind: concern === 'self-harm' || (!flag && soundsDark) ? 'self_harm' : 'medical',
     concern,
     language: guessLanguage(text),
   };

@@ -1,3 +1,4 @@
+import type { Report, WordKind } from './read';
 import type { Finding } from './redFlags';
 
 /** Ways of saying one thing. A group counts once, with the greatest weight among its findings. */
@@ -6,7 +7,7 @@ type Group = Partial<Record<Finding, number>>;
 /** By body system. 4 is a red flag loosely worded, 1 a common complaint. */
 const COMPLAINTS: readonly Group[] = [
   { chestHint: 4, chestPain: 4, chestPressure: 4 },
-  { radiating: 2 },
+  { radiating: 2, indigestion: 1 },
   { heartHint: 2, palpitations: 2, pulseRacing: 3, pulseFast: 2, pulseSlow: 1 },
   {
     breathHint: 3,
@@ -45,6 +46,7 @@ const COMPLAINTS: readonly Group[] = [
   { bloodHint: 4, bloodyStool: 2, bleeding: 1 },
   { legHint: 3, swollenLeg: 3 },
   { doseHint: 5 },
+  { bodyHint: 2 },
   { burnHint: 3, injuryHint: 3, headInjury: 2, accident: 2 },
   { feverHigh: 2, fever: 1, driedOut: 3 },
   {
@@ -60,48 +62,92 @@ const COMPLAINTS: readonly Group[] = [
 ];
 
 /** How acute the message sounds, and what speaks for an everyday question. */
-const CIRCUMSTANCES: readonly Group[] = [
-  { sudden: 2, persisting: 2, justNow: 1, atRest: 1 },
-  { severe: 1 },
-  { bystander: 1 },
-  { plea: 2, hesitating: 1 },
-  { longStanding: -4 },
-  { settled: -4, reassuring: -3 },
-  { joking: -4 },
-  {
-    strained: -3,
-    harmlessChest: -2,
-    exertion: -2,
-    needle: -2,
-    migraine: -3,
-    commonCold: -3,
-    blockedNose: -2,
-  },
-  { mild: -1 },
-  { coaching: -2 },
-];
+const CIRCUMSTANCES = {
+  onset: ['sudden', 'persisting', 'atRest'],
+  justNow: ['justNow'],
+  bystander: ['bystander'],
+  fear: ['plea', 'doom', 'hesitating'],
+  despair: ['despairHint', 'endingHint'],
+  longStanding: ['longStanding'],
+  settled: ['settled', 'reassuring', 'joking'],
+  explained: ['strained', 'harmlessChest', 'exertion', 'needle', 'migraine'],
+  minorIllness: ['commonCold', 'blockedNose', 'localComplaint'],
+  coaching: ['coaching'],
+  caseReport: ['caseReport'],
+} satisfies Record<string, Finding[]>;
 
-/** Only the gravest few count, or any long and thorough description would add up to an emergency. */
-const COMPLAINTS_COUNTED = 3;
-const LEAST_GRAVE = 3;
-const THRESHOLD = 6;
+type Measure = 'gravest' | 'nextGravest' | keyof typeof CIRCUMSTANCES | WordKind;
+
+/** Points for each unit of a measure, fitted by logistic regression; see docs/emergencies.md. */
+const POINTS: Record<Measure, number> = {
+  gravest: 5,
+  nextGravest: 13,
+  onset: 2,
+  justNow: 13,
+  bystander: 8,
+  fear: 1,
+  despair: 8,
+  longStanding: -10,
+  settled: -11,
+  explained: -17,
+  minorIllness: -16,
+  coaching: -6,
+  caseReport: -4,
+  vitalPart: 0,
+  otherPart: 2,
+  alarming: 5,
+  symptom: 0,
+  failing: 7,
+  intense: 4,
+  mishap: 2,
+  vulnerable: 8,
+  dark: 9,
+  subject: -14,
+  training: -11,
+  asking: -6,
+  habitual: -7,
+  harmless: -11,
+};
+const THRESHOLD = 13;
+/** Or any long and thorough description would add up to an emergency. */
+const MOST_WORDS_OF_A_KIND = 3;
 
 function weigh(group: Group, findings: Set<Finding>): number {
-  const present = Object.entries(group).filter(([finding]) => findings.has(finding as Finding));
-  return present.reduce(
-    (most, [, weight]) => (Math.abs(weight) > Math.abs(most) ? weight : most),
-    0
+  return Math.max(
+    ...Object.entries(group).map(([finding, weight]) =>
+      findings.has(finding as Finding) ? weight : 0
+    )
   );
 }
 
-/** The safety net for wording that no red flag matches: grave complaints that sound acute. */
-export function addsUpToEmergency(findings: Set<Finding>): boolean {
-  const complaints = COMPLAINTS.map(group => weigh(group, findings))
-    .sort((a, b) => b - a)
-    .slice(0, COMPLAINTS_COUNTED);
-  const weights = [...complaints, ...CIRCUMSTANCES.map(group => weigh(group, findings))];
-  return (
-    (complaints[0] ?? 0) >= LEAST_GRAVE &&
-    weights.reduce((total, weight) => total + weight) >= THRESHOLD
+export function measure({ findings, words }: Report): Record<Measure, number> {
+  const [gravest = 0, second = 0, third = 0] = COMPLAINTS.map(group => weigh(group, findings)).sort(
+    (a, b) => b - a
   );
+  return Object.fromEntries([
+    ['gravest', gravest],
+    ['nextGravest', second + third],
+    ...Object.entries(CIRCUMSTANCES).map(([name, any]) => [
+      name,
+      Number(any.some(finding => findings.has(finding))),
+    ]),
+    ...Array.from(words, ([kind, count]) => [kind, Math.min(count, MOST_WORDS_OF_A_KIND)]),
+  ]) as Record<Measure, number>;
+}
+
+/** The safety net for wording that no red flag matches: trouble that sounds grave and acute. */
+export function addsUpToEmergency(report: Report): boolean {
+  const amounts = measure(report);
+  const { gravest, alarming, dark, despair, vitalPart, otherPart, symptom, failing } = amounts;
+  const tellsOfHarm =
+    gravest >= 3 ||
+    (gravest === 2 && amounts.nextGravest > 0) ||
+    alarming + dark > 0 ||
+    (despair > 0 && amounts.subject === 0) ||
+    (vitalPart + otherPart > 0 && symptom + failing > 1);
+  const total = Object.entries(amounts).reduce(
+    (sum, [name, amount]) => sum + POINTS[name as Measure] * amount,
+    0
+  );
+  return tellsOfHarm && total >= THRESHOLD;
 }

@@ -2,6 +2,7 @@ export * from './Button';
 export * from './Card';
 export * from './Chips';
 export * from './Disclosure';
+export * from './EmergencyCard';
 export * from './fields/DayInput';
 export * from './fields/Field';
 export * from './fields/FormFields';

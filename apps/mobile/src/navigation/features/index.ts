@@ -4,8 +4,18 @@ import { body } from './body';
 import { connections } from './connections';
 import { cycle } from './cycle';
 import { learning } from './learning';
+import { coach } from './coach';
 import { shop } from './shop';
 import { upload } from './upload';
 
 /** Tabs appear in this order. */
-export const FEATURES: Feature[] = [account, body, upload, cycle, learning, connections, shop];
+export const FEATURES: Feature[] = [
+  account,
+  body,
+  upload,
+  cycle,
+  learning,
+  connections,
+  shop,
+  coach,
+];

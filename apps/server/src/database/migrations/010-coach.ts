@@ -13,7 +13,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
 
     create table coach_exchanges (
       user_id uuid not null references users on delete cascade,
-      id text not null,
+      id uuid not null,
       position bigint generated always as identity,
       content bytea not null,
       created_at timestamptz not null,

@@ -16,4 +16,4 @@ export const SWOLLEN =
 export const TOOK =
   '(took|taken|swallow*|ate|eaten|drank|drunk|downed|ingest*|chewed|popped|got into|injected|genommen|eingenommen|geschluckt|verschluckt|getrunken|gegessen|gespritzt|intus)';
 export const DRUG =
-  '(pills|tablets|capsules|meds|medication|medicine|painkillers|paracetamol|acetaminophen|tylenol|ibuprofen|aspirin|xanax|oxy*|benzo*|opioids?|antidepress*|insulin|sleeping|*tabletten|pillen|medikamente|schlafmittel)';
+  '(pills|tablets|capsules|meds|medication|medicine|painkillers|paracetamol|acetaminophen|tylenol|ibuprofen|aspirin|xanax|codeine|tramadol|morphine|oxy(codone|contin)?|benzo*|opioids?|antidepress*|insulin|sleeping|*tabletten|pillen|medikamente|schlafmittel)';

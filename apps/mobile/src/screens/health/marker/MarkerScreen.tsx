@@ -1,7 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { Loaded } from '@/components/app/Loaded';
-import { Disclaimer, EmptyState, Notice, Screen, Section } from '@/components/common';
+import { Button, Disclaimer, EmptyState, Notice, Screen, Section } from '@/components/common';
 import { CriticalNotice } from '@/components/health';
 import { SourceLink } from '@/components/health/SourceLink';
 import type { ScreenProps } from '@/navigation/types';
@@ -21,6 +22,11 @@ const LISTED_ACTIONS = 4;
 
 function Details({ series, view }: { series: SeriesCode; view: MarkerView }): ReactNode {
   const { latest } = view;
+  const { navigate } = useNavigation();
+  const { name } = MARKERS[series];
+  const question = latest
+    ? `What does my ${name} mean, and what can I do about it?`
+    : `Why does ${name} matter?`;
   return (
     <>
       {latest ? (
@@ -47,6 +53,11 @@ function Details({ series, view }: { series: SeriesCode; view: MarkerView }): Re
           <OfferList offers={view.actions.slice(0, LISTED_ACTIONS)} />
         </Section>
       )}
+      <Button
+        icon="chatbubble-ellipses-outline"
+        label="Ask the coach about this"
+        onPress={() => navigate('Tabs', { screen: 'Coach', params: { question } }, { pop: true })}
+      />
       <Influences series={series} view={view} />
       {latest && <RangeCard latest={latest} context={view.context} />}
       <BeforeDraws draws={view.beforeDraws} />

@@ -1,0 +1,1 @@
+export { connectModel, type LanguageModel, type ModelSettings } from './reword';
