@@ -1,21 +1,12 @@
 import type { Feature } from '../types';
 import { account } from './account';
 import { body } from './body';
+import { coach } from './coach';
 import { connections } from './connections';
 import { cycle } from './cycle';
 import { learning } from './learning';
-import { coach } from './coach';
 import { shop } from './shop';
 import { upload } from './upload';
 
 /** Tabs appear in this order. */
-export const FEATURES: Feature[] = [
-  account,
-  body,
-  upload,
-  cycle,
-  learning,
-  connections,
-  shop,
-  coach,
-];
+export const FEATURES: Feature[] = [account, body, upload, cycle, learning, connections, shop, coach];
