@@ -1,5 +1,4 @@
 import type { MemberRecord } from '@vena/core/member';
-import { answerQuestion } from './route';
 
 import { joinWords, phrases } from './language/text';
 import {
@@ -10,10 +9,9 @@ import {
   type MemoryUpdate,
 } from './memory';
 import { parseQuestions } from './question';
-
 import { Composer } from './replies/composer';
 import { answerAbilities } from './replies/general';
-
+import { answerQuestion } from './route';
 import { findTopic } from './search';
 import type { CoachReply, CoachRequest } from './types';
 

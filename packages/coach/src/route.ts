@@ -1,10 +1,8 @@
 import { phrases } from './language/text';
 import { findStrangers, hasCue, type Operation, type Question } from './question';
 import { answerAdvice, answerPriority } from './replies/advice';
-import { answerSupplement } from './replies/supplements';
-
 import { answerChanges } from './replies/changes';
-import { Composer } from './replies/composer';
+import type { Composer } from './replies/composer';
 import { answerEffect } from './replies/effect';
 import {
   answerCause,
@@ -24,7 +22,6 @@ import {
 } from './replies/general';
 import { objectToFood, objectToProposal } from './replies/limits';
 import { answerFlagged, answerGood, answerOverview, answerTests } from './replies/overview';
-
 import {
   answerLetter,
   answerProfile,
@@ -43,13 +40,12 @@ import {
   answerUnjudged,
   deferToCritical,
 } from './replies/referrals';
+import { answerSupplement } from './replies/supplements';
 import { answerSymptom } from './replies/symptoms';
 import { answerReadiness, answerWorkout } from './replies/training';
 import { answerAverage, answerExtreme, answerTrend } from './replies/trends';
 import { answerValue } from './replies/values';
-
 import { answerReadings } from './replies/wearables';
-
 import { findTopic } from './search';
 import { FOOD_LISTS } from './vocabulary/foods';
 import { UNJUDGED } from './vocabulary/illnesses';

@@ -9,14 +9,15 @@ import { FILLERS } from './vocabulary/cues';
 const WEAK = new Set(
   toWords(`
   eat eating diet food source drink drinking rest night hour minute week lose loss free based red oil rich limit upper dose false change reference energy afternoon quality tip routine
-  regular improve enough cannot fall heart rate blood pressure dry january before test lab liver enzyme kidney thyroid hair nail vitamin pill plant intake winter zone sick
+  regular improve enough cannot fall heart rate blood pressure dry january before test lab liver enzyme kidney thyroid hair nail vitamin pill plant intake winter sick
   muscle recovery after easy light cold ice empty stomach base zero warm longer phone shift blue lag standing ultra stage workout run training
   gehen essen ernaehrung trinken lebensmittel stunden dosis
 `)
 );
 
 function stem(word: string): string {
-  return word.length > 3 ? word.replace(/(?<!s)s$/, '') : word;
+  // "Weights" are lifted, and are not the plural of what one weighs.
+  return word.length > 3 && word !== 'weights' ? word.replace(/(?<!s)s$/, '') : word;
 }
 
 const index = new MiniSearch<Topic>({

@@ -5,7 +5,6 @@ import type { MemberRecord } from '@vena/core/member';
 import { nameOf } from './language/lexicon';
 import { Composer } from './replies/composer';
 import { findFlagged } from './replies/overview';
-
 import { summariseRecent } from './replies/readings';
 import { isPlural } from './replies/wording';
 

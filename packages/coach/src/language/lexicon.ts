@@ -2,9 +2,9 @@ import { nameInSentence } from '@vena/core/knowledge';
 import { MARKERS, SERIES_CODES, type SeriesCode } from '@vena/core/markers';
 import { WEARABLE_METRICS, type WearableMetric } from '@vena/core/wearables';
 
+import { normalise, phrases, toWords } from './text';
 import { DESCRIPTIONS } from '../vocabulary/hints';
 import { LAY_NAMES, METRIC_NAMES, PANELS, UNTRACKED } from '../vocabulary/markers';
-import { normalise, phrases, toWords } from './text';
 
 /** One marker, or a word such as "thyroid" that stands for several. */
 export interface MarkerSubject {
@@ -36,10 +36,12 @@ const ENTRIES = new Map<string, Entry>();
 
 function enter(names: string[], entry: Entry): void {
   for (const name of names) {
-    // "Hämoglobin" is also typed without its dots.
+    // "Hämoglobin" is also typed without its dots, and "blood sugar" without its space.
     for (const spelling of [name, name.normalize('NFD').replace(/\u0308/g, '')]) {
       const key = normalise(spelling);
-      if (key && !ENTRIES.has(key)) ENTRIES.set(key, entry);
+      for (const form of /^\w{3,} \w{3,}$/.test(key) ? [key, key.replace(' ', '')] : [key]) {
+        if (form && !ENTRIES.has(form)) ENTRIES.set(form, entry);
+      }
     }
   }
 }

@@ -2,10 +2,10 @@ import { distance } from 'fastest-levenshtein';
 
 import { MARKER_TEXTS, TOPICS } from '@vena/core/content';
 
-import { CUES, FILLERS } from '../vocabulary/cues';
-import { SYMPTOMS } from '../vocabulary/symptoms';
 import { SUBJECT_NAMES, SUBJECT_WORDS } from './lexicon';
 import { normalise, toWords } from './text';
+import { CUES, FILLERS } from '../vocabulary/cues';
+import { SYMPTOMS } from '../vocabulary/symptoms';
 
 /** Beside the subjects, the words whose misspelling would change the question. */
 const KEY_WORDS = toWords(`
@@ -19,7 +19,7 @@ const KEY_WORDS = toWords(`
 
 /** Real words that sit one slip away from a word of ours. */
 const LOOK_ALIKES = `
-  chlorine chopper cooper copier create electrodes electrolysis float heartbreak hearty inflated inflation magnetism mediation mouths precious renting seen seep sweeps tied tire transferred transferring walled wore
+  actively biologically bloodshot sedate thicker ticked tinker sogar teste reise bloed wache chlorine chopper cooper copier create electrodes electrolysis float heartbreak hearty inflated inflation magnetism mediation mouths precious renting seen seep sweeps tied tire transferred transferring walled wore
   allergie bester cortison frist mutter salats schaf schafe schatten schlitten schlaefe schwager sept thrombose folgte gefangen gelangen kreativen letztem letztes loest niesen proaktiv schief schlagen schlau schrieben schwitzen selben selten
   stain stains tried tires tiered lived lives livery sliver stops steeps steep slept sleet asleep purse plus pules waked walker talked trending tend rang ranger orange rage ranged
   angel chance charge changes charged batter bitter butter letter worst words horse lover lowers lowered raised rise praise fist firs fits lats least lash eight knight nigh mouth moth weak
@@ -58,11 +58,16 @@ function isSwap(typed: string, word: string): boolean {
   );
 }
 
+function blurVowels(word: string): string {
+  return word.replace(/[aeiou]/g, 'a');
+}
+
 /** How many slips make `word` into `typed`; infinite where that many could as well be another word. */
 function countSlips(typed: string, word: string): number {
   if (Math.abs(typed.length - word.length) > 3) return Infinity;
   if (isSwap(typed, word)) return 1;
   const slips = distance(typed, word);
+  if (slips === 1 && word.length === 5 && blurVowels(typed) === blurVowels(word)) return 1;
   if (word.length <= 5)
     return slips === 1 && word.length === 5 && typed.length !== 5 ? 1 : Infinity;
   const allowed =
@@ -72,8 +77,14 @@ function countSlips(typed: string, word: string): number {
     : Infinity;
 }
 
+/** German runs a subject into the next word. The exceptions are railways, bedrooms and sausages. */
+const COMPOUND =
+  /^(durchschnitt|schlaf|eisen|ferritin|cholesterin|leber|nieren|schilddrue?sen|blutzucker|puls|schritte?|hrv|ldl|hdl)(?!at|ier|bahn|zimmer|sack|anzug|wurst|kae?se|weise|stoerung|reich)(?:(?<=schnitt)s)?([a-z]{4,})$/;
+
 function correctWord(typed: string): string {
   if (typed.length < 4 || KNOWN.has(typed) || /[^a-z]/.test(typed)) return typed;
+  const [, head, tail] = COMPOUND.exec(typed) ?? [];
+  if (head && tail) return `${head} ${tail}`;
   let best = { word: typed, slips: Infinity };
   for (const word of TARGETS.get(initialOf(typed)) ?? []) {
     const slips = countSlips(typed, word);

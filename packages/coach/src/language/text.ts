@@ -71,6 +71,7 @@ export function normalise(text: string): string {
     .replace(OVERLONG_WORD, '$1')
     .normalize('NFC')
     .toLowerCase()
+    .replace(/\bwe['’]re\b/g, 'we are')
     .replace(/[äöüßµμ&+]/g, letter => LETTERS[letter] ?? letter)
     .normalize('NFKD')
     .replace(/[\u0300-\u036f'’‘`´]/g, '')

@@ -1,11 +1,11 @@
 import type { Day } from '@vena/core/dates';
 import type { MemberRecord, Memory } from '@vena/core/member';
 
+import { findFacts, type Fact } from './facts';
 import { readWords } from '../language/spelling';
 import { phrases, toSentences, toWords, unique } from '../language/text';
 import { FILLERS } from '../vocabulary/cues';
 import { RELATIVES } from '../vocabulary/personal';
-import { findFacts, type Fact } from './facts';
 
 export { isConversationSummary, summariseQuestions } from './summaries';
 

@@ -1,12 +1,11 @@
+import { hasCue, readMarkerOperation, readOtherOperation, type Parsed } from './operation';
+import { stepBack } from './period';
 import { findStrangers, isSmallTalk, readSubjectOperation } from './stray';
-
+import type { Operation, Question } from './types';
 import { type Subjects } from '../language/lexicon';
 import { phrases } from '../language/text';
 import { findTopic } from '../search';
 import { findSymptoms } from '../vocabulary/symptoms';
-import { hasCue, readMarkerOperation, readOtherOperation, type Parsed } from './operation';
-import { stepBack } from './period';
-import type { Operation, Question } from './types';
 
 export function withSubjects(parsed: Parsed, { markers, metrics, untracked }: Subjects): Parsed {
   return { ...parsed, markers, metrics, untracked };
@@ -52,9 +51,9 @@ export function leansOnEarlier(parsed: Parsed, near: boolean): boolean {
   if (hasCue(text, 'workout') && !hasCue(text, 'pointer', 'influence', 'continuation'))
     return false;
   const strangers = findStrangers(parsed).length;
-  if (!strangers) return true;
+  if (!strangers || (strangers === 1 && hasCue(text, 'range'))) return true;
   if (hasCue(text, 'influence', 'cause') && hasCue(text, 'pointer')) return true;
-  if (findSymptoms(text).length || findTopic(parsed.rest))
+  if (findSymptoms(text).length || findTopic(findStrangers(parsed)))
     return hasCue(text, 'advice', 'food') && hasCue(text, 'pointer');
   return (
     strangers <=

@@ -1,7 +1,7 @@
 import type { Day } from '@vena/core/dates';
+
 import { resolve } from './resolve';
 import { hasSubject } from './stray';
-
 import { findSubjects } from '../language/lexicon';
 import { readWords } from '../language/spelling';
 import type { Turn } from '../types';

@@ -1,3 +1,4 @@
+import type { Operation, Question, SubjectOperation } from './types';
 import { findSubjects } from '../language/lexicon';
 import { phrases } from '../language/text';
 import { CUES, type Cue } from '../vocabulary/cues';
@@ -5,7 +6,6 @@ import { MARKER_HINTS, METRIC_HINTS, OTHER_HINTS } from '../vocabulary/hints';
 import { ANY_MEDICINE, findMedicines } from '../vocabulary/medicines';
 import { RELATIVES } from '../vocabulary/personal';
 import { findSymptoms } from '../vocabulary/symptoms';
-import type { Operation, Question, SubjectOperation } from './types';
 
 export type Parsed = Omit<Question, 'operation'>;
 
@@ -231,14 +231,16 @@ export function readMetricOperation({ text, periods }: Parsed): SubjectOperation
 
 /** The operation of a clause that names no marker and no measure; null where it names none. */
 export function readOtherOperation({ text, whole, draws, periods }: Parsed): Operation | null {
-  if (
-    hasCue(whole, 'offTopic') &&
-    !hasCue(text, 'results', 'food', 'workout', 'supplement') &&
-    !findSymptoms(whole).length &&
-    !hasCue(text, 'recall', 'plan', 'letter', 'everything')
-  )
-    return 'offTopic';
-  const explicit = firstCue(text, 'offTopic', 'abilities', 'letter', 'readiness', 'effect');
+  // A sofa or a holiday mentioned in passing does not make a question about health off topic.
+  const aboutHealth =
+    findSymptoms(whole).length > 0 ||
+    hasCue(text, 'recall', 'letter') ||
+    /\b(?:blood (?!stain)|bloods|bloodwork|blut|labs?\b|my results)/.test(whole);
+  const inPassing =
+    !hasCue(text, 'offTopic') &&
+    hasCue(text, 'results', 'food', 'workout', 'supplement', 'plan', 'everything');
+  if (hasCue(whole, 'offTopic') && !aboutHealth && !inPassing) return 'offTopic';
+  const explicit = firstCue(text, 'abilities', 'letter', 'readiness', 'effect');
   if (explicit) return explicit;
   if (
     hasCue(text, 'illness') &&

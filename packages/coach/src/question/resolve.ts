@@ -1,5 +1,10 @@
 import type { Day } from '@vena/core/dates';
+
+import { type Clause } from './clauses';
 import { followUp, leansOnEarlier, repeatFor, withSubjects } from './followUp';
+import { findGuard, hasCue, readOtherOperation, type Parsed } from './operation';
+import { findDraws, findPeriods } from './period';
+import { findWantedUnit } from './quantity';
 import {
   findNouns,
   findStrangers,
@@ -8,16 +13,11 @@ import {
   isSmallTalk,
   readSubjectOperation,
 } from './stray';
-
 import { findSubjects, type Subjects } from '../language/lexicon';
 import { phrases, toWords } from '../language/text';
 import { findTopic } from '../search';
-import { findSymptoms } from '../vocabulary/symptoms';
-import { type Clause } from './clauses';
-import { findGuard, hasCue, readOtherOperation, type Parsed } from './operation';
-import { findDraws, findPeriods } from './period';
-import { findWantedUnit } from './quantity';
 import type { Operation, Question } from './types';
+import { findSymptoms } from '../vocabulary/symptoms';
 
 function parseClause({ ask: text, context, asked }: Clause, today: Day): Parsed {
   const whole = `${context} ${text}`.trim();
@@ -52,7 +52,8 @@ function resolveNamed(
       return repeatFor(parsed, earlier);
     const pointsBack =
       hasCue(ask, 'compare', 'ratio') &&
-      hasCue(ask, 'pointer') &&
+      (hasCue(ask, 'pointer') ||
+        /^(?:and |und )?(?:compared|vs|against|im vergleich|verglichen)/.test(ask)) &&
       markers.length === 1 &&
       !draws.length &&
       !periods.length;

@@ -1,11 +1,11 @@
+import { hasCue, readMarkerOperation, readMetricOperation, type Parsed } from './operation';
 import { findSubjects, type Subjects } from '../language/lexicon';
 import { toWords } from '../language/text';
 import { findTopic } from '../search';
+import type { Operation } from './types';
 import { CUES, FILLERS } from '../vocabulary/cues';
 import { MARKER_HINTS, OTHER_HINTS } from '../vocabulary/hints';
 import { findSymptoms } from '../vocabulary/symptoms';
-import { hasCue, readMarkerOperation, readMetricOperation, type Parsed } from './operation';
-import type { Operation } from './types';
 
 export function hasSubject({ markers, metrics, untracked }: Subjects): boolean {
   return markers.length + metrics.length + untracked.length > 0;
@@ -94,6 +94,14 @@ export function readSubjectOperation(parsed: Parsed): Operation | null {
     !findTopic(findStrangers(parsed));
   if (impersonal || (hasCue(text, 'offTopic') && !isAboutOwnBody(parsed))) return 'offTopic';
   const operation = markers.length ? readMarkerOperation(parsed) : readMetricOperation(parsed);
+  // "Does alcohol ruin sleep?" sets something else against the subject.
+  const open = operation === null || operation === 'value';
+  if (
+    open &&
+    /^(?:does|do|can|will|would|could) (?!i |you |we |my )/.test(text) &&
+    findTopic(findStrangers(parsed))
+  )
+    return 'influence';
   const linked =
     operation === null ||
     ['cause', 'explain', 'influence', 'value', 'diagnosis'].includes(operation);

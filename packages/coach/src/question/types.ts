@@ -1,5 +1,5 @@
-import type { Subjects } from '../language/lexicon';
 import type { Period } from './period';
+import type { Subjects } from '../language/lexicon';
 
 /** What can be asked about a marker or a wearable measure. */
 export type SubjectOperation =

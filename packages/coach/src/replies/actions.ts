@@ -1,8 +1,8 @@
 import { formatFrequency, stepOf, type Action } from '@vena/core/knowledge';
 
-import { uncapitalise } from '../language/text';
 import type { Composer } from './composer';
 import { findConflict } from './limits';
+import { uncapitalise } from '../language/text';
 
 /** The first few of the library's allowed actions, one of each family, with at most one supplement and that last. */
 export function pickActions(composer: Composer, actions: Action[], count: number): Action[] {

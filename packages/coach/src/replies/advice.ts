@@ -9,7 +9,6 @@ import { findFoodList, findMeal, notePregnancy, sayFoods } from './food';
 import { sayTopic, touchesAny } from './general';
 import { objectToFood, omitAvoided } from './limits';
 import { findFlagged, lacksTests, warnOfSerious } from './overview';
-
 import { nameOf, subjectFor, type MarkerSubject } from '../language/lexicon';
 import { joinWords, phrases } from '../language/text';
 import { findStrangers, hasCue, type Question } from '../question';
@@ -60,7 +59,7 @@ export function adviseOnMarker(
   const actions = findMarkerActions(series, composer.screening).filter(
     ({ kind }) => !aboutFood || kind !== 'training'
   );
-  if (hasCue(text, 'workout') && !aboutFood) answerWorkout(composer, question);
+  if (hasCue(text, 'workout')) answerWorkout(composer, question);
   if (foods && (aboutFood || foods.series[0] === 'FERRITIN' || !actions.length)) {
     const meal = findMeal(text);
     sayFoods(

@@ -1,8 +1,8 @@
 import { compareTests } from '@vena/core/body';
 import { daysBetween, formatDay } from '@vena/core/dates';
 import { needsAttention, type Result } from '@vena/core/results';
-import { findFlagged, isPrimary, lacksTests, listCapped, warnOfSerious } from './overview';
 
+import { findFlagged, isPrimary, lacksTests, listCapped, warnOfSerious } from './overview';
 import { nameOf } from '../language/lexicon';
 import { capitalise, phrases } from '../language/text';
 import { type Question } from '../question';

@@ -3,10 +3,10 @@ import { formatDay } from '@vena/core/dates';
 import type { WearableMetric } from '@vena/core/wearables';
 
 import { joinWords, phrases } from '../language/text';
-import { type Question } from '../question';
-import { NUMBER, readNumber, type Period } from '../question/period';
+import { hasCue, type Question } from '../question';
 import type { Composer } from './composer';
 import { describeAverage, ENOUGH_SLEEP_MIN, METRICS, type Reading } from './readings';
+import { NUMBER, readNumber, type Period } from '../question/period';
 
 const LIMIT = phrases(
   `(?<side>under|below|less than|fewer than|shorter than|unter|weniger als|<|over|above|more than|longer than|über|mehr als|>|at least|mindestens|hit|reach*|get|got|manage*|walk*|sle[ep]*|geschafft|break|crack*|top*|exceed*) (?:the |my )?(?!(?:an?|ein*) )(?<amount>${NUMBER})(?<thousands> ?k| thousand)?(?! (?:days|nights|weeks|tage*))(?<rest> \\w+(?: \\w+){0,2})?`
@@ -52,6 +52,6 @@ export function sayCount(
   const lead =
     metric === 'sleepMin' ? 'You slept' : metric === 'steps' ? 'You walked' : `Your ${name} was`;
   composer.say(
-    `${lead} ${below ? 'under' : strict ? 'over' : 'at least'} ${format(limit)} on ${hits.length} of the ${countOf(readings.length, span)} recorded ${period.label}${dates}.`
+    `${lead} ${below ? 'under' : strict ? 'over' : 'at least'} ${format(limit)} on ${hits.length} of the ${countOf(readings.length, span)} recorded ${period.label}${hasCue(text, 'percent') ? ` (${Math.round((hits.length / readings.length) * 100)}%)` : ''}${dates}.`
   );
 }

@@ -3,8 +3,8 @@ import { addDays, daysBetween, type Day } from '@vena/core/dates';
 import type { SeriesCode } from '@vena/core/markers';
 
 import type { Question } from '../question';
-import type { Period } from '../question/period';
 import type { Composer } from './composer';
+import type { Period } from '../question/period';
 
 interface Dated {
   drawnAt: Day;

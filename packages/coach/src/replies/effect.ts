@@ -4,14 +4,6 @@ import type { SeriesCode } from '@vena/core/markers';
 
 import { answerChanges } from './changes';
 import type { Composer } from './composer';
-
-import { findSubjects, nameOf, subjectFor, type MarkerSubject } from '../language/lexicon';
-import { readWords } from '../language/spelling';
-import { phrases, toWords } from '../language/text';
-import type { Question } from '../question';
-import { findPeriods } from '../question/period';
-import { FILLERS } from '../vocabulary/cues';
-import { findMedicines } from '../vocabulary/medicines';
 import { describeChange, judgeMove } from './trends';
 import {
   describeStatus,
@@ -21,6 +13,13 @@ import {
   stateResult,
   warnAbout,
 } from './wording';
+import { findSubjects, nameOf, subjectFor, type MarkerSubject } from '../language/lexicon';
+import { readWords } from '../language/spelling';
+import { phrases, toWords } from '../language/text';
+import type { Question } from '../question';
+import { findPeriods } from '../question/period';
+import { FILLERS } from '../vocabulary/cues';
+import { findMedicines } from '../vocabulary/medicines';
 
 /** Something that the member began, and the marker that it is meant to move. */
 interface Attempt {

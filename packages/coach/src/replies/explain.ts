@@ -10,18 +10,15 @@ import { findFoodList, sayFoods } from './food';
 import { sayTopic, touchesAny } from './general';
 import { objectToFood, omitAvoided } from './limits';
 import { findFlagged, lacksTests, warnOfSerious } from './overview';
-
 import { METRICS, summariseRecent } from './readings';
+import { describeLink, describeShift } from './shifts';
 import { describeChange, judgeMove } from './trends';
 import { sayResults } from './values';
-
-import { describeLink, describeShift } from './shifts';
-
+import { collectLatest, leadResult, mention, scaleFor, stateResult } from './wording';
 import { nameOf, subjectFor, type MarkerSubject } from '../language/lexicon';
 import { joinWords, phrases, unique } from '../language/text';
 import { hasCue, type Question } from '../question';
 import { findTopic, findTopicById } from '../search';
-import { collectLatest, leadResult, mention, scaleFor, stateResult } from './wording';
 
 const MAX_SUBJECTS = 3;
 export const SAYS_LOW = phrases(

@@ -4,11 +4,10 @@ import type { SeriesCode } from '@vena/core/markers';
 import type { Composer } from './composer';
 import { findConflict, findFoodCautions, namePregnancy, noteFoodLimits } from './limits';
 import { findFlagged } from './overview';
-
+import { mention } from './wording';
 import { joinWords, unique } from '../language/text';
 import type { Question } from '../question';
 import { EVERYDAY_FOODS, FOOD_LISTS, MEALS, type FoodList } from '../vocabulary/foods';
-import { mention } from './wording';
 
 const MAX_FOODS = 6;
 const WANTED_LOW: SeriesCode[] = ['LDL', 'TRIG', 'GLUCOSE', 'CRP'];

@@ -4,7 +4,6 @@ import { sideOfRange } from '@vena/core/knowledge';
 import type { Composer } from './composer';
 import { omitAvoided } from './limits';
 import { findFlagged, warnOfSerious } from './overview';
-
 import { findSubjects, type MarkerSubject } from '../language/lexicon';
 import { joinWords, normalise, phrases } from '../language/text';
 import type { Question } from '../question';

@@ -3,8 +3,8 @@ import { CAUTIONS, type Caution } from '@vena/core/knowledge';
 import { joinWords, normalise, phrases, toSentences } from '../language/text';
 import { isConversationSummary } from '../memory';
 import type { Question } from '../question';
-import { INGREDIENTS, type FoodLimit } from '../vocabulary/foods';
 import type { Composer, Sentence } from './composer';
+import { INGREDIENTS, type FoodLimit } from '../vocabulary/foods';
 
 /** The member's lasting facts and conditions, as one lower-case text. */
 export function listCircumstances({ member }: Composer): string {

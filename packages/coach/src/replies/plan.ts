@@ -9,7 +9,6 @@ import {
 } from '@vena/core/journey';
 
 import { answerPriority } from './advice';
-
 import { joinWords, phrases, uncapitalise } from '../language/text';
 import type { Question } from '../question';
 import type { Composer } from './composer';

@@ -2,8 +2,8 @@ import type { MarkerPoint } from '@vena/core/body';
 import { formatDay } from '@vena/core/dates';
 import { formatNumber } from '@vena/core/results';
 import { fromSi } from '@vena/core/units';
-import { suppose, wantedUnit } from './values';
 
+import { suppose, wantedUnit } from './values';
 import { nameOf } from '../language/lexicon';
 import { unique } from '../language/text';
 import { type Question } from '../question';

@@ -3,8 +3,8 @@ import { formatDay } from '@vena/core/dates';
 import { type SeriesCode } from '@vena/core/markers';
 import { formatNumber } from '@vena/core/results';
 import { fromSi } from '@vena/core/units';
-import { sayResults } from './values';
 
+import { sayResults } from './values';
 import { nameOf } from '../language/lexicon';
 import { unique } from '../language/text';
 import { type Question } from '../question';

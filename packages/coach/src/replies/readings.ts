@@ -3,8 +3,8 @@ import { daysBetween, formatDay, type Day } from '@vena/core/dates';
 import type { WearableMetric } from '@vena/core/wearables';
 
 import {} from '../language/text';
-import { lastDays, type Period } from '../question/period';
 import type { Composer } from './composer';
+import { lastDays, type Period } from '../question/period';
 
 export interface Reading {
   date: Day;

@@ -3,13 +3,11 @@ import { needsAttention } from '@vena/core/results';
 
 import type { Composer } from './composer';
 import { findFlagged, warnOfSerious } from './overview';
-
 import { sayResults } from './values';
-
+import { collectLatest, leadResult, stateResult } from './wording';
 import { joinWords, phrases } from '../language/text';
 import { hasCue, type Question } from '../question';
 import { findMedicines } from '../vocabulary/medicines';
-import { collectLatest, leadResult, stateResult } from './wording';
 
 const ABOUT_EFFECTS = phrases(
   'side effects?|interact*|together|affect*|effect|caus*|impact|contain|how long|when|with (?:food|coffee|alcohol|grapefruit)|nebenwirkung*|wechselwirkung*'

@@ -1,11 +1,17 @@
 import { daysBetween } from '@vena/core/dates';
 import type { WearableMetric } from '@vena/core/wearables';
-import { describeReading } from './readings';
 
 import { type Question } from '../question';
-import { daysBefore, lastDays, type Period } from '../question/period';
 import type { Composer, Sentence } from './composer';
-import { describeAverage, describeCoverage, findReadings, meanOf, METRICS } from './readings';
+import {
+  describeReading,
+  describeAverage,
+  describeCoverage,
+  findReadings,
+  meanOf,
+  METRICS,
+} from './readings';
+import { daysBefore, lastDays, type Period } from '../question/period';
 
 /** The two stretches to set side by side, the later first. */
 function findPair(composer: Composer, question: Question): [Period, Period] {

@@ -1,14 +1,13 @@
 import { effectOn, listAllowedActions, sideOfRange } from '@vena/core/knowledge';
 import type { SeriesCode } from '@vena/core/markers';
 import { needsAttention } from '@vena/core/results';
-import { adviseOnMarker, MAX_SUBJECTS } from './advice';
 
 import { sayActions } from './actions';
+import { adviseOnMarker, MAX_SUBJECTS } from './advice';
 import type { Composer } from './composer';
 import { findFoodList, notePregnancy, sayFoods } from './food';
 import { sayTopic } from './general';
 import { lacksTests } from './overview';
-
 import { nameOf, subjectFor, type MarkerSubject } from '../language/lexicon';
 import { joinWords, unique } from '../language/text';
 import { type Question } from '../question';

@@ -5,10 +5,10 @@ import { needsAttention } from '@vena/core/results';
 import { nameOf } from '../language/lexicon';
 import { joinWords, unique } from '../language/text';
 import type { Question } from '../question';
-import { findSymptoms } from '../vocabulary/symptoms';
 import type { Composer } from './composer';
 import { ENOUGH_SLEEP_MIN, summariseRecent } from './readings';
 import { collectLatest, mention, stateResult } from './wording';
+import { findSymptoms } from '../vocabulary/symptoms';
 
 /** Sets a symptom against the results that could explain it, without claiming that they do. */
 export function answerSymptom(composer: Composer, question: Question): void {

@@ -3,10 +3,8 @@ import { CAUTIONS, sideOfRange, type Caution } from '@vena/core/knowledge';
 
 import type { Composer } from './composer';
 import { listCircumstances, nameInjury, namePregnancy } from './limits';
-
 import { ENOUGH_SLEEP_MIN, METRICS } from './readings';
 import { lacksConsent } from './wearables';
-
 import { joinWords, phrases } from '../language/text';
 import type { Question } from '../question';
 import { mention } from './wording';

@@ -7,7 +7,6 @@ import { fromSi, tidy } from '@vena/core/units';
 import type { Composer, Sentence } from './composer';
 import { pickSpan } from './draws';
 import { wantedUnit } from './values';
-
 import { nameOf } from '../language/lexicon';
 import { capitalise, joinWords } from '../language/text';
 import { hasCue, type Question } from '../question';

@@ -9,7 +9,6 @@ import { toSi } from '@vena/core/units';
 import { nameOf } from '../language/lexicon';
 import { capitalise, joinWords, phrases } from '../language/text';
 import { findStrangers, hasCue, type Question } from '../question';
-import { findQuantities } from '../question/quantity';
 import type { Composer, Sentence } from './composer';
 import { pickDated } from './draws';
 import {
@@ -24,6 +23,7 @@ import {
   warnAbout,
   type Scale,
 } from './wording';
+import { findQuantities } from '../question/quantity';
 
 /** "In percent" is a unit for HbA1c alone. */
 export function wantedUnit({ unit, text, operation }: Question, series: SeriesCode): string | null {

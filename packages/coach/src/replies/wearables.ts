@@ -1,14 +1,9 @@
 import { formatDay } from '@vena/core/dates';
 import type { WearableMetric } from '@vena/core/wearables';
+
+import type { Composer, Sentence } from './composer';
 import { sayCount } from './counts';
 import { describeReading } from './readings';
-import { describeShift } from './shifts';
-import { findPeriod, settleNight } from './windows';
-
-import { phrases } from '../language/text';
-import { hasCue, type Question } from '../question';
-import { lastDays, type Period } from '../question/period';
-import type { Composer, Sentence } from './composer';
 import {
   describeAverage,
   describeCoverage,
@@ -21,6 +16,11 @@ import {
   USUAL_DAYS,
   type Reading,
 } from './readings';
+import { describeShift } from './shifts';
+import { findPeriod, settleNight } from './windows';
+import { phrases } from '../language/text';
+import { hasCue, type Question } from '../question';
+import { lastDays, type Period } from '../question/period';
 
 const LATEST = phrases('latest|most recent|current(?:ly)?|right now|last reading|aktuell*');
 

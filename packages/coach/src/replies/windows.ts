@@ -4,9 +4,9 @@ import type { WearableMetric } from '@vena/core/wearables';
 
 import { phrases } from '../language/text';
 import { hasCue, type Question } from '../question';
-import { daysBefore, lastDays, type Period } from '../question/period';
 import type { Composer } from './composer';
 import { findReadings } from './readings';
+import { daysBefore, lastDays, type Period } from '../question/period';
 
 const BEFORE_DRAW = phrases(
   '(?:before|leading up to|around|vor) (?:my|the|meinem|meiner|dem|der) ~ (?:test|draw|bloods|bluttest|blutabnahme)'

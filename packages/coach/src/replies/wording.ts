@@ -13,9 +13,9 @@ import {
   type Conversion,
 } from '@vena/core/units';
 
+import type { Composer, Sentence } from './composer';
 import { nameOf, type MarkerSubject } from '../language/lexicon';
 import { capitalise, joinWords } from '../language/text';
-import type { Composer, Sentence } from './composer';
 
 /** The unit that a reply uses for one marker. */
 export interface Scale {

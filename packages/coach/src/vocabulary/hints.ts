@@ -10,13 +10,13 @@ export const MARKER_HINTS: [SubjectOperation, RegExp][] = [
   [
     'retest',
     phrases(
-      'redone|again|next time|how soon|interval|follow up|(when|whens|time) ~ (tested|checked|measured|drawn|done)(?<!(was|were|did) .{0,40})|wieder|nochmal|kontroll*'
+      'redone|again|(test|check|measur)* ~ next|when (do|shall|to|must|can) ~ (test|check|measur)*|wann ~ (test|mess|prüf)*|next time|how soon|interval|follow up|(when|whens|time) ~ (tested|checked|measured|drawn|done)(?<!(was|were|did) .{0,40})|wieder|nochmal|kontroll*'
     ),
   ],
   [
     'cause',
     phrases(
-      '(push|driv|keep|mak|bring|drag|drain|lower|rais)ing (my|it|them)|behind|blame|culprit|explanation|where ~ (com(e|ing) from)|wo kommt|liegt (das|es|an)|kommt (das|es)|schuld|treibt'
+      '(push|driv|keep|mak|bring|drag|drain|lower|rais)ing (my|it|them)|why|behind|blame|culprit|explanation|where ~ (com(e|ing) from)|wo kommt|liegt (das|es|an)|kommt (das|es)|schuld|treibt'
     ),
   ],
   [
@@ -81,8 +81,8 @@ export const OTHER_HINTS: [OtherOperation, RegExp][] = [
   ],
   [
     'flagged',
-    phrases(`fail*|flunk*|green|red|amber|orange|yellow|all (clear|good|ok|okay|fine|normal)|how bad|alles ~ (norm*|grün*|rahmen|bereich)|clean bill|(below|above|over|under|beyond) (the )?(\\w+ )?(range|limit|normal)|damage|verdict|ugly|nasty|scary|funky|dodgy|iffy|fishy|wonky|whack|surpris*|alarm*|weak spots?|trouble|urgent|notable|noteworthy|circle*|highlight*|should (i )?know|need to know|be aware|(i|we) miss*|highs and lows|am i (dying|sick|ill|in trouble)
-    ausreißer|baustellen?|schwachstellen?|abweich*|daneben|im (roten|grünen)|rot|grün|passt (alles|was|etwas)|handlungsbedarf|wissen (sollte|muss)|(sollte|muss) ich wissen`),
+    phrases(`(anything|something|what|whats) ~ (isnt|arent|not|shouldnt|doesnt|dont) ~ (be|should|ought|right|look|belong|add up)|(which|what) ~ (mention|raise|bring up|discuss|show (her|him|them))|(which|welche) (results|markers|values|werte)|fail*|flunk*|green|red|amber|orange|yellow|all (clear|good|ok|okay|fine|normal)|how bad|alles ~ (norm*|grün*|rahmen|bereich)|clean bill|(below|above|over|under|beyond) (the )?(\\w+ )?(range|limit|normal)|damage|verdict|ugly|nasty|scary|funky|dodgy|iffy|fishy|wonky|whack|surpris*|alarm*|weak spots?|trouble|urgent|notable|noteworthy|circle*|highlight*|should (i )?know|need to know|be aware|(i|we) miss*|highs and lows|am i (dying|sick|ill|in trouble)
+    lack*|missing (any|some)*|running low|(sticht|fällt) ~ (heraus|raus|auf|hervor)|beachten|achten|alarm*|komisch|unnormal|ungewöhnlich|ausreißer|baustellen?|schwachstellen?|abweich*|daneben|im (roten|grünen)|rot|grün|passt (alles|was|etwas)|handlungsbedarf|wissen (sollte|muss)|(sollte|muss) ich wissen`),
   ],
 ];
 
@@ -102,6 +102,7 @@ export const DESCRIPTIONS: [string, RegExp][] = [
     'platelets',
     phrases('cells? ~ clot*|clot* (cells?|count|things|ones)|blood clot(ting)?$|gerinnung*'),
   ],
+  ['hba1c', phrases('long term one|langzeit(wert)?')],
   ['ldl', phrases('(artery|arteries) clogg*|clog* (up )?(my |the |your )?arteries')],
   [
     'glucose',
@@ -112,7 +113,7 @@ export const DESCRIPTIONS: [string, RegExp][] = [
   [
     'sleep',
     phrases(
-      '(best|worst|longest|shortest|roughest|many|which|any|bad|good|short|long|rough) nights?|nights? (under|over|below|above|with)|(hours|rest) ~ (a|per|last|each) night|how was (my|last) night|in bed|(beste|schlechteste|kürzeste|längste|viele|meine)* (nacht|nächten?)|nächte (unter|über)'
+      '(best|worst|longest|shortest|roughest|many|which|any|bad|good|short|long|rough) nights?|nights? (were |was )?(under|over|below|above|with)|nights? ~ \\d (h|hours)|(hours|rest) ~ (a|per|last|each) night|how was (my|last) night|in bed|(beste|schlechteste|kürzeste|längste|viele|meine)* (nacht|nächten?)|nächte (unter|über)'
     ),
   ],
   [

@@ -198,7 +198,7 @@ export const METRIC_NAMES: Record<WearableMetric, string> = {
   hrvMs:
     'hrv, heart rate variability, my heart rate variability, heart variability, my recovery, recovered, herzfrequenzvariabilität, herzratenvariabilität, meine erholung',
   restingHr:
-    'rhr, resting hr, resting heart rate, resting heartrate, resting heart, heart rate, my heart rate, heartrate, heartbeat, pulse, my hr, bpm, ruhepuls, puls, herzfrequenz, ruheherzfrequenz',
+    'rhr, resting hr, resting heart rate, hart rate, resting rate, resting heartrate, resting heart, heart rate, my heart rate, heartrate, heartbeat, pulse, my hr, bpm, ruhepuls, puls, herzfrequenz, ruheherzfrequenz',
   steps:
     'steps, step, stepcount, walked, i walk, i walking, been walking, my walking, active day, how active, laziest day, my activity, schritte, schritten, schrittzahl, gelaufen, gegangen',
 };
