@@ -2,13 +2,18 @@ import { DMSans_400Regular } from '@expo-google-fonts/dm-sans/400Regular';
 import { DMSans_500Medium } from '@expo-google-fonts/dm-sans/500Medium';
 import { DMSans_700Bold } from '@expo-google-fonts/dm-sans/700Bold';
 import { Raleway_700Bold } from '@expo-google-fonts/raleway/700Bold';
-import { Platform, type TextProps, type TextStyle } from 'react-native';
+import { PixelRatio, Platform, type TextProps, type TextStyle } from 'react-native';
 
 export const FONT_FILES = { DMSans_400Regular, DMSans_500Medium, DMSans_700Bold, Raleway_700Bold };
 
 /** Phones scale points by the member's text size; browsers scale only rem. */
 function scalable(points: number): number {
   return Platform.OS === 'web' ? (`${points / 16}rem` as unknown as number) : points;
+}
+
+/** A length that grows with the member's text size. */
+export function growWithText(points: number): number {
+  return Platform.OS === 'web' ? scalable(points) : points * PixelRatio.getFontScale();
 }
 
 function face(family: keyof typeof FONT_FILES, size: number, leading: number): TextStyle {

@@ -14,7 +14,14 @@ import {
 } from '../results';
 import type { UnitSystem } from '../units';
 import type { WearableMetric } from '../wearables';
-import type { BriefPoint, HistoryPoint, MarkerPoint, MarkerSummary, TestSummary } from './types';
+import type {
+  BriefPoint,
+  HistoryPoint,
+  MarkerPoint,
+  MarkerSummary,
+  TestSummary,
+  WearablePanel,
+} from './types';
 
 /** "Dec ’26". */
 export function formatMonth(day: Day): string {
@@ -147,3 +154,8 @@ export const CHANGE_NAMES: Record<ChangeVerdict, string> = {
   within_noise: 'Within noise',
   unknown: 'Change unknown',
 };
+
+export function describeUsual({ baseline }: WearablePanel, metric: WearableMetric): string {
+  const usual = baseline[metric];
+  return usual ? `Usually ${formatMetric(metric, usual.average)}` : 'No baseline yet';
+}

@@ -233,7 +233,7 @@ export function adaptPlan(
       : alarming
         ? 'Your note comes first, so nothing in your plan gets harder.'
         : raiseOrHold(revision, previous, strain);
-  const changed = `Your plan has ${countOf(revision.changes.length, 'change')} for the week ahead.`;
+  const changed = `Your plan has ${countOf(revision.changes.length, 'change')} .`;
   const summary = revision.cycle.plan.length === 0 ? NOTHING_LEFT : (held ?? changed);
   return { cycle: revision.cycle, summary: summary + remindOfCues(revision) };
 }

@@ -46,7 +46,7 @@ export function explainChoice(action: Action, focus: Domain, situation: Situatio
   const domain = action.domains.includes(focus) ? focus : (action.domains[0] ?? focus);
   return (
     findDailyNeed(action, situation) ??
-    `It serves ${domain === focus ? 'your focus' : 'a neighbouring area'}: ${DOMAIN_NAMES[domain].toLowerCase()}.`
+    `For ${domain === focus ? 'your focus' : 'a neighbouring area'}, ${DOMAIN_NAMES[domain].toLowerCase()}. ${action.expected}`
   );
 }
 
@@ -57,7 +57,24 @@ export function overlaps(action: Action, plan: Slot[]): boolean {
   );
 }
 
+/** Where no result points to an action, these suit most people. */
+const STAPLES: Record<Domain, ActionId[]> = {
+  cardiometabolic: ['mediterranean', 'easy_cardio', 'oats'],
+  inflammation: ['mediterranean', 'easy_cardio', 'quiet_bedroom'],
+  nutrients: ['leafy_greens', 'oily_fish', 'fortified_foods'],
+  sleep_recovery: ['regular_sleep', 'early_caffeine', 'quiet_bedroom'],
+  fitness: ['easy_cardio', 'strength'],
+};
+
+const WEIGHT_STAPLES: ActionId[] = ['lighter_meals', 'easy_cardio', 'mediterranean'];
+
+function isStaple({ id }: Action, focus: Domain, { member }: Situation): boolean {
+  const forWeight = focus === 'cardiometabolic' && member.profile.goals.includes('weight');
+  return (forWeight ? WEIGHT_STAPLES : STAPLES[focus]).includes(id);
+}
+
 const IN_FOCUS = 20;
+const STAPLE = 0.8;
 const DAILY_NEED = 1.2;
 /** Taken off for each action of the same kind, or for the same marker, that the plan already has. */
 const SAMENESS = 0.7;
@@ -87,10 +104,11 @@ function rankAdditions(
       planned.filter(({ kind }) => kind === action.kind).length +
       served.filter(series => series && series === helped[0]?.series).length;
     return (
-      (action.domains.includes(focus) ? IN_FOCUS : 0) +
-      weighAction(action, helped) +
-      (findDailyNeed(action, situation) ? DAILY_NEED : 0) -
-      repeats * SAMENESS
+      (action.domains.includes(focus) ? IN_FOCUS - repeats * SAMENESS : 0) +
+      (helped.length > 0
+        ? weighAction(action, helped)
+        : STAPLE * Number(isStaple(action, focus, situation))) +
+      (findDailyNeed(action, situation) ? DAILY_NEED : 0)
     );
   };
   return listAllowedActions(screening)

@@ -4,6 +4,7 @@ export * from './checkIn';
 export * from './explain';
 export * from './refusal';
 export * from './schemas';
+export { wasKept } from './signals';
 export * from './situation';
 export { startCycle } from './start';
 export * from './types';

@@ -149,7 +149,11 @@ export function trackMarkers(cycle: Cycle, situation: Situation): KeyResult[] {
         : [];
     })
     .sort((a, b) => a.order - b.order);
-  const moving = aims.filter(({ aim, baseline }) => aim.target !== baseline.siValue);
+  // Total cholesterol would only repeat what LDL says.
+  const moving = aims.filter(
+    ({ aim, baseline }) =>
+      aim.target !== baseline.siValue && !(baseline.series === 'CHOL' && all.has('LDL'))
+  );
   return (moving.length > 0 ? moving.slice(0, MAX_MARKER_RESULTS) : aims.slice(0, 1)).map(
     ({ baseline, current, aim }) => report(baseline, current, aim, situation)
   );

@@ -5,6 +5,7 @@ import {
   object,
   string,
   type InferType,
+  type Lazy,
   type NumberSchema,
   type Schema,
 } from 'yup';
@@ -26,14 +27,12 @@ function wholeNumber(min: number, max: number, message: string): NumberSchema<nu
 }
 
 /** An object from action ids to values of one kind. */
-function byAction<Value extends Schema>(field: Value) {
+function byAction<Value>(field: Schema<Value>): Lazy<Record<string, Value>> {
   return lazy((value: unknown) => {
     const ids = value && typeof value === 'object' ? Object.keys(value) : [];
-    const fields: Record<string, Value> = Object.fromEntries(
-      ids.slice(0, MAX_ACTIONS_NAMED).map(id => [id, field])
-    );
+    const fields = Object.fromEntries(ids.slice(0, MAX_ACTIONS_NAMED).map(id => [id, field]));
     return object(fields).typeError('Give one answer for each action').default({});
-  });
+  }) as Lazy<Record<string, Value>>;
 }
 
 const rating = wholeNumber(1, 5, 'Choose from 1 to 5');

@@ -14,7 +14,7 @@ export function wasIll(report: Report | undefined): boolean {
   return report?.efforts.some(({ barrier }) => barrier === 'ill_or_away') ?? false;
 }
 
-export function wasKept({ done, planned }: Effort): boolean {
+export function wasKept({ done, planned }: Pick<Effort, 'done' | 'planned'>): boolean {
   return done >= planned * GOOD_SHARE;
 }
 

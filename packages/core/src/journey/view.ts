@@ -59,12 +59,13 @@ function viewAction({ id, step }: Slot, focus: Domain, situation: Situation): Ac
 
 function viewPlanned(cycle: Cycle, slot: Slot, situation: Situation): PlannedAction {
   const { domain } = cycle.focus;
+  const ladder = [
+    ...new Set(ACTIONS[slot.id].steps.map((_, step) => describeSlot({ id: slot.id, step }))),
+  ];
   return {
     ...viewAction(slot, domain, situation),
-    step: slot.step,
-    ladder: [
-      ...new Set(ACTIONS[slot.id].steps.map((_, step) => describeSlot({ id: slot.id, step }))),
-    ],
+    step: ladder.indexOf(describeSlot(slot)),
+    ladder,
     alternatives: rankReplacements(cycle, slot.id, situation)
       .slice(0, MAX_ALTERNATIVES)
       .map(action =>

@@ -1,5 +1,5 @@
 import type { WearablePanel } from '../body';
-import type { Day } from '../dates';
+
 import type { ActionId, Domain, Offer } from '../knowledge';
 import type { SeriesCode } from '../markers';
 import type { ChangeVerdict, Flag } from '../results';

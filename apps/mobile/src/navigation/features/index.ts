@@ -5,8 +5,19 @@ import { coach } from './coach';
 import { connections } from './connections';
 import { cycle } from './cycle';
 import { learning } from './learning';
+import { journey } from './journey';
 import { shop } from './shop';
 import { upload } from './upload';
 
 /** Tabs appear in this order. */
-export const FEATURES: Feature[] = [account, body, upload, cycle, learning, connections, shop, coach];
+export const FEATURES: Feature[] = [
+  account,
+  body,
+  journey,
+  upload,
+  cycle,
+  learning,
+  connections,
+  shop,
+  coach,
+];

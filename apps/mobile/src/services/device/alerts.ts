@@ -5,7 +5,7 @@ import type { Notification } from '@vena/core/doctor';
 
 import type { AlertAccess } from './alertTypes';
 
-const CHANNEL = 'messages';
+export const CHANNEL = 'messages';
 
 Notifications.setNotificationHandler({
   handleNotification: () =>

@@ -12,9 +12,9 @@ import {
   undoChange,
   viewCycle,
 } from '..';
+import { begin, checkIn, onDay, START } from './fixtures';
 import { addDays } from '../../dates';
 import { memberOf } from '../../knowledge/__tests__/fixtures';
-import { begin, checkIn, onDay, START } from './fixtures';
 
 const member = memberOf({ results: { LDL: 4.2 }, activity: 'moderate' });
 const PLAN = { oats: 2, easy_cardio: 2, psyllium: 2 };

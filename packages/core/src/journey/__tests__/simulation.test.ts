@@ -2,11 +2,11 @@ import fc from 'fast-check';
 import { beforeAll, expect, it } from 'vitest';
 
 import { readCalendar, recheckExclusions } from '..';
+import { begin, checkIn, onDay, plannedDays, START } from './fixtures';
 import { ACTIVITY_LEVELS, DIETS, GOALS } from '../../account';
 import { addDays } from '../../dates';
 import { ACTIONS, findExclusion } from '../../knowledge';
 import { memberOf } from '../../knowledge/__tests__/fixtures';
-import { begin, checkIn, onDay, plannedDays, START } from './fixtures';
 
 const MEMBERS = 1000;
 const pick = (...values) => fc.constantFrom(...values);

@@ -24,6 +24,8 @@ const CASES = [
   [{ conditions: ['schwanger, 14. SSW'] }, ['sterols', 'intervals']],
   [{ allergies: ['Haselnüsse'] }, ['nuts']],
   [{ allergies: ['tree nuts'] }, ['nuts']],
+  [{ allergies: ['no nuts'] }, ['nuts']],
+  [{ allergies: ['Pilze'] }, ['fortified_foods']],
   [{ conditions: ['Nussallergie'] }, ['nuts']],
   [{ memories: ['Is allergic to peanuts.'] }, ['nuts']],
   [{ memories: ['Does not eat fish.'] }, ['oily_fish']],

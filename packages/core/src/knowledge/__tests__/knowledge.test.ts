@@ -12,9 +12,9 @@ import {
   PATTERN_RULES,
   recommend,
 } from '..';
+import { memberOf } from './fixtures';
 import { MARKER_TEXTS, TOPICS } from '../../content';
 import { UNSTATED_CONTEXT } from '../../results';
-import { memberOf } from './fixtures';
 
 function adviceFor(options) {
   const member = memberOf(options);

@@ -5,7 +5,7 @@ import type { MemberRecord } from '../../member';
 import { isRecentDraw } from '../../results';
 import { findLatestResults, sideOfOptimal, sideOfRange, type LatestResults } from '../latest';
 import type { Caution } from './types';
-import { AVOIDING, CIRCUMSTANCES, DENIAL, FOODS, SUPPLEMENTS, TAKING } from './words';
+import { AVOIDING, CIRCUMSTANCES, DENIAL, FOODS, GERMAN_FOODS, SUPPLEMENTS, TAKING } from './words';
 
 export * from './types';
 
@@ -51,7 +51,8 @@ function readWords({ profile, memories, habits, today }: MemberRecord): {
     .map(memory => memory.summary)
     .filter(summary => !summary.startsWith('Asked '));
   const statements = [...profile.conditions, ...facts];
-  const allergies = affirmed(profile.allergies);
+  // In this list, "no nuts" names an allergy and denies nothing.
+  const allergies = profile.allergies.map(foldText);
   const avoided = statements
     .map(foldText)
     .filter(text => AVOIDING.test(text) && !/no longer|not allergic/.test(text));
@@ -73,7 +74,8 @@ function readWords({ profile, memories, habits, today }: MemberRecord): {
     ],
     allergens: [...allergies, ...avoided.filter(text => text.includes('allerg'))]
       .flatMap(text => text.match(/[a-z]{4,}/g) ?? [])
-      .filter(word => !FILLER.test(word)),
+      .filter(word => !FILLER.test(word))
+      .map(word => GERMAN_FOODS.find(([german]) => word.includes(german))?.[1] ?? word),
   };
 }
 

@@ -6,7 +6,7 @@ type Words = Partial<Record<Caution, RegExp>>;
 /** These count in the list of allergies, and elsewhere beside a word of `AVOIDING`. */
 export const FOODS: Words = {
   nut_allergy:
-    /\b(tree ?|pea|wal|hazel|ground|pine)?nuts?\b|(?<!kokos|muskat|ge)nuss|almond|\bmandel|cashew|pistac|pistaz|pecan|macadamia|schalenfr/,
+    /\b(tree ?|pea|wal|hazel|ground|pine)?nuts?\b|(?<!kokos|muskat|ge)nue?ss|almond|\bmandel|cashew|pistac|pistaz|pecan|macadamia|schalenfr/,
   fish_allergy:
     /fish|fisch|seafood|meeresfr|salmon|lachs|\btuna|mackerel|makrele|sardin|herring|hering|shrimp|prawn|garnele|crustac|krustent/,
   legume_allergy:
@@ -17,12 +17,28 @@ export const FOODS: Words = {
   vegetarian: /\bmeat|fleisch/,
 };
 
+/** The other foods that actions name, by the German word that an allergy may be written in. */
+export const GERMAN_FOODS: [string, string][] = [
+  ['beere', 'berries'],
+  ['birne', 'pear'],
+  ['karotte', 'carrots'],
+  ['mohre', 'carrots'],
+  ['brokkoli', 'broccoli'],
+  ['spinat', 'spinach'],
+  ['pilz', 'mushrooms'],
+  ['paprika', 'peppers'],
+  ['zitrus', 'citrus'],
+  ['oliven', 'olive'],
+  ['raps', 'rapeseed'],
+  ['flohsamen', 'psyllium'],
+];
+
 export const AVOIDING =
   /allerg|intoleran|unvertrag|vertrag|anaphyla|sensitiv|avoid|dislike|hates?\b|\breact|free\b|frei\b|\b(not|no|never|cannot|kein\w*|nicht|ohne)\b|n.t\b/;
 
 export const CIRCUMSTANCES: Words = {
   pregnant:
-    /pregnan|schwanger|breast.?feed|\bnursing|\bstill(e|t|zeit)\b|trimester|\bssw\b|trying (to conceive|for a baby)|kinderwunsch/,
+    /pregnan|expecting|schwanger|breast.?feed|\bnursing|\bstill(e|t|zeit)\b|trimester|\bssw\b|trying (to conceive|for a baby)|kinderwunsch/,
   vegan: /vegan|plant.based/,
   vegetarian: /vegetari|veggie/,
   gluten: /c(o?e)liac|z(o|oe)liakie|\bsprue/,
@@ -34,9 +50,9 @@ export const CIRCUMSTANCES: Words = {
     /\bheart(?!burn| health)|\bherz|cardi(ac|omy)|kardio|coronary|koronar|angina|infar[ck]t|\bstents?\b|bypass|arrhythm|fibrillation|\ba-?fib\b|\baf\b|flimmern|pacemaker|schrittmacher|\bstroke|schlaganfall|aneurysm|aort|hyperten|hyperton|blood pressure|high bp|blut(hoch)?druck|chest pain|brustschmerz|palpitat|faint|synco?p|ohnmacht|\b(khk|chd|cad|chf)\b|long qt|myo[ck]ard|(biso|meto|ate|propra|nebi)\w*olol|carvedilol|beta.?block|concor|beloc|amiodaron|flecainid|digo?(it)?oxin|nitrogly|entresto|amlodipin/,
   lungs: /asthma|\bcopd|emphysem|pulmonary|\blung|salbutamol|ventolin/,
   joint:
-    /injur|verletz|\bknee|\bknie|\bhips?\b|huft|ankle|knochel|shoulder|schulter|\bback (pain|problem|ache)|(bad|lower) back|rucken|\bdisc\b|bandscheib|sciatic|ischias|arthr|rheuma|menis[ck]|ligament|\bacl\b|kreuzband|tend[oi]n|sehne|achilles|fractur|fraktur|broken|bruch|sprain|osteopor|plantar|shin splint|\bjoint|gelenk|hernia|surgery|operation/,
+    /injur|verletz|\bknee|\bknie|\bhips?\b|huft|ankle|knochel|shoulder|schulter|\bback (pain|problem|ache)|(bad|lower) back|rucken|\bdisc\b|bandscheib|sciatic|ischias|arthr|rheuma|menis[ck]|ligament|\bacl\b|kreuzband|tend[oi]n|sehne|achilles|fractur|fraktur|broken|bruch|sprain|osteopor|plantar|shin splint|(cannot|can.t) (run|jog|lift)|\bjoint|gelenk|hernia|surgery|operation/,
   cannot_walk:
-    /wheelchair|rollstuhl|crutch|krucke|(cannot|can.t|unable to) walk|parapleg|querschnitt|broken (leg|foot|ankle|hip)|beinbruch/,
+    /wheelchair|rollstuhl|crutch|krucke|(cannot|can.t|unable to|not able to) walk|parapleg|querschnitt|broken (leg|foot|ankle|hip)|beinbruch/,
   exertion: /\bcfs\b|chronic fatigue|myalgic|(long|post).?covid|post.?exertion|rhabdo/,
   bowel:
     /crohn|colitis|\bib[sd]\b|irritable bowel|reizdarm|diverti[ck]|obstruction|darmverschluss|strictur|gastropares|dysphag|swallow|schluck|fodmap|stoma\b/,

@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Card, Icon, ListRow, Row, Text } from '@/components/common';
 import { MetricGrid } from '@/components/health';
-import { formatMetric, type WearablePanel } from '@vena/core/body';
-import type { WearableMetric } from '@vena/core/wearables';
+import { describeUsual, type WearablePanel } from '@vena/core/body';
 
 /** The last week against the member's own norm, or the way to begin. */
 export function WearableCard({ panel }: { panel: WearablePanel | null }): ReactNode {
@@ -20,10 +19,6 @@ export function WearableCard({ panel }: { panel: WearablePanel | null }): ReactN
       />
     );
   }
-  const describe = (metric: WearableMetric) => {
-    const usual = panel.baseline[metric];
-    return usual ? `Usually ${formatMetric(metric, usual.average)}` : 'No baseline yet';
-  };
   return (
     <Card onPress={open} testID="wearables">
       <Row>
@@ -32,7 +27,7 @@ export function WearableCard({ panel }: { panel: WearablePanel | null }): ReactN
         </Text>
         <Icon name="chevron-forward" size={18} tone="muted" />
       </Row>
-      <MetricGrid averages={panel.recent} describe={describe} />
+      <MetricGrid averages={panel.recent} describe={metric => describeUsual(panel, metric)} />
     </Card>
   );
 }

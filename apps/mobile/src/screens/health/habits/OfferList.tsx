@@ -10,8 +10,8 @@ import {
   Row,
   Sheet,
   Text,
-  type IconName,
 } from '@/components/common';
+import { ACTION_ICONS } from '@/components/health/actionIcons';
 import { SourceLink } from '@/components/health/SourceLink';
 import { useResource, useToday } from '@/hooks';
 import { HABITS } from '@/services/habits';
@@ -20,12 +20,11 @@ import { findHabitAction, formatFrequency, type Offer } from '@vena/core/knowled
 
 import { HabitSheet } from './HabitSheet';
 
-const KINDS: Record<Offer['kind'], { icon: IconName; habit?: Habit['kind'] }> = {
-  food: { icon: 'leaf-outline', habit: 'diet' },
-  supplement: { icon: 'medical-outline', habit: 'supplement' },
-  training: { icon: 'barbell-outline', habit: 'training' },
-  routine: { icon: 'time-outline', habit: 'other' },
-  medical: { icon: 'medkit-outline' },
+const HABIT_KINDS: Partial<Record<Offer['kind'], Habit['kind']>> = {
+  food: 'diet',
+  supplement: 'supplement',
+  training: 'training',
+  routine: 'other',
 };
 
 type Reasoned = Offer & { rationale?: string };
@@ -44,7 +43,7 @@ function OfferSheet({
   onClose: () => void;
 }): ReactNode {
   const [noting, setNoting] = useState(false);
-  const kind = KINDS[offer.kind].habit;
+  const kind = HABIT_KINDS[offer.kind];
   if (noting)
     return (
       <HabitSheet habit={{ kind, name: offer.title, actionId: offer.actionId }} onClose={onClose} />
@@ -89,7 +88,7 @@ export function OfferList({ offers }: { offers: Reasoned[] }): ReactNode {
         <Card key={offer.actionId} testID="offer" onPress={() => setOpen(offer)}>
           <Row gap="between">
             <IconDisc
-              name={KINDS[offer.kind].icon}
+              name={ACTION_ICONS[offer.kind]}
               tone={offer.kind === 'medical' ? 'attention' : 'mint'}
             />
             <Column flex={1}>

@@ -17,6 +17,7 @@ import {
 import { useAccount, useAppDispatch, useToday } from '@/hooks';
 import { outdated } from '@/store/slices/requests';
 
+import { JourneyProgress, useCheckInAction, useRetestAction } from './journey';
 import type { NextAction } from './nextAction';
 import { LatestResults, useBaselineAction, useCriticalAction } from './results';
 
@@ -55,7 +56,12 @@ export function HomeScreen(): ReactNode {
   });
   const firstName = name?.trim().split(' ')[0];
   // Most pressing first.
-  const next = [useCriticalAction(), useBaselineAction()].find(Boolean);
+  const next = [
+    useCriticalAction(),
+    useCheckInAction(),
+    useRetestAction(),
+    useBaselineAction(),
+  ].find(Boolean);
   return (
     <Screen
       overline={today}
@@ -66,6 +72,7 @@ export function HomeScreen(): ReactNode {
       }
     >
       {next && <NextActionCard {...next} />}
+      <JourneyProgress />
       <LatestResults />
       <ListRow
         icon="school-outline"
