@@ -8,25 +8,22 @@ const READING_LIMIT_MS = 10 * 60_000;
 
 interface SendOptions {
   password?: string;
-  signal: AbortSignal;
-  onProgress: (share: number) => void;
+  signal?: AbortSignal;
+  onProgress?: (share: number) => void;
 }
 
-export async function sendReport(
-  files: PickedFile[],
-  { password, signal, onProgress }: SendOptions
-): Promise<Upload> {
+export async function sendFiles<Answer = Upload>(url: string, files: PickedFile[], { password, signal, onProgress }: SendOptions = {}): Promise<Answer> {
   const data = new FormData();
   if (password) data.append('password', password);
   for (const file of files) data.append('file', await toFilePart(file));
   return call({
     method: 'POST',
-    url: '/uploads',
+    url,
     data,
     headers: { 'Content-Type': 'multipart/form-data' },
     signal,
     timeout: READING_LIMIT_MS,
-    onUploadProgress: ({ progress = 0 }) => onProgress(progress),
+    onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
   });
 }
 

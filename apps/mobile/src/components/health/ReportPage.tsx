@@ -39,7 +39,7 @@ export function ReportPage({ url, line, enlarged = Boolean(line) }: ReportPagePr
   if (!enlarged)
     return (
       <Image
-        alt={label}
+        accessible aria-label={label}
         source={source}
         style={[styles.frame, { width: '100%', height: 'auto', aspectRatio: picture.ratio }]}
       />
@@ -59,7 +59,7 @@ export function ReportPage({ url, line, enlarged = Boolean(line) }: ReportPagePr
   return (
     <ScrollView horizontal tabIndex={0} style={styles.frame}>
       <View style={[styles.window, view]}>
-        <Image alt={label} source={source} style={[{ width, height }, shift]} />
+        <Image accessible aria-label={label} source={source} style={[{ width, height }, shift]} />
         {box && <View style={[styles.mark, { height: box.height + 8 }]} />}
       </View>
     </ScrollView>

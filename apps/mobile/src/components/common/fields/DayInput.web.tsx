@@ -1,6 +1,7 @@
 import type { CSSProperties, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { formatDay, isDay } from '@vena/core/dates';
 import { PALETTE } from '@/constants';
 import { TYPE } from '@/theme/fonts';
 
@@ -20,9 +21,10 @@ const INPUT: CSSProperties = {
   fontSize,
 };
 
+/** The browser prints the day in digits, whose order varies, so it is repeated in words. */
 export function DayInput({ value, onChange, min, max, ...field }: DayInputProps): ReactNode {
   return (
-    <Field {...field}>
+    <Field {...field} hint={[isDay(value) && formatDay(value), field.hint].filter(Boolean).join('. ')}>
       <View style={[fieldStyles.box, field.error ? fieldStyles.invalid : null]}>
         <input
           type="date"

@@ -9,7 +9,10 @@ import { ResultsTable } from './ResultsTable';
 interface DraftEditorProps {
   title: string;
   draft: TestDraft;
-  keep: (draft: TestDraft) => void;
+  /** The route under which the report's pages are served. */
+  uploadsUrl?: string;
+  keep?: (draft: TestDraft) => void;
+  onBack?: () => void;
   onDiscard: () => void;
   onConfirm: (test: TestInput) => Promise<void>;
 }
@@ -18,22 +21,25 @@ interface DraftEditorProps {
 export function DraftEditor({
   title,
   draft: current,
+  uploadsUrl = '/uploads',
   keep,
+  onBack,
   onDiscard,
   onConfirm,
 }: DraftEditorProps): ReactNode {
   const [draft] = useState(current);
   const [asking, setAsking] = useState(false);
-  const onChange = useCallback((values: TableValues) => keep({ ...draft, values }), [draft, keep]);
+  const onChange = useCallback((values: TableValues) => keep?.({ ...draft, values }), [draft, keep]);
   return (
     <>
       <ResultsTable
         title={title}
         draft={draft}
-        pagesUrl={draft.fileId && `/uploads/${draft.fileId}/pages`}
+        pagesUrl={draft.fileId && `${uploadsUrl}/${draft.fileId}/pages`}
         actions={
           <RoundButton icon="trash-outline" label="Discard" onPress={() => setAsking(true)} />
         }
+        onBack={onBack}
         onChange={onChange}
         onConfirm={test => onConfirm({ ...test, fileId: draft.fileId })}
       />

@@ -81,7 +81,7 @@ export function PageCamera({
             aria-label={`Remove page ${index + 1}`}
             onPress={() => setPages(pages.filter(other => other !== page))}
           >
-            <Image alt="" source={{ uri: page.uri }} style={styles.thumbnail} />
+            <Image source={{ uri: page.uri }} style={styles.thumbnail} />
             <Text type="caption" tone="muted" centred>
               Remove
             </Text>

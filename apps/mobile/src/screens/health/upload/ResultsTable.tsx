@@ -36,6 +36,7 @@ interface ResultsTableProps {
   draft: TestDraft;
   pagesUrl: string | null;
   actions?: ReactNode;
+  onBack?: () => void;
   onChange: (values: TableValues) => void;
   onConfirm: (test: TestInput) => Promise<void>;
 }
@@ -45,6 +46,7 @@ export function ResultsTable({
   draft,
   pagesUrl,
   actions,
+  onBack,
   onChange,
   onConfirm,
 }: ResultsTableProps): ReactNode {
@@ -119,7 +121,7 @@ export function ResultsTable({
   );
   return (
     <FormProvider {...form}>
-      <Screen title={title} actions={actions} footer={footer}>
+      <Screen title={title} actions={actions} onBack={onBack} footer={footer}>
         <Notice
           kind="attention"
           text={

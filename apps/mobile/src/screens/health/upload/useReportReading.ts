@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import type { Upload } from '@vena/core/uploads';
 import { messageOf } from '@/services/apiError';
 import type { PickedFile } from '@/services/device/filePart';
-import { sendReport } from '@/services/uploads';
+import { sendFiles } from '@/services/uploads';
 
 export type Step =
   | { name: 'choose'; problem?: string }
@@ -34,7 +34,7 @@ export function useReportReading(onRead: (upload: Upload) => void): ReportReadin
       const files = await picking;
       if (!files.length) return;
       goTo({ name: 'reading', sent: 0 });
-      const upload = await sendReport(files, {
+      const upload = await sendFiles('/uploads', files, {
         password,
         signal,
         onProgress: sent => goTo(now => (now.name === 'reading' ? { name: 'reading', sent } : now)),

@@ -1,37 +1,22 @@
 import type { ReactNode } from 'react';
 
-import type { List } from '@vena/core/api';
-import { MARKERS } from '@vena/core/markers';
-import type { Product } from '@vena/core/shop';
+import { isMarkerCode } from '@vena/core/markers';
 import { Loaded } from '@/components/app/Loaded';
-import { Card, Screen, SplitRow, Text } from '@/components/common';
+import { Screen } from '@/components/common';
 import { useResource } from '@/hooks';
-import { resource } from '@/services/resource';
+import type { ScreenProps } from '@/navigation/types';
+import { PRODUCTS, WALLET } from '@/services/shop';
 
-export function ShopScreen(): ReactNode {
-  const products = useResource(resource<List<Product>>('/products'));
+import { Basket } from './Basket';
+
+export function ShopScreen({ route }: ScreenProps<'Shop'>): ReactNode {
+  const [products, wallet] = [useResource(PRODUCTS), useResource(WALLET)];
+  if (products.data && wallet.data) {
+    return <Basket products={products.data.items} wallet={wallet.data} markers={route.params?.markers?.split(',').filter(isMarkerCode) ?? []} />;
+  }
   return (
     <Screen title="Shop">
-      <Loaded state={products}>
-        {({ items }) =>
-          items.map(({ id, name, description, priceCents, currency, markerCodes }) => (
-            <Card key={id}>
-              <SplitRow>
-                <Text type="strong">{name}</Text>
-                <Text type="strong" tone="mint">
-                  {new Intl.NumberFormat('en-GB', { style: 'currency', currency }).format(
-                    priceCents / 100
-                  )}
-                </Text>
-              </SplitRow>
-              <Text tone="secondary">{description}</Text>
-              <Text type="small" tone="muted">
-                {markerCodes.map(code => MARKERS[code].name).join(', ')}
-              </Text>
-            </Card>
-          ))
-        }
-      </Loaded>
+      <Loaded<unknown> state={products.data ? wallet : products}>{() => null}</Loaded>
     </Screen>
   );
 }
