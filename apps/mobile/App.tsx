@@ -6,9 +6,11 @@ import { PersistGate } from 'redux-persist/integration/react';
 import { ErrorBoundary } from '@/components/app/ErrorBoundary';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { createStore } from '@/store';
+import { syncInBackground } from '@/store/background';
 import { ThemeProvider } from '@/theme';
 
 const { store, persistor } = createStore();
+syncInBackground(store, persistor);
 
 export function App(): ReactNode {
   return (

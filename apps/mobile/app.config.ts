@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 const INDIGO = '#2B216C';
+const MAPS_KEY = process.env.VENA_MAPS_KEY;
 const APP_ID = process.env.VENA_APP_ID ?? 'com.example.vena';
 const HEALTH_DATA = [
   'SLEEP',
@@ -33,6 +34,16 @@ const config: ExpoConfig = {
     'expo-secure-store',
     'expo-localization',
     'expo-font',
+    'expo-background-task',
+    'expo-notifications',
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Vena uses your position to sort partner locations by distance, and to map your runs and rides.',
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: MAPS_KEY }],
     'expo-video',
     'react-native-health-connect',
     [
@@ -65,7 +76,7 @@ const config: ExpoConfig = {
     ],
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
   ],
-  extra: { serverUrl: process.env.VENA_SERVER_URL },
+  extra: { serverUrl: process.env.VENA_SERVER_URL, hasMapsKey: Boolean(MAPS_KEY) },
 };
 
 export default config;

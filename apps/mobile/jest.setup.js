@@ -42,3 +42,4 @@ jest.mock('@kingstinct/react-native-healthkit', () => ({}));
 jest.mock('react-native-health-connect', () => ({}));
 jest.mock('expo-video', () => ({}));
 jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
+jest.mock('react-native-maps', () => ({}));

@@ -15,11 +15,14 @@ export interface ResourceState<Data> {
   refresh: () => Promise<void>;
 }
 
-/** Fetches while its screen is in front: on arrival, after any edit lands, and on reconnecting. */
-export function useResource<Data>(wanted: Resource<Data> | null): ResourceState<Data> {
+/** Fetches while its screen is in front, or `always`: on arrival, after any edit lands, and on reconnecting. */
+export function useResource<Data>(
+  wanted: Resource<Data> | null,
+  { always = false } = {}
+): ResourceState<Data> {
   const path = wanted?.path ?? '';
   const dispatch = useAppDispatch();
-  const focused = useIsFocused();
+  const focused = useIsFocused() || always;
   const entry = useAppSelector(state => state.cache.entries[path]);
   const request = useAppSelector(state => state.requests.byPath[path]);
   const generation = useAppSelector(state => (focused ? state.requests.generation : null));
@@ -33,6 +36,9 @@ export function useResource<Data>(wanted: Resource<Data> | null): ResourceState<
     fetchedAt: entry?.fetchedAt,
     loading: request?.loading ?? false,
     error: request?.error ?? null,
-    refresh: useCallback(async () => (path ? dispatch(fetchResource(path, true)) : undefined), [dispatch, path]),
+    refresh: useCallback(
+      async () => (path ? dispatch(fetchResource(path, true)) : undefined),
+      [dispatch, path]
+    ),
   };
 }

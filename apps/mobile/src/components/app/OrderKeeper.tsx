@@ -13,8 +13,18 @@ function remindersFor({ appointment }: Order): Reminder[] {
   const { time } = formatSlot(appointment.startsAt, appointment.location.timeZone);
   const link = '/app/orders';
   return [
-    { id: `${appointment.id}-evening`, at: evening, link, title: 'Your appointment is tomorrow', body: `It is at ${time}. Remember to come fasting.` },
-    { id: `${appointment.id}-fast`, at: fastFrom, link, title: 'Time to start fasting', body: 'Only water from now until your appointment.' },
+    {
+      at: evening,
+      link,
+      title: 'Your appointment is tomorrow',
+      body: `It is at ${time}. Remember to come fasting.`,
+    },
+    {
+      at: fastFrom,
+      link,
+      title: 'Time to start fasting',
+      body: 'Only water from now until your appointment.',
+    },
   ];
 }
 

@@ -4,6 +4,7 @@ import { body } from './body';
 import { coach } from './coach';
 import { connections } from './connections';
 import { cycle } from './cycle';
+import { doctor } from './doctor';
 import { learning } from './learning';
 import { journey } from './journey';
 import { shop } from './shop';
@@ -19,5 +20,6 @@ export const FEATURES: Feature[] = [
   learning,
   connections,
   shop,
+  doctor,
   coach,
 ];

@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
 
-import { Button, Screen, Text } from '@/components/common';
+import { Button, Screen, Section, Text } from '@/components/common';
 import { useAppDispatch } from '@/hooks';
 import { saveProfile, signOut } from '@/store/api/session';
 
 import { ConsentToggles } from '../main/profile/ConsentToggles';
+import { FriendCodeForm } from '../main/shop/CodeForm';
 import { LifestyleForm } from '../main/profile/LifestyleForm';
 
 export function Onboarding(): ReactNode {
@@ -32,6 +33,9 @@ export function Onboarding(): ReactNode {
         can change it in your profile.
       </Text>
       <ConsentToggles purposes={['analytics', 'marketing', 'research']} />
+      <Section title="Were you invited?">
+        <FriendCodeForm />
+      </Section>
       <Button kind="link" label="Sign out" onPress={() => dispatch(signOut())} />
     </Screen>
   );

@@ -4,18 +4,15 @@ import { useEffect, useMemo, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ErrorBoundary } from '@/components/app/ErrorBoundary';
-import { EmptyState } from '@/components/common';
 import { useAccount, useAppDispatch } from '@/hooks';
 import { watchSignals } from '@/services/signals';
 import { outdated } from '@/store/slices/requests';
-import type { Role } from '@vena/core/account';
 
-import { ConsolePage } from './ConsolePage';
+import { ADMIN_CONSOLE } from './admin';
 import { DOCTOR_CONSOLE } from './doctor';
 import type { ConsoleScreens } from './types';
 import { useIdleSignOut } from './useIdleSignOut';
 
-const CONSOLES: Partial<Record<Role, ConsoleScreens>> = { doctor: DOCTOR_CONSOLE };
 const Stack = createStackNavigator();
 /** A busy server signals often, and each look at a list is audited. */
 const SETTLE_MS = 500;
@@ -64,18 +61,9 @@ function Navigator({ screens }: { screens: ConsoleScreens }): ReactNode {
 }
 
 export function StaffConsole(): ReactNode {
-  const screens = CONSOLES[useAccount().role];
+  const { role } = useAccount();
   if (useIdleSignOut()) return null;
-  if (screens) return <Navigator screens={screens} />;
-  return (
-    <ConsolePage title="Console">
-      <EmptyState
-        icon="lock-closed-outline"
-        title="Nothing here is for your role"
-        text="Cases and threads are for doctors only."
-      />
-    </ConsolePage>
-  );
+  return <Navigator screens={role === 'doctor' ? DOCTOR_CONSOLE : ADMIN_CONSOLE} />;
 }
 
 const styles = StyleSheet.create({ card: { flex: 1 } });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { ReviewNotice } from '@/components/doctor/ReviewNotice';
 import { Loaded } from '@/components/app/Loaded';
 import { Card, Column, Notice, Screen, Section, Text } from '@/components/common';
 import { CriticalNotice, ResultCard, StatusMix } from '@/components/health';
@@ -57,6 +58,7 @@ function Results({ test }: { test: TestView }): ReactNode {
         results={test.results.map(result => ({ ...result, drawnAt: test.drawnAt }))}
       />
       <Headline test={test} />
+      <ReviewNotice testId={test.id} />
       <Notice
         text={`${DISCLAIMER} A doctor reads results together with your symptoms and history.`}
       />

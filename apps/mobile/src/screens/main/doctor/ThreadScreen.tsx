@@ -61,7 +61,11 @@ function Thread({ thread }: { thread: DoctorThread }): ReactNode {
       )}
       <Letter thread={thread} onMarker={series => navigate('Marker', { series })} />
       <Retest thread={thread}>
-        <Button label="Book" spoken="Book the retest" onPress={() => navigate('Shop')} />
+        <Button
+          label="Book"
+          spoken="Book the retest"
+          onPress={() => navigate('Shop', { markers: thread.retestMarkers.join() })}
+        />
       </Retest>
       {thread.testChange !== 'deleted' && (
         <ListRow

@@ -18,6 +18,8 @@ import { useAccount, useAppDispatch, useToday } from '@/hooks';
 import { outdated } from '@/store/slices/requests';
 
 import { JourneyProgress, useCheckInAction, useRetestAction } from './journey';
+import { InboxButton, useLetterAction, useRetestAction } from './doctor';
+import { OrderRow, useBookingAction } from './orders';
 import type { NextAction } from './nextAction';
 import { LatestResults, useBaselineAction, useCriticalAction } from './results';
 
@@ -58,7 +60,10 @@ export function HomeScreen(): ReactNode {
   // Most pressing first.
   const next = [
     useCriticalAction(),
+    useLetterAction(),
     useCheckInAction(),
+    useRetestAction(),
+    useBookingAction(),
     useRetestAction(),
     useBaselineAction(),
   ].find(Boolean);
@@ -68,12 +73,16 @@ export function HomeScreen(): ReactNode {
       title={firstName ? `Hello, ${firstName}` : 'Hello'}
       onRefresh={() => dispatch(outdated())}
       actions={
-        <RoundButton icon="person-outline" label="Profile" onPress={() => navigate('Profile')} />
+        <>
+          <InboxButton />
+          <RoundButton icon="person-outline" label="Profile" onPress={() => navigate('Profile')} />
+        </>
       }
     >
       {next && <NextActionCard {...next} />}
       <JourneyProgress />
       <LatestResults />
+      <OrderRow />
       <ListRow
         icon="school-outline"
         title="Explore"

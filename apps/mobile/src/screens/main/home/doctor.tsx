@@ -55,7 +55,7 @@ export function useRetestAction(): NextAction | null {
     title: 'Time for your retest',
     text: `${thread.doctorName} asked for one by ${formatDay(thread.retestDate)}`,
     buttons: [
-      { label: 'Book', onPress: () => navigate('Shop') },
+      { label: 'Book', onPress: () => navigate('Shop', { markers: thread.retestMarkers.join() }) },
       { label: 'Read the letter', onPress: () => navigate('Thread', { id: thread.testId }) },
     ],
   };

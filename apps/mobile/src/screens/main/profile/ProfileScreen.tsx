@@ -74,6 +74,24 @@ export function ProfileScreen(): ReactNode {
         detail="Apple Health and Health Connect"
         onPress={() => navigate('Connections')}
       />
+      <ListRow
+        icon="eye-outline"
+        title="Who looked"
+        detail="Each time that staff opened your data"
+        onPress={() => navigate('AccessLog')}
+      />
+      <ListRow
+        icon="receipt-outline"
+        title="Orders"
+        detail="Your tests and appointments"
+        onPress={() => navigate('Orders')}
+      />
+      <ListRow
+        icon="gift-outline"
+        title="Invite a friend"
+        detail="Your code and your credit"
+        onPress={() => navigate('Referral')}
+      />
       <Section title="Units">
         <Chips
           label="Units"
