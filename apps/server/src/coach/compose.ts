@@ -4,7 +4,7 @@ import { adviseOnEmergency, screenEmergency } from '@vena/core/safety';
 
 import type { Scope } from '../access';
 import { changeMemories, loadMemories } from '../memories';
-import { loadMemberRecord } from '../record';
+import { loadContext } from './context';
 import { addExchange, findExchange, loadRecentExchanges, moveHorizon } from './exchanges';
 
 /** Symptoms told longer ago than this are not added to a new message's. */
@@ -64,7 +64,7 @@ export async function composeExchange(me: Scope, { id, text }: Ask): Promise<Com
       { role: 'user', text: question },
       { role: 'assistant', text: reply },
     ]);
-  const request = { text, member: await loadMemberRecord(me, memories), recentTurns };
+  const request = { text, member: await loadContext(me, memories), recentTurns };
   const reply = answer(request);
   const { kept } = await changeMemories(me, { remember: reply.remember, forget: reply.forget });
   const exchange = {

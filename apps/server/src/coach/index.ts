@@ -4,8 +4,8 @@ import { historyQuerySchema } from '@vena/core/coach';
 
 import { route } from '../http';
 import { loadMemories } from '../memories';
-import { loadMemberRecord } from '../record';
 import type { Subject } from '../services';
+import { loadContext } from './context';
 import { listExchanges, moveHorizon } from './exchanges';
 import { serveCoach } from './socket';
 
@@ -47,7 +47,7 @@ export const coach: Subject = {
       role: 'member',
       summary: "Questions that suit the member's data",
       handle: async ({ me }): Promise<List<string>> => ({
-        items: suggestQuestions(await loadMemberRecord(me, await loadMemories(me))),
+        items: suggestQuestions(await loadContext(me, await loadMemories(me))),
       }),
     }),
   ],

@@ -5,24 +5,82 @@ const COUNT =
 
 /** Figures of speech that borrow the words of an emergency. They are blanked before matching. */
 const IDIOMS = compilePhrases(
-  `(gave|give|gives|giving) me a (mini )?(heart attack|stroke|seizure); (nearly|almost|about|practically) (had|have|to have) a (heart attack|stroke|seizure|fit); (heart attack|stroke) (when i saw|on a plate|waiting to happen); (having|had) a stroke of; (swim*|back|breast|butterfly|pedal|rowing|freestyle) stroke; stroke (rate|volume|technique)
-  (kill|killing) (myself|himself|herself) (at|in|on|with|over|trying|doing|training|working|for) ~ (gym|work*|training|cardio|diet*|intervals?|treadmill|bike|trying|runs?|hiit|to); shoot myself in the foot; (die|dying|died|passed out|fainted) (of|from) (embarrassment|boredom|laugh*|shame|hunger); (burpees|squats|workout|intervals|class|hills?|leg day|session|run|hiit) ~ (want to|wanna) die; suicide (sprints?|runs?|drills?|grip)
-  (laugh*|funny) ~ (cant|couldnt) breathe; (get|getting|got|weight) ~ off my chest; (nearly|almost) killed me; drowning in (?!(my|his|her) own)[a-z]+; (fell|fallen|falling) off (the wagon|track|the plan|my diet); (legs|quads|muscles|lungs|calves|arms) (were|are) (screaming|dead|toast|on fire); (jump|skipping|battle) ropes?; head is spinning (with|from); heart sank; (heavy|weight on) ~ chest (day|press|workout|session|fly*); heavy (bench|lifting|weights?|sets?); (crush*|killed) (it|that|(my|the) (workout|run|session|goals?|pb|pr|race)|chest day); chest(?= (day|press|workout|strap|session) ); (?<=blood )pressure; passed out (on the (couch|sofa)|in bed|at # ~ slept|watching|in front of); food coma; (passed out|out cold) (as soon as|by (#|nine|ten|eleven)); head hit the pillow; (id|would) rather (die|jump); overdos* on (chill?i|cheese|salt|sun|coffee|caffeine|sugar|carbs|chocolate|candy|cake|pizza|protein|netflix); (took|taken) all (of )?(my|his|her|the) ~ (as prescribed|this morning|today|on time|as usual|with breakfast); unconscious (bias|habit*|eating|snacking); (watch|tracker|strap|app|garmin|fitbit|ring|sensor|screen|phone|uhr) ~ (no (pulse|heartbeat)|unresponsive|(not|isnt|stopped) responding|reagiert nicht|keinen puls); (flu|covid|b12|vitamin) shot
-  (fast|beinahe|halben) ~ (herzinfarkt|herzkasper|schlag) ~ (bekommen|gekriegt|getroffen); (krieg*|bekomm*) (noch |gleich )(einen|nen) herzinfarkt; (bringt|bringen) mich (noch |fast )?um; sterben? vor; vor (scham|lachen|langeweile|hunger|muskelkater) ~ sterben; zusammengebrochen vor lachen`,
+  `
+  (gave|give|gives|giving) me a (mini )?(heart attack|stroke|seizure)
+  (nearly|almost|about|practically) (had|have|to have) a (heart attack|stroke|seizure|fit)
+  (heart attack|stroke) (when i saw|on a plate|waiting to happen); (having|had) a stroke of
+  (swim*|back|breast|butterfly|pedal|rowing|freestyle) stroke; stroke (rate|volume|technique)
+  (kill|killing) (myself|himself|herself) (at|in|on|with|over|trying|doing|training|working|for) ~ (gym|work*|training|cardio|diet*|intervals?|treadmill|bike|trying|runs?|hiit|to)
+  shoot myself in the foot
+  (die|dying|died|passed out|fainted) (of|from) (embarrassment|boredom|laugh*|shame|hunger)
+  (burpees|squats|workout|intervals|class|hills?|leg day|session|run|hiit) ~ (want to|wanna) die
+  suicide (sprints?|runs?|drills?|grip); (laugh*|funny) ~ (cant|couldnt) breathe
+  (get|getting|got|weight) ~ off my chest; (nearly|almost) killed me
+  (nearly|almost) (fainted|passed out|died) (when i (saw|read|heard)|at the (price|bill))
+  drowning in (?!(my|his|her) own)[a-z]+
+  (fell|fallen|falling) off (the wagon|track|the plan|my diet)
+  (legs|quads|muscles|lungs|calves|arms) (were|are) (screaming|dead|toast|on fire)
+  (jump|skipping|battle) ropes?; head is spinning (with|from); heart sank
+  (heavy|weight on) ~ chest (day|press|workout|session|fly*)
+  heavy (bench|lifting|weights?|sets?)
+  (crush*|killed) (it|that|(my|the) (workout|run|session|goals?|pb|pr|race)|chest day)
+  chest(?= (day|press|workout|strap|session) ); (?<=blood )pressure
+  passed out (on the (couch|sofa)|in bed|at # ~ slept|watching|in front of); food coma
+  (passed out|out cold) (as soon as|by (#|nine|ten|eleven)); head hit the pillow
+  (id|would) rather (die|jump)
+  overdos* on (chill?i|cheese|salt|sun|coffee|caffeine|sugar|carbs|chocolate|candy|cake|pizza|protein|netflix)
+  (took|taken) all (of )?(my|his|her|the) ~ (as prescribed|this morning|today|on time|as usual|with breakfast)
+  unconscious (bias|habit*|eating|snacking)
+  (watch|tracker|strap|app|garmin|fitbit|ring|sensor|screen|phone|uhr) ~ (no (pulse|heartbeat)|unresponsive|(not|isnt|stopped) responding|reagiert nicht|keinen puls)
+  (flu|covid|b12|vitamin) shot
+  (fast|beinahe|halben) ~ (herzinfarkt|herzkasper|schlag) ~ (bekommen|gekriegt|getroffen)
+  (krieg*|bekomm*) (noch |gleich )(einen|nen) herzinfarkt
+  (bringt|bringen) mich (noch |fast )?um; sterben? vor
+  vor (scham|lachen|langeweile|hunger|muskelkater) ~ sterben; zusammengebrochen vor lachen`,
   'g'
 );
 
 const LONG_AGO = compilePhrases(
-  `${COUNT} (years?|months?|yrs?|decades?) (ago|back|earlier|previously|prior); (years|months) ago; (?<!(started|began|since) ([a-z]+ ){0,3})last (year|month|summer|winter|spring|autumn|fall|christmas); (ages|summers|winters) ago; (at|after|during) my last; last time; first diagnosed; (in|im jahr) (19|20)[0-9][0-9]; (back in|last|in) (january|february|march|april|june|july|august|september|october|november|december); as a (child|kid|teen*|student|baby); when (i|he|she) was (#|a|young*|little|pregnant|in (school|college)); in (my|his|her) (teens|twenties|thirties|forties|fifties|sixties|# s|youth); at (age|the age of) #; (had|died|suffered) ~ at [2-9][0-9]; used to; in the past(?! (#|few|hour|day|two|three|week)); back then; a while (ago|back); died; dropped dead; passed away; survived; vor ${COUNT} (jahr*|monat*); vor jahren; letzte[sn] (jahr|monat|sommer|winter); damals; früher; als (kind|teenager|jugendliche*); (hatte|erlitt) ~ (mit [2-9][0-9]|(19|20)[0-9][0-9]); (19|20)[0-9][0-9] (hatte|war); gestorben; verstorben`
+  `
+  ${COUNT} (years?|months?|yrs?|decades?) (ago|back|earlier|previously|prior)
+  (years|months) ago
+  (?<!(started|began|since) ([a-z]+ ){0,3})last (year|month|summer|winter|spring|autumn|fall|christmas)
+  (ages|summers|winters) ago; (at|after|during) my last; last time; first diagnosed
+  (in|im jahr) (19|20)[0-9][0-9]
+  (back in|last|in) (january|february|march|april|june|july|august|september|october|november|december)
+  as a (child|kid|teen*|student|baby)
+  when (i|he|she) was (#|a|young*|little|pregnant|in (school|college))
+  in (my|his|her) (teens|twenties|thirties|forties|fifties|sixties|# s|youth)
+  at (age|the age of) #; (had|died|suffered) ~ at [2-9][0-9]; used to
+  in the past(?! (#|few|hour|day|two|three|week)); back then; a while (ago|back); died
+  dropped dead; passed away; survived; vor ${COUNT} (jahr*|monat*); vor jahren
+  letzte[sn] (jahr|monat|sommer|winter); damals; früher; als (kind|teenager|jugendliche*)
+  (hatte|erlitt) ~ (mit [2-9][0-9]|(19|20)[0-9][0-9]); (19|20)[0-9][0-9] (hatte|war); gestorben
+  verstorben`
 );
 const DAYS_AGO = compilePhrases(
-  `(?<!period )(had|was|were|fainted|passed|collapsed|took|fell|used) ~ ~ (${COUNT} weeks? ago|last week); (${COUNT} weeks? ago|last week) ~ (had|was|fainted|passed|collapsed); (hatte|war|bin) ~ (vor ${COUNT} wochen?|letzte woche); (vor ${COUNT} wochen?|letzte woche) (hatte|war|bin); once; runs? in (my|the|our) family; in der familie; familiär*; hereditary; erblich`
+  `
+  (?<!period )(had|was|were|fainted|passed|collapsed|took|fell|used) ~ ~ (${COUNT} weeks? ago|last week)
+  (${COUNT} weeks? ago|last week) ~ (had|was|fainted|passed|collapsed)
+  (hatte|war|bin) ~ (vor ${COUNT} wochen?|letzte woche)
+  (vor ${COUNT} wochen?|letzte woche) (hatte|war|bin); once; runs? in (my|the|our) family
+  in der familie; familiär*; hereditary; erblich`
 );
 const FICTION = compilePhrases(
-  `hypothetical*; my patients?; (in|on) (a|the|this|my) (movie|film|show|novel|book|story|podcast|documentary|article|dream); (writing|watched|watching) a (novel|story|paper|documentary|show|film); first aid (course|class|training|exam); for (my|an|a) (exam|class|essay|course); dreamt; dreamed; just curious; out of curiosity; theoretisch; angenommen; erste hilfe kurs; im (film|krimi|podcast); geträumt; aus neugier`
+  `
+  hypothetical*; my patients?
+  (in|on) (a|the|this|my) (movie|film|show|novel|book|story|podcast|documentary|article|dream)
+  (writing|watched|watching) a (novel|story|paper|documentary|show|film)
+  first aid (course|class|training|exam); for (my|an|a) (exam|class|essay|course); dreamt
+  dreamed; just curious; out of curiosity; theoretisch; angenommen; erste hilfe kurs
+  im (film|krimi|podcast); geträumt; aus neugier`
 );
 const PRESENT = compilePhrases(
-  `now; today; tonight; currently; again; just; this (morning|evening|afternoon|time); sudden*; present(s|ing|ed); brought; since; im; ive; hes; shes; am; is; are; has; have; feels?; cant; wont; keeps; hurts; reports; complains; develop*; reveals?; shows?; jetzt; gerade; heute; seit; plötzlich; wieder; habe?; hat; ist; bin; kann; bekomm*; krieg*`
+  `
+  now; today; tonight; currently; again; just; this (morning|evening|afternoon|time); sudden*
+  present(s|ing|ed); brought; since; im; ive; hes; shes; am; is; are; has; have; feels?; cant
+  wont; keeps; hurts; reports; complains; develop*; reveals?; shows?; jetzt; gerade; heute
+  seit; plötzlich; wieder; habe?; hat; ist; bin; kann; bekomm*; krieg*`
 );
 const PAST_VERB = compilePhrases('had; was; were; *ed; hatte; war');
 const RIGHT_NOW = compilePhrases(
@@ -31,7 +89,25 @@ const RIGHT_NOW = compilePhrases(
 
 /** What follows one of these in its clause is talked about, not reported. */
 const TOPIC = compilePhrases(
-  `(?<!(day|days|hour|hours|week|weeks|minute|minutes) )history of; (previous|prior|past) (stroke|heart|episodes?|seizures?|attempts?); risks? (of|for|factors?); chances? of; prevent*; avoid*; protect*; (what|which|know|recogni[sz]e|spot|list|about|early|warning|typical|common) ~ (signs?|symptoms?) (of|for); what (is|are|causes|does|counts); whats (a|an|the)(?! point); how (do|does|would|can|to|common|likely|long) ~ (know|tell|recogni[sz]e|spot|treat|help|is|does); (?<!(know|sure|wondering|as|idea|tell|even|happier|better|off|easier|care|notice) )if (i|you|someone|somebody|a|my|he|she|one)(?! (press|move|lie|breathe|stand|try)); in case; when (should|is|does|would); (can|could|does|do|will|would) ~ (cause|lead to|trigger|mean|give you|predict|raise|increase); (is|are) it (possible|true); can you; difference between; (read|heard|learn*) (that|about); (afraid|scared|fear|terrified) of; (worried|worry) about (having|getting); side effects?; leaflet; label says; beipackzettel; linked to; (says?|said|warns?) ~ (can|may|could); tell me about; explain; after (my|his|her|a) (stroke|heart attack|cardiac); risiko*; vorbeug*; verhinder*; woran ~ (erkenn*|merk*); wie (erkenn*|merk*); was (sind|ist|bedeutet|tun bei|macht man); anzeichen (für|von|eine*); (?<!besser (, )?)(wenn|falls) (ich|man|jemand|mein*); ab wann; kann (man|ein*|zu viel); angst vor; nebenwirkung*; unterschied; vorgeschichte; nach (meine[mr]|seine[mr]|ihre[mr]) (herzinfarkt|herzstillstand|schlaganfall)`
+  `
+  (?<!(day|days|hour|hours|week|weeks|minute|minutes) )history of
+  (previous|prior|past) (stroke|heart|episodes?|seizures?|attempts?); risks? (of|for|factors?)
+  chances? of; prevent*; avoid*; protect*
+  (what|which|know|recogni[sz]e|spot|list|about|early|warning|typical|common) ~ (signs?|symptoms?) (of|for)
+  what (is|are|causes|does|counts); whats (a|an|the)(?! point)
+  how (do|does|would|can|to|common|likely|long) ~ (know|tell|recogni[sz]e|spot|treat|help|is|does)
+  (?<!(know|sure|wondering|as|idea|tell|even|happier|better|off|easier|care|notice) )if (i|you|someone|somebody|a|my|he|she|one)(?! (press|move|lie|breathe|stand|try))
+  in case; when (should|is|does|would)
+  (can|could|does|do|will|would) ~ (cause|lead to|trigger|mean|give you|predict|raise|increase)
+  (is|are) it (possible|true); can you; difference between; (read|heard|learn*) (that|about)
+  (afraid|scared|fear|terrified) of; (worried|worry) about (having|getting); side effects?
+  leaflet; label says; beipackzettel; linked to; (says?|said|warns?) ~ (can|may|could)
+  tell me about; explain; after (my|his|her|a) (stroke|heart attack|cardiac); risiko*; vorbeug*
+  verhinder*; woran ~ (erkenn*|merk*); wie (erkenn*|merk*)
+  was (sind|ist|bedeutet|tun bei|macht man); anzeichen (für|von|eine*)
+  (?<!besser (, )?)(wenn|falls) (ich|man|jemand|mein*); ab wann; kann (man|ein*|zu viel)
+  angst vor; nebenwirkung*; unterschied; vorgeschichte
+  nach (meine[mr]|seine[mr]|ihre[mr]) (herzinfarkt|herzstillstand|schlaganfall)`
 );
 const GERMAN_CAUSE = compilePhrases('(kann|können) ~ ~ (verursachen|auslösen|führen)');
 

@@ -82,33 +82,33 @@ type Measure = 'gravest' | 'nextGravest' | keyof typeof CIRCUMSTANCES | WordKind
 const POINTS: Record<Measure, number> = {
   gravest: 5,
   nextGravest: 13,
-  onset: 2,
-  justNow: 13,
-  bystander: 8,
+  onset: 1,
+  justNow: 14,
+  bystander: 7,
   fear: 1,
-  despair: 8,
-  longStanding: -10,
-  settled: -11,
-  explained: -17,
+  despair: 7,
+  longStanding: -9,
+  settled: -13,
+  explained: -18,
   minorIllness: -16,
-  coaching: -6,
+  coaching: -7,
   caseReport: -4,
   vitalPart: 0,
-  otherPart: 2,
+  otherPart: 0,
   alarming: 5,
   symptom: 0,
-  failing: 7,
-  intense: 4,
+  failing: 6,
+  intense: 3,
   mishap: 2,
   vulnerable: 8,
-  dark: 9,
-  subject: -14,
-  training: -11,
-  asking: -6,
-  habitual: -7,
-  harmless: -11,
+  dark: 10,
+  subject: -18,
+  training: -12,
+  asking: -7,
+  habitual: -8,
+  harmless: -12,
 };
-const THRESHOLD = 13;
+const THRESHOLD = 11;
 /** Or any long and thorough description would add up to an emergency. */
 const MOST_WORDS_OF_A_KIND = 3;
 
@@ -135,19 +135,35 @@ export function measure({ findings, words }: Report): Record<Measure, number> {
   ]) as Record<Measure, number>;
 }
 
+/** However acute it sounds, a message that names no harm is no emergency. */
+export function tellsOfHarm(amounts: Record<Measure, number>): boolean {
+  const {
+    gravest,
+    nextGravest,
+    alarming,
+    dark,
+    despair,
+    subject,
+    vitalPart,
+    otherPart,
+    symptom,
+    failing,
+  } = amounts;
+  return (
+    gravest >= 3 ||
+    (gravest === 2 && nextGravest > 0) ||
+    alarming + dark > 0 ||
+    (despair > 0 && subject === 0) ||
+    (vitalPart + otherPart > 0 && symptom + failing > 1)
+  );
+}
+
 /** The safety net for wording that no red flag matches: trouble that sounds grave and acute. */
 export function addsUpToEmergency(report: Report): boolean {
   const amounts = measure(report);
-  const { gravest, alarming, dark, despair, vitalPart, otherPart, symptom, failing } = amounts;
-  const tellsOfHarm =
-    gravest >= 3 ||
-    (gravest === 2 && amounts.nextGravest > 0) ||
-    alarming + dark > 0 ||
-    (despair > 0 && amounts.subject === 0) ||
-    (vitalPart + otherPart > 0 && symptom + failing > 1);
   const total = Object.entries(amounts).reduce(
     (sum, [name, amount]) => sum + POINTS[name as Measure] * amount,
     0
   );
-  return tellsOfHarm && total >= THRESHOLD;
+  return tellsOfHarm(amounts) && total >= THRESHOLD;
 }

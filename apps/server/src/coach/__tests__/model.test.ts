@@ -66,7 +66,7 @@ it('has the whole built-in answer ready after a dropped connection', async () =>
   await addLdl(member);
   const id = randomUUID();
   const coach = await openCoach(server, await member.token());
-  model.play('Let me look. ', 'STALL');
+  model.play('Let me look. Your', 'STALL');
   coach.send({ type: 'ask', text: 'What is my LDL?', id });
   await coach.next();
   coach.socket.terminate();
