@@ -1,6 +1,7 @@
+import { joinWithAnd } from '@vena/core/knowledge';
 import type { MemberRecord } from '@vena/core/member';
 
-import { joinWords, phrases } from './language/text';
+import { phrases } from './language/text';
 import {
   addressMember,
   isConversationSummary,
@@ -33,7 +34,7 @@ function acknowledge(
 ): void {
   composer.say(
     kept.length > 0 &&
-      `I’ll remember that ${joinWords(kept.map(addressMember))}${alone ? ', and take it into account in what I suggest' : ''}.`,
+      `I’ll remember that ${joinWithAnd(kept.map(addressMember))}${alone ? ', and take it into account in what I suggest' : ''}.`,
     alone && !kept.length && stated.length > 0 && 'Thank you, I already have that in mind.',
     alone && denied && !stated.length && !dropped.length && 'Thank you, that is good to know.',
     // What was forgotten is not repeated, or the reply would carry it into the history.

@@ -1,5 +1,6 @@
+import { foldName, getLexicon } from '@vena/core/aliases';
 import { nameInSentence } from '@vena/core/knowledge';
-import { MARKERS, SERIES_CODES, type SeriesCode } from '@vena/core/markers';
+import { isMarkerCode, MARKERS, SERIES_CODES, type SeriesCode } from '@vena/core/markers';
 import { WEARABLE_METRICS, type WearableMetric } from '@vena/core/wearables';
 
 import { normalise, phrases, toWords } from './text';
@@ -69,6 +70,14 @@ const OTHER_SENSES = phrases(
   'g'
 );
 
+const SHORTEST_LAB_NAME = 6;
+
+/** A name as laboratories print it, in any of their languages. Short ones and "protein" are also everyday words. */
+function findLabName(word: string): Entry[] {
+  const code = word.length >= SHORTEST_LAB_NAME && getLexicon().get(foldName(word));
+  return isMarkerCode(code) && code !== 'PROTEIN_TOTAL' ? [{ marker: subjectFor(code) }] : [];
+}
+
 /** The markers and wearable measures that a normalised text names, in its order. */
 export function findSubjects(text: string): Subjects {
   const words = toWords(
@@ -92,7 +101,7 @@ export function findSubjects(text: string): Subjects {
   const described = DESCRIPTIONS.flatMap(
     ([name, description]) => (description.test(text) && ENTRIES.get(name)) || []
   );
-  const entries = found.size ? [...found] : described;
+  const entries = found.size ? [...found] : [...described, ...rest.flatMap(findLabName)];
   return {
     markers: entries.flatMap(entry => ('marker' in entry ? entry.marker : [])),
     metrics: entries.flatMap(entry => ('metric' in entry ? entry.metric : [])),

@@ -1,3 +1,5 @@
+import { joinWithAnd } from '@vena/core/knowledge';
+
 const LETTERS: Record<string, string> = {
   ä: 'ae',
   ö: 'oe',
@@ -122,11 +124,8 @@ export function toSentences(text: string): string[] {
     .filter(sentence => /[\p{L}\d]/u.test(sentence));
 }
 
-/** "a, b and c". */
-export function joinWords(items: readonly string[], last = 'and'): string {
-  return items.length < 2
-    ? items.join('')
-    : `${items.slice(0, -1).join(', ')} ${last} ${items.at(-1)}`;
+export function joinWithOr(items: string[]): string {
+  return joinWithAnd(items).replace(/ and (?!.* and )/, ' or ');
 }
 
 export function capitalise(text: string): string {

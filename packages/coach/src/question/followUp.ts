@@ -1,10 +1,10 @@
+import { type Subjects } from '../language/lexicon';
+import { phrases } from '../language/text';
+import { findTopic } from '../search';
 import { hasCue, readMarkerOperation, readOtherOperation, type Parsed } from './operation';
 import { stepBack } from './period';
 import { findStrangers, isSmallTalk, readSubjectOperation } from './stray';
 import type { Operation, Question } from './types';
-import { type Subjects } from '../language/lexicon';
-import { phrases } from '../language/text';
-import { findTopic } from '../search';
 import { findSymptoms } from '../vocabulary/symptoms';
 
 export function withSubjects(parsed: Parsed, { markers, metrics, untracked }: Subjects): Parsed {

@@ -1,11 +1,11 @@
 import type { Day } from '@vena/core/dates';
 
-import { resolve } from './resolve';
-import { hasSubject } from './stray';
 import { findSubjects } from '../language/lexicon';
 import { readWords } from '../language/spelling';
 import type { Turn } from '../types';
 import { splitClauses } from './clauses';
+import { resolve } from './resolve';
+import { hasSubject } from './stray';
 import type { Operation, Question } from './types';
 
 export { hasCue } from './operation';

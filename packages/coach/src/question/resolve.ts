@@ -1,5 +1,8 @@
 import type { Day } from '@vena/core/dates';
 
+import { findSubjects, type Subjects } from '../language/lexicon';
+import { phrases, toWords } from '../language/text';
+import { findTopic } from '../search';
 import { type Clause } from './clauses';
 import { followUp, leansOnEarlier, repeatFor, withSubjects } from './followUp';
 import { findGuard, hasCue, readOtherOperation, type Parsed } from './operation';
@@ -13,9 +16,6 @@ import {
   isSmallTalk,
   readSubjectOperation,
 } from './stray';
-import { findSubjects, type Subjects } from '../language/lexicon';
-import { phrases, toWords } from '../language/text';
-import { findTopic } from '../search';
 import type { Operation, Question } from './types';
 import { findSymptoms } from '../vocabulary/symptoms';
 

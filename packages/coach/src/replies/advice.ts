@@ -1,19 +1,24 @@
 import { MARKER_TEXTS } from '@vena/core/content';
-import { findMarkerActions, findMetricActions, sideOfRange } from '@vena/core/knowledge';
+import {
+  findMarkerActions,
+  findMetricActions,
+  joinWithAnd,
+  sideOfRange,
+} from '@vena/core/knowledge';
 import { needsAttention } from '@vena/core/results';
 import type { WearableMetric } from '@vena/core/wearables';
 
+import { nameOf, subjectFor, type MarkerSubject } from '../language/lexicon';
+import { phrases } from '../language/text';
+import { findStrangers, hasCue, type Question } from '../question';
+import { findTopic, findTopicById } from '../search';
 import { pickActions, sayActions } from './actions';
 import type { Composer } from './composer';
+import { SAYS_HIGH, SAYS_LOW } from './explain';
 import { findFoodList, findMeal, notePregnancy, sayFoods } from './food';
 import { sayTopic, touchesAny } from './general';
 import { objectToFood, omitAvoided } from './limits';
 import { findFlagged, lacksTests, warnOfSerious } from './overview';
-import { nameOf, subjectFor, type MarkerSubject } from '../language/lexicon';
-import { joinWords, phrases } from '../language/text';
-import { findStrangers, hasCue, type Question } from '../question';
-import { findTopic, findTopicById } from '../search';
-import { SAYS_HIGH, SAYS_LOW } from './explain';
 import { ENOUGH_SLEEP_MIN, METRICS, summariseRecent } from './readings';
 import { answerWorkout } from './training';
 import { isNearMiss, leadResult, mention, sayNotMeasured, stateResult } from './wording';
@@ -172,7 +177,7 @@ export function answerPriority(composer: Composer, question: Question): void {
   for (const { series } of next) composer.show(series);
   composer.say(
     next.length > 0 &&
-      `After that, look at your ${joinWords(next.map(point => mention(composer, point)))}.`
+      `After that, look at your ${joinWithAnd(next.map(point => mention(composer, point)))}.`
   );
   warnOfSerious(
     composer,

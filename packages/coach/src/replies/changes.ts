@@ -2,12 +2,12 @@ import { compareTests } from '@vena/core/body';
 import { daysBetween, formatDay } from '@vena/core/dates';
 import { needsAttention, type Result } from '@vena/core/results';
 
-import { findFlagged, isPrimary, lacksTests, listCapped, warnOfSerious } from './overview';
 import { nameOf } from '../language/lexicon';
 import { capitalise, phrases } from '../language/text';
 import { type Question } from '../question';
 import type { Composer } from './composer';
 import { pickSpan } from './draws';
+import { findFlagged, isPrimary, lacksTests, listCapped, warnOfSerious } from './overview';
 import { describeMove } from './trends';
 import { amountOf, scaleFor } from './wording';
 

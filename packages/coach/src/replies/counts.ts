@@ -1,8 +1,9 @@
 import { countOf } from '@vena/core/body';
 import { formatDay } from '@vena/core/dates';
+import { joinWithAnd } from '@vena/core/knowledge';
 import type { WearableMetric } from '@vena/core/wearables';
 
-import { joinWords, phrases } from '../language/text';
+import { phrases } from '../language/text';
 import { hasCue, type Question } from '../question';
 import type { Composer } from './composer';
 import { describeAverage, ENOUGH_SLEEP_MIN, METRICS, type Reading } from './readings';
@@ -47,7 +48,7 @@ export function sayCount(
   );
   const dates =
     hits.length > 0 && hits.length <= 4
-      ? `: ${joinWords(hits.map(({ date, value }) => `${formatDay(date)} (${format(value)})`))}`
+      ? `: ${joinWithAnd(hits.map(({ date, value }) => `${formatDay(date)} (${format(value)})`))}`
       : '';
   const lead =
     metric === 'sleepMin' ? 'You slept' : metric === 'steps' ? 'You walked' : `Your ${name} was`;

@@ -1,7 +1,12 @@
 import { MARKER_TEXTS } from '@vena/core/content';
 import { daysBetween, formatDay, type Day } from '@vena/core/dates';
+import type { Habit } from '@vena/core/habits';
+import { explainHabits, listHabitMarkers } from '@vena/core/knowledge';
 import type { SeriesCode } from '@vena/core/markers';
 
+import { readWords } from '../language/spelling';
+import { phrases, toWords, uncapitalise } from '../language/text';
+import type { Question } from '../question';
 import { answerChanges } from './changes';
 import type { Composer } from './composer';
 import { describeChange, judgeMove } from './trends';
@@ -14,9 +19,6 @@ import {
   warnAbout,
 } from './wording';
 import { findSubjects, nameOf, subjectFor, type MarkerSubject } from '../language/lexicon';
-import { readWords } from '../language/spelling';
-import { phrases, toWords } from '../language/text';
-import type { Question } from '../question';
 import { findPeriods } from '../question/period';
 import { FILLERS } from '../vocabulary/cues';
 import { findMedicines } from '../vocabulary/medicines';
@@ -26,6 +28,7 @@ interface Attempt {
   name: string;
   startsOn: Day | null;
   subject: MarkerSubject | undefined;
+  habit?: Habit;
 }
 
 const AIMS: [RegExp, SeriesCode][] = [
@@ -47,11 +50,14 @@ function findAim(words: string): MarkerSubject | undefined {
 }
 
 function listAttempts({ member }: Composer): Attempt[] {
-  const habits = member.habits.map(({ name, startsOn }) => ({
-    name,
-    startsOn,
-    subject: findAim(readWords(name)),
-  }));
+  const habits = member.habits.map(habit => {
+    const [series] = listHabitMarkers(habit);
+    return {
+      ...habit,
+      habit,
+      subject: series ? subjectFor(series) : findAim(readWords(habit.name)),
+    };
+  });
   const remembered = member.memories.flatMap(({ summary }) => {
     const [, name, since] = /^Takes (.+?)(?: \(since about (.+)\))?\.$/.exec(summary) ?? [];
     return name
@@ -65,7 +71,11 @@ function listAttempts({ member }: Composer): Attempt[] {
   return [...habits.toSorted((a, b) => b.startsOn.localeCompare(a.startsOn)), ...remembered];
 }
 
-function sayOutcome(composer: Composer, { name, startsOn }: Attempt, subject: MarkerSubject): void {
+function sayOutcome(
+  composer: Composer,
+  { name, startsOn, habit }: Attempt,
+  subject: MarkerSubject
+): void {
   const after = leadResult(composer, subject);
   if (!after) {
     composer.say('I can’t tell.');
@@ -80,6 +90,16 @@ function sayOutcome(composer: Composer, { name, startsOn }: Attempt, subject: Ma
       ...stateResult(composer, after),
       MARKER_TEXTS[series].retest
     );
+    return;
+  }
+  const [noted] = explainHabits(series, points, habit ? [habit] : [], composer.member.profile);
+  if (noted) {
+    composer.say(
+      `About your ${nameOf(series)} and ${name}: ${uncapitalise(noted.happened)}`,
+      ...stateResult(composer, after)
+    );
+    composer.say(noted.expected);
+    if (noted.evidenceId) composer.cite(noted.evidenceId);
     return;
   }
   const before = startsOn
@@ -129,6 +149,7 @@ export function answerEffect(composer: Composer, question: Question): void {
   const chosen = subject
     ? [
         {
+          ...(told ? {} : matching[0]),
           name: matching[0]?.name ?? 'it',
           startsOn: told ?? matching.find(({ startsOn }) => startsOn)?.startsOn ?? null,
           subject,

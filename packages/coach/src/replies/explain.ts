@@ -1,10 +1,14 @@
 import type { MarkerPoint } from '@vena/core/body';
 import { MARKER_TEXTS, type MarkerText } from '@vena/core/content';
 import { addDays, formatDay } from '@vena/core/dates';
-import { sideOfRange } from '@vena/core/knowledge';
+import { joinWithAnd, sideOfRange } from '@vena/core/knowledge';
 import type { SeriesCode } from '@vena/core/markers';
 import { needsAttention } from '@vena/core/results';
 
+import { nameOf, subjectFor, type MarkerSubject } from '../language/lexicon';
+import { phrases, unique } from '../language/text';
+import { hasCue, type Question } from '../question';
+import { findTopic, findTopicById } from '../search';
 import type { Composer } from './composer';
 import { findFoodList, sayFoods } from './food';
 import { sayTopic, touchesAny } from './general';
@@ -15,10 +19,6 @@ import { describeLink, describeShift } from './shifts';
 import { describeChange, judgeMove } from './trends';
 import { sayResults } from './values';
 import { collectLatest, leadResult, mention, scaleFor, stateResult } from './wording';
-import { nameOf, subjectFor, type MarkerSubject } from '../language/lexicon';
-import { joinWords, phrases, unique } from '../language/text';
-import { hasCue, type Question } from '../question';
-import { findTopic, findTopicById } from '../search';
 
 const MAX_SUBJECTS = 3;
 export const SAYS_LOW = phrases(
@@ -216,7 +216,7 @@ export function answerDoctor(composer: Composer, question: Question): void {
     return;
   }
   composer.say(
-    `Yes, it is worth showing a doctor your ${joinWords(flagged.map(point => mention(composer, point)))}.`
+    `Yes, it is worth showing a doctor your ${joinWithAnd(flagged.map(point => mention(composer, point)))}.`
   );
   warnOfSerious(
     composer,

@@ -1,12 +1,12 @@
-import { sideOfRange } from '@vena/core/knowledge';
+import { joinWithAnd, sideOfRange } from '@vena/core/knowledge';
 import type { SeriesCode } from '@vena/core/markers';
 
+import { unique } from '../language/text';
+import type { Question } from '../question';
 import type { Composer } from './composer';
 import { findConflict, findFoodCautions, namePregnancy, noteFoodLimits } from './limits';
 import { findFlagged } from './overview';
 import { mention } from './wording';
-import { joinWords, unique } from '../language/text';
-import type { Question } from '../question';
 import { EVERYDAY_FOODS, FOOD_LISTS, MEALS, type FoodList } from '../vocabulary/foods';
 
 const MAX_FOODS = 6;
@@ -34,7 +34,7 @@ export function sayFoods(
   const several = allowed.some(food => food.includes(' and '));
   if (several) composer.list(`Good choices ${purpose}:`, allowed);
   composer.say(
-    !several && allowed.length > 0 && `Good choices ${purpose} are ${joinWords(allowed)}.`,
+    !several && allowed.length > 0 && `Good choices ${purpose} are ${joinWithAnd(allowed)}.`,
     tip,
     noteFoodLimits(composer),
     (cautions.has('kidney') || cautions.has('raises_potassium')) &&
@@ -72,7 +72,7 @@ export function answerFood(composer: Composer, question: Question): void {
   else {
     composer.say(
       leads.length > 0 &&
-        `Food can do most for your ${joinWords(leads.map(point => mention(composer, point)))}.`
+        `Food can do most for your ${joinWithAnd(leads.map(point => mention(composer, point)))}.`
     );
     for (const { series } of leads) composer.show(series);
     for (const list of meal ? [meal] : lists.length ? lists : [EVERYDAY_FOODS])

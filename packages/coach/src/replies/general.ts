@@ -1,13 +1,13 @@
 import type { Topic } from '@vena/core/content';
-import { sideOfRange } from '@vena/core/knowledge';
+import { joinWithAnd, sideOfRange } from '@vena/core/knowledge';
 
+import { findSubjects, type MarkerSubject } from '../language/lexicon';
+import { normalise, phrases } from '../language/text';
+import type { Question } from '../question';
+import { findTopic } from '../search';
 import type { Composer } from './composer';
 import { omitAvoided } from './limits';
 import { findFlagged, warnOfSerious } from './overview';
-import { findSubjects, type MarkerSubject } from '../language/lexicon';
-import { joinWords, normalise, phrases } from '../language/text';
-import type { Question } from '../question';
-import { findTopic } from '../search';
 import { mention } from './wording';
 
 const OFFER =
@@ -51,7 +51,7 @@ export function answerGeneral(composer: Composer, question: Question): void {
   for (const { series } of flagged) composer.show(series);
   composer.say(
     flagged.length > 0 &&
-      `This bears on you: your ${joinWords(flagged.map(point => `${mention(composer, point)} is ${point.flag}`))}.`
+      `This bears on you: your ${joinWithAnd(flagged.map(point => `${mention(composer, point)} is ${point.flag}`))}.`
   );
 }
 
@@ -60,7 +60,7 @@ export function answerUnclear(composer: Composer): void {
   composer.say(
     'I am not sure what you mean.',
     flagged.length > 0 &&
-      `If it is about your results, what stands out is your ${joinWords(flagged.map(point => `${sideOfRange(point) ?? 'flagged'} ${mention(composer, point)}`))}.`,
+      `If it is about your results, what stands out is your ${joinWithAnd(flagged.map(point => `${sideOfRange(point) ?? 'flagged'} ${mention(composer, point)}`))}.`,
     OFFER
   );
   warnOfSerious(

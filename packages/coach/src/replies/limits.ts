@@ -1,6 +1,6 @@
-import { CAUTIONS, type Caution } from '@vena/core/knowledge';
+import { CAUTIONS, joinWithAnd, type Caution } from '@vena/core/knowledge';
 
-import { joinWords, normalise, phrases, toSentences } from '../language/text';
+import { normalise, phrases, toSentences } from '../language/text';
 import { isConversationSummary } from '../memory';
 import type { Question } from '../question';
 import type { Composer, Sentence } from './composer';
@@ -121,7 +121,7 @@ export function noteFoodLimits(composer: Composer): Sentence {
       explainFood(composer, caution)
     )
   );
-  return reasons.size > 0 && `I chose these knowing that ${joinWords([...reasons])}.`;
+  return reasons.size > 0 && `I chose these knowing that ${joinWithAnd([...reasons])}.`;
 }
 
 /** "you are pregnant", or the other states that call for the same care. */
@@ -142,7 +142,7 @@ export function nameInjury(composer: Composer): string | null {
     match => match[1] ?? ''
   );
   return parts.length
-    ? `your ${joinWords(parts)} ${parts.length > 1 ? 'injuries' : 'injury'}`
+    ? `your ${joinWithAnd(parts)} ${parts.length > 1 ? 'injuries' : 'injury'}`
     : 'your injury or joint problem';
 }
 

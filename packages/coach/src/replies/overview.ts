@@ -1,11 +1,11 @@
 import { countOf, type MarkerPoint } from '@vena/core/body';
 import { daysBetween, formatDay } from '@vena/core/dates';
-import { sideOfRange } from '@vena/core/knowledge';
+import { joinWithAnd, sideOfRange } from '@vena/core/knowledge';
 import { MARKERS } from '@vena/core/markers';
 import { byUrgency, needsAttention, type InterpretedTest, type Result } from '@vena/core/results';
 
 import { nameOf } from '../language/lexicon';
-import { joinWords, phrases } from '../language/text';
+import { phrases } from '../language/text';
 import { hasCue, type Question } from '../question';
 import type { Composer } from './composer';
 import { pickOne } from './draws';
@@ -54,7 +54,7 @@ export function warnOfSerious(composer: Composer, points: MarkerPoint[]): void {
   composer.cite(...past.flatMap(({ guideline }) => guideline?.evidenceId ?? []));
   composer.say(
     past.length > 0 &&
-      `Please show your ${joinWords(past.map(({ series }) => nameOf(series)))} to a doctor, as ${past.length > 1 ? 'they are' : 'it is'} past a guideline’s threshold.`
+      `Please show your ${joinWithAnd(past.map(({ series }) => nameOf(series)))} to a doctor, as ${past.length > 1 ? 'they are' : 'it is'} past a guideline’s threshold.`
   );
 }
 
@@ -132,12 +132,12 @@ export function answerGood(composer: Composer, question: Question): void {
   composer.say(
     `${good.length} of your ${countOf(points.length, 'marker')} ${good.length === 1 ? 'is' : 'are'} within range.`,
     shown.length > 0 &&
-      `${banded.length ? 'In the optimal band' : 'Among them'}: ${joinWords(shown.map(point => mention(composer, point)))}.`
+      `${banded.length ? 'In the optimal band' : 'Among them'}: ${joinWithAnd(shown.map(point => mention(composer, point)))}.`
   );
   const flagged = findFlagged(composer);
   composer.say(
     flagged.length > 0 &&
-      `Still to work on: ${joinWords(flagged.slice(0, 4).map(({ series }) => nameOf(series)))}.`
+      `Still to work on: ${joinWithAnd(flagged.slice(0, 4).map(({ series }) => nameOf(series)))}.`
   );
   warnOfSerious(
     composer,
@@ -169,10 +169,10 @@ export function answerTests(composer: Composer, { text }: Question): void {
   composer.say(
     `Your latest test was on ${formatDay(last.drawnAt)}${age > 0 ? `, ${countOf(age, 'day')} ago,` : ''} and has ${countOf(measured.length + last.others.length, 'result')}.`,
     earlier.length > 0 &&
-      `You have ${tests.length} tests in all; before it came ${joinWords(earlier)}${tests.length > 6 ? `, and the first was on ${formatDay(tests[0]?.drawnAt ?? today)}` : ''}.`,
+      `You have ${tests.length} tests in all; before it came ${joinWithAnd(earlier)}${tests.length > 6 ? `, and the first was on ${formatDay(tests[0]?.drawnAt ?? today)}` : ''}.`,
     /\b(?:what|which|welche|was wurde)\b/.test(text) &&
       !hasCue(text, 'trend') &&
       !/date/.test(text) &&
-      `It covers ${joinWords(measured.toSorted((a, b) => MARKERS[a.series].group.localeCompare(MARKERS[b.series].group)).map(({ series }) => nameOf(series)))}.`
+      `It covers ${joinWithAnd(measured.toSorted((a, b) => MARKERS[a.series].group.localeCompare(MARKERS[b.series].group)).map(({ series }) => nameOf(series)))}.`
   );
 }

@@ -1,7 +1,8 @@
 import { ageOn, formatDay } from '@vena/core/dates';
+import { joinWithAnd } from '@vena/core/knowledge';
 
 import { readWords } from '../language/spelling';
-import { capitalise, joinWords } from '../language/text';
+import { capitalise } from '../language/text';
 import { addressMember, isConversationSummary } from '../memory';
 import type { Question } from '../question';
 import type { Composer } from './composer';
@@ -69,7 +70,7 @@ export function answerProfile(composer: Composer, { text }: Pick<Question, 'text
       /\b(?:goals?|ziele?|profile?)\b/,
       'goals',
       goals.length
-        ? `Your goals are ${joinWords(goals.map(goal => goal.replace('_', ' ')))}.`
+        ? `Your goals are ${joinWithAnd(goals.map(goal => goal.replace('_', ' ')))}.`
         : null,
     ],
   ];

@@ -7,10 +7,11 @@ import {
   readCalendar,
   type CycleView,
 } from '@vena/core/journey';
+import { joinWithAnd } from '@vena/core/knowledge';
 
-import { answerPriority } from './advice';
-import { joinWords, phrases, uncapitalise } from '../language/text';
+import { phrases, uncapitalise } from '../language/text';
 import type { Question } from '../question';
+import { answerPriority } from './advice';
 import type { Composer } from './composer';
 import { deferToCritical } from './referrals';
 
@@ -83,7 +84,7 @@ export function answerPlan(composer: Composer, question: Question): void {
     );
     composer.say(
       ticked.length > 0 &&
-        `Already ticked off today: ${joinWords(ticked.map(({ title }) => uncapitalise(title)))}.`
+        `Already ticked off today: ${joinWithAnd(ticked.map(({ title }) => uncapitalise(title)))}.`
     );
     composer.cite(...journey.actions.map(({ evidenceId }) => evidenceId));
   }

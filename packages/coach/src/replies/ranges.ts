@@ -3,11 +3,11 @@ import { formatDay } from '@vena/core/dates';
 import { formatNumber } from '@vena/core/results';
 import { fromSi } from '@vena/core/units';
 
-import { suppose, wantedUnit } from './values';
 import { nameOf } from '../language/lexicon';
 import { unique } from '../language/text';
 import { type Question } from '../question';
 import type { Composer } from './composer';
+import { suppose, wantedUnit } from './values';
 import { amountOf, describeBounds, scaleFor, warnAbout, withUnit, type Scale } from './wording';
 
 export function answerRange(composer: Composer, question: Question): void {

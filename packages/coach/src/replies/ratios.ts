@@ -4,12 +4,12 @@ import { type SeriesCode } from '@vena/core/markers';
 import { formatNumber } from '@vena/core/results';
 import { fromSi } from '@vena/core/units';
 
-import { sayResults } from './values';
 import { nameOf } from '../language/lexicon';
 import { unique } from '../language/text';
 import { type Question } from '../question';
 import type { Composer } from './composer';
 import { pickDated } from './draws';
+import { sayResults } from './values';
 import { amountOf, collectLatest, scaleFor } from './wording';
 
 const STORED_RATIOS: Partial<Record<string, SeriesCode>> = {

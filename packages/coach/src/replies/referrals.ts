@@ -1,12 +1,13 @@
 import { MARKER_TEXTS } from '@vena/core/content';
+import { joinWithAnd } from '@vena/core/knowledge';
 import { needsAttention } from '@vena/core/results';
 
+import { phrases } from '../language/text';
+import { hasCue, type Question } from '../question';
 import type { Composer } from './composer';
 import { findFlagged, warnOfSerious } from './overview';
 import { sayResults } from './values';
 import { collectLatest, leadResult, stateResult } from './wording';
-import { joinWords, phrases } from '../language/text';
-import { hasCue, type Question } from '../question';
 import { findMedicines } from '../vocabulary/medicines';
 
 const ABOUT_EFFECTS = phrases(
@@ -16,7 +17,7 @@ const ABOUT_EFFECTS = phrases(
 export function answerMedicine(composer: Composer, question: Question): void {
   const { text, whole, markers } = question;
   const named = findMedicines(whole);
-  const medicine = named.length ? joinWords(named.slice(0, 2)) : 'a medicine';
+  const medicine = named.length ? joinWithAnd(named.slice(0, 2)) : 'a medicine';
   const informational =
     ABOUT_EFFECTS.test(text) && !/\b(?:stop|doubl|halv|skip|taper|absetz)/.test(whole);
   composer.fix();

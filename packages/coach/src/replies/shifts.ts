@@ -4,9 +4,9 @@ import type { WearableMetric } from '@vena/core/wearables';
 import { type Question } from '../question';
 import type { Composer, Sentence } from './composer';
 import {
-  describeReading,
   describeAverage,
   describeCoverage,
+  describeReading,
   findReadings,
   meanOf,
   METRICS,

@@ -1,17 +1,17 @@
-import { effectOn, listAllowedActions, sideOfRange } from '@vena/core/knowledge';
+import { effectOn, joinWithAnd, listAllowedActions, sideOfRange } from '@vena/core/knowledge';
 import type { SeriesCode } from '@vena/core/markers';
 import { needsAttention } from '@vena/core/results';
 
+import { nameOf, subjectFor, type MarkerSubject } from '../language/lexicon';
+import { unique } from '../language/text';
+import { type Question } from '../question';
+import { findTopicById } from '../search';
 import { sayActions } from './actions';
 import { adviseOnMarker, MAX_SUBJECTS } from './advice';
 import type { Composer } from './composer';
 import { findFoodList, notePregnancy, sayFoods } from './food';
 import { sayTopic } from './general';
 import { lacksTests } from './overview';
-import { nameOf, subjectFor, type MarkerSubject } from '../language/lexicon';
-import { joinWords, unique } from '../language/text';
-import { type Question } from '../question';
-import { findTopicById } from '../search';
 import { leadResult, sayNotMeasured, stateResult } from './wording';
 
 const SUPPLIED: SeriesCode[] = [
@@ -115,7 +115,7 @@ export function answerSupplement(composer: Composer, question: Question): void {
     adviseOnSupplement(composer, question, subjectFor(series));
   composer.say(
     fine.length > 0 &&
-      `Your ${joinWords(fine)} ${fine.length > 1 ? 'are' : 'is'} in range, so your results show no need for more of ${fine.length > 1 ? 'those' : 'that'}.`
+      `Your ${joinWithAnd(fine)} ${fine.length > 1 ? 'are' : 'is'} in range, so your results show no need for more of ${fine.length > 1 ? 'those' : 'that'}.`
   );
   if (composer.screening.cautions.has('vegan'))
     adviseOnSupplement(composer, question, subjectFor('VIT_B12'));

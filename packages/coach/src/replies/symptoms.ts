@@ -1,9 +1,9 @@
 import { MARKER_TEXTS } from '@vena/core/content';
-import { sideOfRange } from '@vena/core/knowledge';
+import { joinWithAnd, sideOfRange } from '@vena/core/knowledge';
 import { needsAttention } from '@vena/core/results';
 
 import { nameOf } from '../language/lexicon';
-import { joinWords, unique } from '../language/text';
+import { unique } from '../language/text';
 import type { Question } from '../question';
 import type { Composer } from './composer';
 import { ENOUGH_SLEEP_MIN, summariseRecent } from './readings';
@@ -13,7 +13,7 @@ import { findSymptoms } from '../vocabulary/symptoms';
 /** Sets a symptom against the results that could explain it, without claiming that they do. */
 export function answerSymptom(composer: Composer, question: Question): void {
   const symptoms = findSymptoms(question.whole).slice(0, 3);
-  const label = joinWords(symptoms.map(symptom => symptom.label));
+  const label = joinWithAnd(symptoms.map(symptom => symptom.label));
   const related = unique(symptoms.flatMap(({ low, high }) => [...low, ...high]));
   const points = related.flatMap(series => composer.latestOf(series) ?? []);
   const suspects = points
@@ -28,7 +28,7 @@ export function answerSymptom(composer: Composer, question: Question): void {
 
   if (suspects.length) {
     composer.say(
-      `Your ${joinWords(suspects.map(point => `${sideOfRange(point)} ${nameOf(point.series)}`))} could contribute to ${label}.`,
+      `Your ${joinWithAnd(suspects.map(point => `${sideOfRange(point)} ${nameOf(point.series)}`))} could contribute to ${label}.`,
       ...suspects.flatMap(point => stateResult(composer, point))
     );
     composer.cite(
@@ -51,8 +51,8 @@ export function answerSymptom(composer: Composer, question: Question): void {
       : null;
   composer.say(
     clear.length > 0 &&
-      `Your ${joinWords(clear.map(point => mention(composer, point)))} ${clear.length > 1 ? 'are' : 'is'} in range.`,
-    untested.length > 0 && `Not measured so far: ${joinWords(untested.map(nameOf))}.`,
+      `Your ${joinWithAnd(clear.map(point => mention(composer, point)))} ${clear.length > 1 ? 'are' : 'is'} in range.`,
+    untested.length > 0 && `Not measured so far: ${joinWithAnd(untested.map(nameOf))}.`,
     sleep &&
       sleep.mean < ENOUGH_SLEEP_MIN &&
       `${sleep.text} That is under 7 hours, and may play a part${suspects.length ? ' too' : ''}.`

@@ -1,12 +1,12 @@
 import { summariseWearables } from '@vena/core/body';
-import { CAUTIONS, sideOfRange, type Caution } from '@vena/core/knowledge';
+import { CAUTIONS, joinWithAnd, sideOfRange, type Caution } from '@vena/core/knowledge';
 
+import { joinWithOr, phrases } from '../language/text';
+import type { Question } from '../question';
 import type { Composer } from './composer';
 import { listCircumstances, nameInjury, namePregnancy } from './limits';
 import { ENOUGH_SLEEP_MIN, METRICS } from './readings';
 import { lacksConsent } from './wearables';
-import { joinWords, phrases } from '../language/text';
-import type { Question } from '../question';
 import { mention } from './wording';
 
 const LOWER_BODY = /knee|ankle|foot|leg|hip|menisc|achilles/;
@@ -76,9 +76,9 @@ export function answerWorkout(composer: Composer, { text }: Question): void {
         ? `As ${pregnancy}, keep it moderate. A week could hold:`
         : 'A good week could hold:',
     [
-      `3 to 5 sessions of about 30 minutes of ${joinWords(cardio, 'or')}, at a pace where you can still talk`,
+      `3 to 5 sessions of about 30 minutes of ${joinWithOr(cardio)}, at a pace where you can still talk`,
       `2 short sessions of ${strength}`,
-      `At least one day of rest${daysOff.length ? `, with ${joinWords(daysOff)} kept free` : ''}`,
+      `At least one day of rest${daysOff.length ? `, with ${joinWithAnd(daysOff)} kept free` : ''}`,
     ]
   );
   composer.say(
@@ -116,7 +116,7 @@ export function answerReadiness(composer: Composer, question: Question): void {
     signs.push(`you slept ${METRICS.sleepMin.format(sleep)} a night`);
   if (signs.length)
     composer.say(
-      `I would keep today easy. Over the last 7 days ${joinWords(signs)}.`,
+      `I would keep today easy. Over the last 7 days ${joinWithAnd(signs)}.`,
       'A walk or an easy session suits that better than a hard one.'
     );
   else if (!baseline.hrvMs && !baseline.restingHr)

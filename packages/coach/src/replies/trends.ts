@@ -1,15 +1,16 @@
 import { compareTests, type MarkerPoint } from '@vena/core/body';
 import { formatDay } from '@vena/core/dates';
+import { joinWithAnd } from '@vena/core/knowledge';
 import type { SeriesCode } from '@vena/core/markers';
 import { formatNumber, judgeChange, needsAttention, UNSTATED_CONTEXT } from '@vena/core/results';
 import { fromSi, tidy } from '@vena/core/units';
 
+import { nameOf } from '../language/lexicon';
+import { capitalise } from '../language/text';
+import { hasCue, type Question } from '../question';
 import type { Composer, Sentence } from './composer';
 import { pickSpan } from './draws';
 import { wantedUnit } from './values';
-import { nameOf } from '../language/lexicon';
-import { capitalise, joinWords } from '../language/text';
-import { hasCue, type Question } from '../question';
 import {
   amountOf,
   collectLatest,
@@ -163,7 +164,7 @@ export function answerAverage(composer: Composer, question: Question): void {
     const scale = scaleFor(composer, series, wantedUnit(question, series));
     const mean = points.reduce((sum, { siValue }) => sum + siValue, 0) / points.length;
     const figures =
-      points.length <= 5 ? ` (${joinWords(points.map(point => figureOf(point, scale)))})` : '';
+      points.length <= 5 ? ` (${joinWithAnd(points.map(point => figureOf(point, scale)))})` : '';
     composer.say(
       points.length > 1 &&
         `${capitalise(nameOf(series))} ${isPlural(series) ? 'have' : 'has'} averaged ${withUnit(formatNumber(fromSi(mean, scale.conversion)), scale.unit)} over your ${points.length} results${figures}.`,

@@ -1,13 +1,13 @@
 import type { MarkerPoint } from '@vena/core/body';
 import { MARKER_TEXTS } from '@vena/core/content';
 import { formatDay } from '@vena/core/dates';
-import { sideOfRange } from '@vena/core/knowledge';
+import { joinWithAnd, sideOfRange } from '@vena/core/knowledge';
 import { isPlausible, type SeriesCode } from '@vena/core/markers';
 import { judgeResult, needsAttention, subjectOf, UNSTATED_CONTEXT } from '@vena/core/results';
 import { toSi } from '@vena/core/units';
 
 import { nameOf } from '../language/lexicon';
-import { capitalise, joinWords, phrases } from '../language/text';
+import { capitalise, joinWithOr, phrases } from '../language/text';
 import { findStrangers, hasCue, type Question } from '../question';
 import type { Composer, Sentence } from './composer';
 import { pickDated } from './draws';
@@ -132,7 +132,7 @@ function answerQuoted(composer: Composer, question: Question): boolean {
     composer.say('That is not the latest figure I have.', ...stateResult(composer, own));
   composer.say(
     facts.length > 0 &&
-      `${capitalise(nameOf(series))} of ${amountOf(point, scale)} ${joinWords(facts)}.`,
+      `${capitalise(nameOf(series))} of ${amountOf(point, scale)} ${joinWithAnd(facts)}.`,
     ...warnAbout(composer, point)
   );
   if (own && !ownFirst) composer.say(...stateResult(composer, own, wanted.unit));
@@ -190,7 +190,7 @@ function answerEarlier(composer: Composer, question: Question, latest: MarkerPoi
   const missed = picks.filter(({ exact }) => !exact).map(({ series }) => nameOf(series));
   const lead =
     missed.length > 0 &&
-    `I have no result for ${joinWords(missed, 'or')} from then${points.length ? ', so this is the nearest' : ''}.`;
+    `I have no result for ${joinWithOr(missed)} from then${points.length ? ', so this is the nearest' : ''}.`;
   sayResults(composer, question, points, lead);
   composer.say(lead && !points.length && lead);
   const later = latest.filter(point => !points.includes(point));
@@ -199,7 +199,7 @@ function answerEarlier(composer: Composer, question: Question, latest: MarkerPoi
       `${later.length > 1 ? `${nameOf(point.series)} ` : ''}${amountOf(point, scaleFor(composer, point.series, wantedUnit(question, point.series)))} on ${formatDay(point.drawnAt)}`
   );
   composer.say(
-    now.length > 0 && `Your latest is ${joinWords(now)}.`,
+    now.length > 0 && `Your latest is ${joinWithAnd(now)}.`,
     ...later.filter(({ critical }) => critical).flatMap(point => warnAbout(composer, point))
   );
 }
@@ -209,7 +209,7 @@ function recallEarlier(composer: Composer, { series }: MarkerPoint): Sentence {
   const dated = earlier.map(
     point => `${amountOf(point, scaleFor(composer, series))} on ${formatDay(point.drawnAt)}`
   );
-  return dated.length > 0 && `Before that: ${joinWords(dated)}.`;
+  return dated.length > 0 && `Before that: ${joinWithAnd(dated)}.`;
 }
 
 export function answerValue(composer: Composer, question: Question): void {

@@ -1,12 +1,14 @@
 import { formatDay } from '@vena/core/dates';
 import type { WearableMetric } from '@vena/core/wearables';
 
+import { phrases } from '../language/text';
+import { hasCue, type Question } from '../question';
 import type { Composer, Sentence } from './composer';
 import { sayCount } from './counts';
-import { describeReading } from './readings';
 import {
   describeAverage,
   describeCoverage,
+  describeReading,
   ENOUGH_SLEEP_MIN,
   findReadings,
   meanOf,
@@ -18,8 +20,6 @@ import {
 } from './readings';
 import { describeShift } from './shifts';
 import { findPeriod, settleNight } from './windows';
-import { phrases } from '../language/text';
-import { hasCue, type Question } from '../question';
 import { lastDays, type Period } from '../question/period';
 
 const LATEST = phrases('latest|most recent|current(?:ly)?|right now|last reading|aktuell*');

@@ -15,7 +15,7 @@ import {
 
 import type { Composer, Sentence } from './composer';
 import { nameOf, type MarkerSubject } from '../language/lexicon';
-import { capitalise, joinWords } from '../language/text';
+import { capitalise, joinWithOr } from '../language/text';
 
 /** The unit that a reply uses for one marker. */
 export interface Scale {
@@ -159,7 +159,7 @@ export function sayNotMeasured(composer: Composer, { label, series }: MarkerSubj
     return;
   }
   const several = series.length > 1 && first !== 'LPA';
-  const names = several ? joinWords(series.slice(0, 3).map(nameOf), 'or') : label;
+  const names = several ? joinWithOr(series.slice(0, 3).map(nameOf)) : label;
   composer.say(
     composer.member.tests.length
       ? `I have no result for ${names}: ${several ? 'they have' : 'it has'} not been measured in any of your tests.`
