@@ -11,16 +11,17 @@ import {
 } from './dates';
 import { keepNewest, readHeadings, stackHeadings, type Column } from './layout/columns';
 import { splitEntries } from './layout/entries';
-import { FindingList, hasLostValue, type Finding } from './layout/findings';
+import { hasLostValue, type Finding } from './layout/finding';
+import { FindingList } from './layout/findings';
 import { keepNewestRows } from './layout/series';
 import { findSexOfPatient } from './patient';
 import { buildRows } from './rows';
 import { siftFindings } from './sift';
+import type { Page } from '../page';
 import type { DayOrder } from './text/days';
 import { chooseDecimalMark } from './text/figures';
 import { findLines } from './text/lines';
 import { pickTokens, tokenise } from './text/tokens';
-import type { Page } from '../page';
 
 export interface Hints {
   today: Day;

@@ -1,16 +1,18 @@
 import { MARKERS } from '@vena/core/markers';
 import type { PagePlace, ReadRow } from '@vena/core/uploads';
 
+import { clamp } from '../numbers';
+import type { Page } from '../page';
 import type { Entry } from './layout/entries';
-import { writeName } from './layout/findings';
+import { writeName } from './layout/finding';
 import { findClashes, findDoubt } from './meaning/doubts';
 import type { Result } from './meaning/results';
 import { countDecimals } from './text/figures';
-import { clamp } from '../numbers';
-import type { Page } from '../page';
 
 /** Laboratories convert with rounded factors; insulin's two customary ones differ most. */
 const CONVERSION_SLACK = { usual: 0.03, insulin: 0.17 };
+
+const MAX_ALTERNATIVES = 5;
 
 export function findPlace(entries: Entry[], pages: Page[]): PagePlace | null {
   const { page = 0, source } = entries.at(-1)?.line ?? {};
@@ -72,7 +74,11 @@ export function buildRows(results: Result[], pages: Page[]): ReadRow[] {
     if (!best) return [];
     const differing: Result[] = [];
     for (const other of others)
-      if (![best, ...differing].some(kept => agree(kept, other))) differing.push(other);
+      if (
+        differing.length < MAX_ALTERNATIVES &&
+        ![best, ...differing].some(kept => agree(kept, other))
+      )
+        differing.push(other);
     const reason =
       findDoubt(best) ??
       (differing.length

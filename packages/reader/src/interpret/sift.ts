@@ -3,8 +3,9 @@ import { MAX_OTHER_RESULTS } from '@vena/core/results';
 import type { UnreadRow } from '@vena/core/uploads';
 
 import type { Page } from '../page';
-import type { Finding } from './layout/findings';
-import { castVotes, listMeasures, type Measure } from './layout/measures';
+import type { Finding } from './layout/finding';
+import { listMeasures, type Measure } from './layout/measures';
+import { castVotes } from './layout/values';
 import type { Conventions } from './meaning/ranges';
 import { couldBeReal, resolveMeasure, type Result } from './meaning/results';
 import { measureOddness } from './meaning/typical';

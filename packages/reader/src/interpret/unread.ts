@@ -2,10 +2,9 @@ import { parseUnit } from '@vena/core/units';
 import type { UnreadRow } from '@vena/core/uploads';
 
 import type { Page } from '../page';
-import { hasLostValue, writeName, type Finding } from './layout/findings';
+import { hasLostValue, writeName, type Finding } from './layout/finding';
 import { isPaperwork, isWordResult, saysBand } from './layout/labels';
 import type { Measure } from './layout/measures';
-
 import { findPlace } from './rows';
 
 const MAX_NAME_WORDS = 9;
@@ -58,7 +57,7 @@ export function buildUnread(
   if (!value) return null;
   const [unit, range] = [measure?.units[0]?.text, measure?.ranges[0]?.token.text];
   return {
-    name: tidy(name, 120),
+    name: tidy(finding.isInOtherFluid && finding.identity ? `${name} (not blood)` : name, 120),
     value: tidy(value, 60),
     unit: unit ? tidy(unit, 40) : null,
     range: range ? tidy(range, 120) : null,

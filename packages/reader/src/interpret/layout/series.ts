@@ -2,7 +2,7 @@ import { daysBetween, type Day } from '@vena/core/dates';
 
 import { findColumn } from './columns';
 import type { Entry } from './entries';
-import type { Finding } from './findings';
+import type { Finding } from './finding';
 import type { DayOrder, DayReadings } from '../text/days';
 import { pickTokens } from '../text/tokens';
 

@@ -6,7 +6,7 @@ import type { Identity } from './names';
 import { chooseRange, FOREIGN_RANGE, type ChosenRange, type Conventions } from './ranges';
 import { measureOddness, measureRangeOddness } from './typical';
 import { fitUnit, listLookalikes, listPossibleUnits, type UnitChoice } from './units';
-import type { Finding } from '../layout/findings';
+import type { Finding } from '../layout/finding';
 import type { Measure } from '../layout/measures';
 import { readFigure } from '../text/figures';
 

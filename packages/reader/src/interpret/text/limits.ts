@@ -65,7 +65,9 @@ function matchBetween(text: string, index: number): LimitsMatch | null {
       bridgesCells(whole, text.slice(0, index), text.slice(index + whole.length))
     ) {
       // Ends out of order within one cell are still a range, if a misread one.
-      const isRising = Math.min(...readFigure(low, null)) < Math.max(...readFigure(high, null));
+      const isRising = (['.', ','] as const).some(
+        mark => (readFigure(low, mark)[0] ?? 0) < (readFigure(high, mark)[0] ?? 0)
+      );
       if (isRising || !whole.includes('\t'))
         return { low, high, length: whole.length, comparator: null };
     }

@@ -66,6 +66,8 @@ function mendFigures(text: string): string {
   return text
     .replace(/(?<=\p{L}\/[dmuµμ]?)[1I|]$/u, 'l')
     .replace(/^l(?=[eè]re$|st$)/, '1')
+    .replace(/^l(?=ron|nsulin)/, 'I')
+    .replace(/(?<=ei)B\b/, 'ß')
     .replace(/^(\p{L}{3,})(\d+[.,]\d+|\d{2,}$)/u, (whole, name: string, figure: string) =>
       /b$/i.test(name) && figure === '12' ? whole : `${name} ${figure}`
     );

@@ -33,6 +33,9 @@ const SPACED_NUMBER = new RegExp(`^${SPACED_FIGURE}`);
 const WORD = /^[^\s()[\]:;=<>≤≥]+/;
 /** Words with more words after them start no date, range, unit or flag. Most of a report is such text. */
 const PLAIN_WORDS = /^\p{L}[\p{L} ,'-]*\p{L}(?=(?: [\p{L},]+){5})/u;
+/** OCR drops a unit's slash, or takes it for an i. */
+const SLASHLESS_UNIT =
+  /^(?:[munpµμ]mol?i?[lL1]?|[munpµμ]?gi?[dm][lL1]|[munpµμ]gi?L|[muµμ]?I?Ui?m?L|x?10\^?(?:9|12)L)$/;
 const POWER = /^10 ?(?:[\^*]|e\d|exp)/i;
 const MAX_UNIT_WORDS = 6;
 const FLAGS: [RegExp, PrintedFlag | null][] = [
@@ -98,6 +101,7 @@ function matchNumber(rest: string, isOnItsOwn: boolean): Match | null {
   const figure = isOneNumber ? spaced : PLAIN_NUMBER.exec(rest)?.[0];
   if (!figure) return null;
   const after = rest.slice(figure.length);
+  if (/^10(?:9|12)L\b/.test(rest)) return null;
   if (/^10[^\s\d]{1,2}\//.test(rest) && !/^10[\p{L}]+\//u.test(rest)) return null;
   // Letters run into a number make it part of a name (25-OH, 3rd), unless they are a unit or a flag.
   const isName =
@@ -143,6 +147,8 @@ function matchToken(
     /^(?:[*#!+↑↓▲▼]+|-+|[HL])(?=[<>]?\d+(?:[.,]\d+)?(?:[\s*]|$))/.exec(rest)?.[0] ??
     WORD.exec(rest)?.[0] ??
     rest.charAt(0);
+  if (before?.kind === 'number' && SLASHLESS_UNIT.test(word))
+    return [word.length, { kind: 'unit' }];
   const isOtherUnit =
     before &&
     before.kind !== 'text' &&
