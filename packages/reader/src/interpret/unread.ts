@@ -16,7 +16,7 @@ function looksLikeResult(
   { entry, value, units: [unit], ranges: [range] }: Measure
 ): boolean {
   const standsApart = entry !== head || head.name.every(({ cell }) => cell !== value.cell);
-  if (range && range.token.kind === 'range' && (unit ?? standsApart))
+  if (range?.token.kind === 'range' && (unit ?? identity ?? standsApart))
     return !/^\d{5,}$/.test(value.text) || unit !== undefined;
   if (saysBand(name.main) && !identity) return false;
   const hasUnit =
@@ -25,6 +25,7 @@ function looksLikeResult(
       (standsApart && /^[^/]*\/\p{L}/u.test(unit.text) && unit.left > value.left));
   if (value.comparator) return hasUnit && standsApart;
   if (standsApart) return hasUnit || range !== undefined || identity !== null;
+  if (identity && !identity.strangers && !name.main.includes(' ')) return true;
   const isLabelled = entry.rest.some(({ kind }) => kind === 'colon');
   return (
     hasUnit &&

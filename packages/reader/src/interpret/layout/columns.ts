@@ -177,8 +177,9 @@ export function keepNewest(columns: Column[], order: DayOrder, drawDays: Day[]):
   );
 }
 
-/** False where a row's unit and range both stand away from their headings, which were then another table's. */
+/** False for a run-on line, and where unit and range both stand away from their headings, which were then another table's. */
 export function fitsColumns(columns: Column[], tokens: Token[], line: Line): boolean {
+  if (!line.text.includes('\t') && tokens.length > 1) return false;
   return (['unit', 'range'] as const).some(kind => {
     const [token] = pickTokens(tokens, kind);
     return (

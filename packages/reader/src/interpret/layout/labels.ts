@@ -12,7 +12,7 @@ export const WORDS = {
   range:
     '(?:bio(?:logical)?\\.? ?)?(?:ref(?:erence)?|normal|standard|expected)\\.? ?(?:ranges?|intervals?|values?|limits?)|(?:valeurs?|valor(?:es|i)?|intervall?[eoi]s?|rangos?|limites?|range|faixa|val\\.?|v\\.) ?(?:de |di )?(?:ref\\w*|rif\\w*|norma\\w*|usuelles)|referen[czt]\\w*(?: ?(?:bereich|waarden?))?|ref\\.?[ -]?(?:bereich|werte?|waarden?)|riferimento|norm(?:al)?(?:bereich|werte?)|normaalwaarden?|richtwerte?|normales|normes?|norm|ranges?|interval|limits|ref|v\\.?r|v\\.?n',
   result:
-    '(?:in|out of|within|outside) range|(?:current|latest|your|observed|patient|test) (?:results?|values?)|results?|values?|observation|current|abnormal|ergebnis(?:se)?|resultate?s?|resultaa?t(?:en)?|messwerte?|wert|befund|aktuell|valeurs?|resultados?|valor(?:es|e)?|actual|atual|risultat[oi]|esito|uitslag(?:en)?|waarde',
+    '(?:in|out of|within|outside|above|below) range|(?:current|latest|your|observed|patient|test) (?:results?|values?)|results?|values?|observation|current|abnormal|ergebnis(?:se)?|resultate?s?|resultaa?t(?:en)?|messwerte?|wert|befund|aktuell|valeurs?|resultados?|valor(?:es|e)?|actual|atual|risultat[oi]|esito|uitslag(?:en)?|waarde',
   unit: 'units?(?: of measure)?|uom|einheit(?:en)?|dimension|unites?|unidad(?:es?)?|unita(?: di misura)?|u\\.? ?m|eenhe(?:id|den)',
   date: '(?:collection |test |sample )?date|collected|datum|fecha|data',
   other:
@@ -29,7 +29,7 @@ function matcher(source: string): (text: string) => boolean {
 const FEMALE =
   'f|w|females?|wom[ae]n|frau(?:en)?|weiblich|femmes?|feminin[oa]?|mujer(?:es)?|femenino|donn[ae]|femmin[ae]|vrouw(?:en)?|mulher(?:es)?';
 const MALE =
-  'm|males?|m[ae]n|mann(?:er|en)?|mannlich|hommes?|masculin[oa]?|hombres?|varon(?:es)?|uom(?:o|ini)|maschi[o]?|home(?:m|ns)';
+  'm|h|males?|m[ae]n|mann(?:er|en)?|mannlich|hommes?|masculin[oa]?|hombres?|varon(?:es)?|uom(?:o|ini)|maschi[o]?|home(?:m|ns)';
 const HEALTHY =
   'normal[ei]?|desirable|optimal[e]?|sufficien\\w+|adequate|non[- ]?diabetic|adult\\w*|erwachsene|deseable|optimo|suficien\\w+|desejavel|otimo|desiderabile|ottimale|souhaitables?|ausreichend|wunschenswert|low risk';
 const UNHEALTHY =

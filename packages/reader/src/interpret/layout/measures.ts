@@ -146,7 +146,7 @@ export function listMeasures(finding: Finding, votes: Votes): Measure[] {
             !(token.text === '-' && token.cell === entry.name.at(-1)?.cell) &&
             [-1, 1].some(
               step =>
-                entry.rest[entry.rest.indexOf(value) + step] === token || !/^[+-]/.test(token.text)
+                entry.rest[entry.rest.indexOf(value) + step] === token || !/[+-]/.test(token.text)
             ) &&
             findColumn(columns, token, entry.line)?.role !== 'previous'
         );

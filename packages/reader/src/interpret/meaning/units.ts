@@ -140,9 +140,10 @@ export function listPossibleUnits(identity: Identity, values: number[]): UnitCho
         )
     )
     .flatMap(code =>
-      [...unitChoices(code), ...(code.endsWith('_PCT') ? ['fraction'] : [])].flatMap(
-        unit => fit(identity, code, unit.replace(/ (?:bun|urea)$/i, '')) ?? []
-      )
+      [
+        ...unitChoices(code),
+        ...(code.endsWith('_PCT') || code === 'TSAT' ? ['fraction'] : []),
+      ].flatMap(unit => fit(identity, code, unit.replace(/ (?:bun|urea)$/i, '')) ?? [])
     )
     .filter(({ conversion }) =>
       values.some(value => isPlausible(conversion.series, toSi(value, conversion)))
