@@ -59,9 +59,24 @@ export function readCells(bytes: Uint8Array): string[][] {
   return split(text, separator).map(cells => cells.map(clean));
 }
 
+/** A page names a result before giving it, while a table's columns come in any order. */
+function putNamesFirst(rows: string[][]): string[][] {
+  const names: Set<string>[] = [];
+  for (const cells of rows) {
+    cells.forEach((cell, column) => {
+      if (!cell.includes('/') && /\p{L}{3}/u.test(cell)) (names[column] ??= new Set()).add(cell);
+    });
+  }
+  const enough = Math.max(2, names.reduce((most, found) => Math.max(most, found.size), 0) * 0.6);
+  const column = names.findIndex((found?: Set<string>) => (found?.size ?? 0) >= enough);
+  return column > 0
+    ? rows.map(cells => [cells[column] ?? '', ...cells.toSpliced(column, 1)])
+    : rows;
+}
+
 /** Lays a CSV file out as a page with one word for each cell. */
 export function loadTable(bytes: Uint8Array): Page {
-  const rows = readCells(bytes);
+  const rows = putNamesFirst(readCells(bytes));
   const words = rows.flatMap((cells, row) =>
     cells.flatMap((content, column): Word[] => {
       const [left, top] = [column * CELL.pitch, row * CELL.linePitch];

@@ -26,3 +26,14 @@ it('names the cause for another encoding, an open quote and an oversized table',
   expect(() => readCells('Test,Value\n"Iron,18\n')).toThrow('never closed');
   expect(() => readCells('1,2\n'.repeat(20_000))).toThrow('far more text');
 });
+
+it('moves a last column of names to the front', () => {
+  expect(readCells('Unit,Result,Test\ng/L,45,Albumin\n%,42,Haematocrit\n').slice(3)).toEqual([
+    'Albumin',
+    'g/L',
+    '45',
+    'Haematocrit',
+    '%',
+    '42',
+  ]);
+});

@@ -1,4 +1,4 @@
-import { findMedian, findQuantile } from '../numbers';
+import { findMedian, findQuantile, sum } from '../numbers';
 import type { Box } from '../page';
 import { resample, type Mapping, type Point, type Raster } from '../picture/raster';
 import { PROBLEMS, UnreadableError } from '../problems';
@@ -6,9 +6,12 @@ import { detectText, type Blob } from './detect';
 import { findTextAngle, fitFlattening, type Flattening } from './flatten';
 import { cutLine, placeLine, refineLines, reframeLine, type Line, type Surface } from './lines';
 import { runModel } from './models';
+import { recogniseStrips } from './recognise';
 import { guessAngle } from './skew';
 
 const MAX_LINES = 1500;
+const FEW_LINES = 3;
+const DECISIVE_VOTES = 5;
 const FIRST_LOOK_PIXELS = 750_000;
 const MAX_LOOK_PIXELS = 2_200_000;
 /** Thicknesses of the detector's cores, in its own pixels. Below the least it misses short words. */
@@ -53,19 +56,27 @@ async function isUpsideDown(layout: Layout): Promise<boolean> {
   const longest = layout.lines
     .toSorted((a, b) => (b.right - b.left) / b.height - (a.right - a.left) / a.height)
     .slice(0, 20);
+  const strips = longest.map(line =>
+    cutLine(
+      layout,
+      reframeLine(line, line.left, Math.min(line.right, line.left + line.height * 5)),
+      ORIENT_SIZE.width,
+      ORIENT_SIZE.height
+    )
+  );
+  const turn = (strip: Raster): Raster => ({ ...strip, data: strip.data.toReversed() });
   let votes = 0;
-  for (const line of longest) {
-    const start = reframeLine(line, line.left, Math.min(line.right, line.left + line.height * 5));
-    const strip = cutLine(layout, start, ORIENT_SIZE.width, ORIENT_SIZE.height);
+  for (const strip of strips) {
     // Asking both ways round cancels the model's leaning towards one answer.
-    const [asItIs, turned] = await runModel('orient', [
-      strip,
-      { ...strip, data: strip.data.toReversed() },
-    ]);
+    const [asItIs, turned] = await runModel('orient', [strip, turn(strip)]);
     votes += (asItIs?.[1] ?? 0) - (turned?.[1] ?? 0);
-    if (Math.abs(votes) > 5) break;
+    if (Math.abs(votes) > DECISIVE_VOTES) return votes > 0;
   }
-  return votes > 0;
+  // The quick model is unsure, so see which way round reads better.
+  const rate = async (some: Raster[]): Promise<number> =>
+    sum((await recogniseStrips(some)).flat().map(letter => letter.confidence ** 2));
+  const sample = strips.slice(0, 6);
+  return (await rate(sample.map(turn))) > (await rate(sample));
 }
 
 /** Detects in the part of the picture around `points`, turned so that `angle` is level. */
@@ -97,37 +108,56 @@ function detectTurned(
 const listCorners = ({ width, height }: Raster): Point[] =>
   [0, width].flatMap(x => [0, height].map((y): Point => [x, y]));
 
+const isAlong = (angle: number, other: number): boolean =>
+  Math.abs(Math.sin(angle - other)) < MAX_TILT * 1.5;
+
+/** Detects over the whole picture, and returns the direction that was level while it did. */
+async function lookOver(picture: Raster): Promise<{ blobs: Blob[]; level: number }> {
+  const guess = await guessAngle(picture);
+  const level = Math.abs(guess) > MAX_TILT ? guess : 0;
+  // A long screenshot holds several pages' worth.
+  const pages = Math.max(
+    1,
+    picture.height / picture.width / 1.8,
+    picture.width / picture.height / 1.8
+  );
+  const pixels = Math.min(MAX_LOOK_PIXELS, FIRST_LOOK_PIXELS * pages);
+  const corners = listCorners(picture);
+  const blobs = await (level
+    ? detectTurned(picture, corners, level, 0, area => (pixels * area) / picture.data.length)
+    : detectText(picture, pixels));
+  if (blobs.length >= FEW_LINES && isAlong(findTextAngle(blobs), level)) return { blobs, level };
+
+  // Print that is too small shows as nothing, or as lines that run down its columns.
+  const points = blobs.length ? blobs.flatMap(blob => blob.points) : corners;
+  const margin = blobs.length ? Math.sqrt(picture.data.length) * 0.15 : 0;
+  let best = { blobs, level, score: -1 };
+  for (const angle of [level, level + Math.PI / 2]) {
+    const found = await detectTurned(picture, points, angle, margin, area => area);
+    const score = sum(
+      found.map(blob => (isAlong(blob.angle, angle) ? blob.length / blob.thickness : 0))
+    );
+    if (score > best.score) best = { blobs: found, level: angle, score };
+  }
+  return best;
+}
+
 /** Finds where the text of a grey picture is, and which way up. */
 export async function findLayout(picture: Raster): Promise<Layout> {
-  const guess = await guessAngle(picture);
-  const firstAngle = Math.abs(guess) > MAX_TILT ? guess : 0;
-  const look = (pixels: number): Promise<Blob[]> =>
-    firstAngle
-      ? detectTurned(
-          picture,
-          listCorners(picture),
-          firstAngle,
-          0,
-          area => (pixels * area) / picture.data.length
-        )
-      : detectText(picture, pixels);
-  let blobs = await look(FIRST_LOOK_PIXELS);
-  // A long screenshot can shrink so far that nothing shows.
-  if (blobs.length < 3) blobs = await look(MAX_LOOK_PIXELS);
-
+  const { blobs, level } = await lookOver(picture);
   let layout = arrange(picture, blobs, findTextAngle(blobs));
   const angle = layout.angle + ((await isUpsideDown(layout)) ? Math.PI : 0);
   const isFine = findMedian(blobs.map(blob => blob.thickness / blob.grain)) < THICKNESS.least;
-  if (blobs.length && (isFine || Math.cos(angle - firstAngle) < Math.cos(MAX_TILT * 1.5))) {
+  if (blobs.length && (isFine || !isAlong(angle, level) || Math.cos(angle - level) < 0)) {
     const thickness = findMedian(blobs.map(blob => blob.thickness));
-    blobs = await detectTurned(
+    const closer = await detectTurned(
       picture,
       blobs.flatMap(blob => blob.points),
       angle,
       thickness * 6,
       area => area * (THICKNESS.aim / thickness) ** 2
     );
-    layout = arrange(picture, blobs, angle);
+    layout = arrange(picture, closer, angle);
   } else if (angle !== layout.angle) {
     layout = arrange(picture, blobs, angle);
   }

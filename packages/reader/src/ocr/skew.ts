@@ -1,7 +1,9 @@
+import { clamp } from '../numbers';
 import { resize } from '../picture/codec';
 import type { Point, Raster } from '../picture/raster';
 
-const SIDE = 640;
+/** Of the copy that is examined. A long screenshot keeps its short side legible instead. */
+const SIDES = { long: 640, short: 400, most: 3000 };
 const MAX_POINTS = 12_000;
 const REACH = 3;
 const CONTRAST = 14;
@@ -21,11 +23,11 @@ function findPrint({ data, width }: Raster): Point[] {
 }
 
 /** How strongly print and blank alternate when the page is seen edge-on from this direction. */
-function rateStripes(points: Point[], angle: number): number {
+function rateStripes(points: Point[], angle: number, reach: number): number {
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
-  const bins = new Int32Array(SIDE * 3);
+  const bins = new Int32Array(reach * 2);
   for (const point of points) {
-    const bin = Math.floor((point[1] * cos - point[0] * sin) / 2 + SIDE * 1.5);
+    const bin = Math.floor((point[1] * cos - point[0] * sin) / 2 + reach);
     bins[bin] = (bins[bin] ?? 0) + 1;
   }
   return bins.reduce((energy, count, bin) => energy + Math.abs(count - (bins[bin + 2] ?? 0)), 0);
@@ -33,14 +35,18 @@ function rateStripes(points: Point[], angle: number): number {
 
 /** A rough direction of the rows. The detector needs it, as it takes columns for lines beyond about 30°. */
 export async function guessAngle(picture: Raster): Promise<number> {
-  const scale = SIDE / Math.max(picture.width, picture.height);
-  const points = findPrint(
-    await resize(picture, Math.ceil(picture.width * scale), Math.ceil(picture.height * scale))
-  );
-  let best = { angle: 0, score: rateStripes(points, 0) * 1.1 };
+  const [long, short] = [
+    Math.max(picture.width, picture.height),
+    Math.min(picture.width, picture.height),
+  ];
+  const scale = clamp(Math.min(0.5, SIDES.short / short), SIDES.long / long, SIDES.most / long);
+  const [width, height] = [Math.ceil(picture.width * scale), Math.ceil(picture.height * scale)];
+  const points = findPrint(await resize(picture, width, height));
+  // Upright is the likeliest, so it gets a head start.
+  let best = { angle: 0, score: rateStripes(points, 0, width + height) * 1.1 };
   for (let step = 1; step <= STEPS; step++) {
     const angle = (step / STEPS - 0.5) * Math.PI;
-    const score = rateStripes(points, angle);
+    const score = rateStripes(points, angle, width + height);
     if (score > best.score) best = { angle, score };
   }
   return best.angle;
