@@ -1,13 +1,11 @@
 import { addDays } from '@vena/core/dates';
-import type { Memory, MemberRecord } from '@vena/core/member';
+import { WEARABLE_DAYS, type Memory, type MemberRecord } from '@vena/core/member';
 import type { SavedTest } from '@vena/core/tests';
 
 import type { Scope } from '../access';
 import { loadHabits } from '../habits';
 import { loadTests } from '../tests';
 import { loadWearables } from '../wearables';
-
-const WEARABLE_DAYS = 180;
 
 export interface LoadedRecord extends MemberRecord {
   tests: SavedTest[];

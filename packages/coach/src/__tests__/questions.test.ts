@@ -46,6 +46,7 @@ const KINDS = {
     ['how many days did I reach 10k steps', 'on 5 of the 14 days'],
     ['hrv this week against the week before', 'down by 13 ms (24%)'],
     ['steps over the last month', 'from the 14 days with a reading'],
+    ['average steps last year', 'only the last 180 days'],
     ['steps today', 'I have no step count data for 10 Mar 2027'],
   ],
   'reasons and advice': [

@@ -1,4 +1,5 @@
-import { formatDay } from '@vena/core/dates';
+import { daysBetween, formatDay } from '@vena/core/dates';
+import { WEARABLE_DAYS } from '@vena/core/member';
 import type { WearableMetric } from '@vena/core/wearables';
 
 import { phrases } from '../language/text';
@@ -19,7 +20,7 @@ import {
   type Reading,
 } from './readings';
 import { describeShift } from './shifts';
-import { findPeriod, settleNight } from './windows';
+import { EVER, findPeriod, settleNight } from './windows';
 import { lastDays, type Period } from '../question/period';
 
 const LATEST = phrases('latest|most recent|current(?:ly)?|right now|last reading|aktuell*');
@@ -144,6 +145,11 @@ export function answerReadings(composer: Composer, question: Question): void {
     const readings = findReadings(composer, metric, period);
     const { name, format } = METRICS[metric];
     const [first] = readings;
+    const beyond =
+      daysBetween(period.from, composer.member.today) > WEARABLE_DAYS ||
+      (EVER.test(question.text) &&
+        daysBetween(period.from, composer.member.today) > WEARABLE_DAYS - 7);
+    composer.say(beyond && `I can see only the last ${WEARABLE_DAYS} days of your wearable data.`);
     if (shift.length) composer.say(...shift);
     else if (!first) sayMissing(composer, metric, period);
     else if (period.from === period.to)

@@ -12,7 +12,7 @@ const BEFORE_DRAW = phrases(
   '(?:before|leading up to|around|vor) (?:my|the|meinem|meiner|dem|der) ~ (?:test|draw|bloods|bluttest|blutabnahme)'
 );
 
-const EVER = phrases('ever|all time|on record|jemals|je');
+export const EVER = phrases('ever|all time|on record|jemals|je');
 
 export function findPeriod(
   { member }: Composer,
@@ -51,7 +51,7 @@ export function findPeriod(
   return (
     period ??
     (oldest
-      ? { from: oldest, to: member.today, label: 'in all your data' }
+      ? { from: oldest, to: member.today, label: `since ${formatDay(oldest)}` }
       : lastDays(days, member.today))
   );
 }

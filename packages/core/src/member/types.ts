@@ -12,6 +12,9 @@ export interface Memory {
   summary: string;
 }
 
+/** How far back a record's wearable days reach. */
+export const WEARABLE_DAYS = 180;
+
 /** What the knowledge base, the coach and the Journey know of a member. */
 export interface MemberRecord {
   /** In the member's time zone. */
