@@ -17,7 +17,7 @@ import {
 import { useAccount, useAppDispatch, useToday } from '@/hooks';
 import { outdated } from '@/store/slices/requests';
 
-import { JourneyProgress, useCheckInAction, useRetestAction } from './journey';
+import { JourneyProgress, useCheckInAction, useWeek12TestAction } from './journey';
 import { InboxButton, useLetterAction, useRetestAction } from './doctor';
 import { OrderRow, useBookingAction } from './orders';
 import type { NextAction } from './nextAction';
@@ -62,9 +62,9 @@ export function HomeScreen(): ReactNode {
     useCriticalAction(),
     useLetterAction(),
     useCheckInAction(),
-    useRetestAction(),
     useBookingAction(),
     useRetestAction(),
+    useWeek12TestAction(),
     useBaselineAction(),
   ].find(Boolean);
   return (

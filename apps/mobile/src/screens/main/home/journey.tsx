@@ -34,7 +34,7 @@ export function useCheckInAction(): NextAction | null {
   };
 }
 
-export function useRetestAction(): NextAction | null {
+export function useWeek12TestAction(): NextAction | null {
   const { navigate } = useNavigation();
   const dated = useCycle();
   const days = dated?.cycle.needsRetest && dated.calendar.retestWindow;
