@@ -52,7 +52,7 @@ export async function signIn(page, email) {
   await type(page, 'Email', email);
   await type(page, 'Password', PASSWORD);
   await press(page, 'Sign in');
-  await page.getByRole('textbox', { name: 'Email' }).waitFor({ state: 'detached' });
+  await page.getByRole('textbox', { name: 'Email', exact: true }).waitFor({ state: 'detached' });
 }
 
 /** With VENA_SCREENSHOTS set to a folder, saves the screen there. */

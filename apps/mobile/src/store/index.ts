@@ -34,11 +34,12 @@ export type AppDispatch = ThunkDispatch<RootState, Extra, UnknownAction>;
 export type Thunk<Value = Promise<void>> = ThunkAction<Value, RootState, Extra, UnknownAction>;
 
 const FORMAT_VERSION = 1;
+const MEMBER_ENTRIES = ['vena.cache', 'vena.outbox', 'vena.drafts'];
 
 export function createStore() {
   // Staff see other people's data, so nothing but who they are stays in their browser.
   let isStaff = false;
-  const storage = createSealedStorage(name => name === 'vena.session' || !isStaff);
+  const storage = createSealedStorage(name => !isStaff || !MEMBER_ENTRIES.includes(name));
   const kept = <State>(
     key: string,
     reducer: Reducer<State>,
@@ -70,9 +71,11 @@ export function createStore() {
     devTools: false,
   });
   // Followed here because redux-persist writes from inside a reducer, where the state cannot be read.
-  store.subscribe(
-    () => (isStaff = (store.getState().session.account?.role ?? 'member') !== 'member')
-  );
+  store.subscribe(() => {
+    const wasStaff = isStaff;
+    isStaff = (store.getState().session.account?.role ?? 'member') !== 'member';
+    if (isStaff && !wasStaff) for (const name of MEMBER_ENTRIES) void storage.removeItem(name);
+  });
   const persistor: Persistor = persistStore(store);
 
   attachSession({
