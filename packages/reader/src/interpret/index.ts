@@ -20,7 +20,7 @@ import { siftFindings } from './sift';
 import type { Page } from '../page';
 import type { DayOrder } from './text/days';
 import { chooseDecimalMark } from './text/figures';
-import { findLines } from './text/lines';
+import { findLines, type Line } from './text/lines';
 import { pickTokens, tokenise } from './text/tokens';
 
 export interface Hints {
@@ -36,12 +36,20 @@ const NO_RESULTS = {
 /** Headings this few lines apart, with no result between them, belong to one table. */
 const HEADING_LINES = 6;
 
+/** Ten words in a row, and no sign of a unit, a label or a date. Most lines of a long report are such. */
+const isSentence = ({ text }: Line): boolean =>
+  /^(?:[^\t ]+ ){9}/.test(text) && !/[\t/%:]|\d\D*\d|\d ?(?:f[lL]|pg|mm)/.test(text);
+
 function collectFindings(lines: TokenLine[], order: DayOrder, drawDays: Day[]): Finding[] {
   const list = new FindingList();
   let headings: Column[] = [];
   let columns: Column[] = [];
   let headedAt = -Infinity;
   lines.forEach(({ line, tokens }, index) => {
+    if (!tokens.length) {
+      if (isSentence(line)) list.close();
+      return;
+    }
     const found = readHeadings(tokens, index - headedAt === 1);
     if (found.length) {
       headings = index - headedAt <= HEADING_LINES ? stackHeadings(headings, found) : found;
@@ -58,7 +66,9 @@ function collectFindings(lines: TokenLine[], order: DayOrder, drawDays: Day[]): 
 
 /** Reads results, ranges and dates from a report's positioned words. */
 export function interpretPages(pages: Page[], { today, country }: Hints): ReportReading {
-  const lines = pages.flatMap(findLines).map(line => ({ line, tokens: tokenise(line, today) }));
+  const lines = pages
+    .flatMap(findLines)
+    .map(line => ({ line, tokens: isSentence(line) ? [] : tokenise(line, today) }));
   const days = listDays(lines);
   const order = chooseDayOrder(days, lines.map(({ line }) => line.text).join('\n'), today, country);
   const labelledDays = chooseDrawDays(

@@ -6,10 +6,11 @@ export function remember<Result, Text extends string = string>(
 ): (text: Text) => Result {
   const results = new Map<Text, Result>();
   return text => {
-    if (!results.has(text)) {
-      if (results.size >= MAX_REMEMBERED) results.clear();
-      results.set(text, compute(text));
-    }
-    return results.get(text) as Result;
+    const known = results.get(text);
+    if (known !== undefined) return known;
+    if (results.size >= MAX_REMEMBERED) results.clear();
+    const result = compute(text);
+    results.set(text, result);
+    return result;
   };
 }

@@ -5,7 +5,7 @@ import type { UnreadRow } from '@vena/core/uploads';
 import type { Page } from '../page';
 import type { Finding } from './layout/finding';
 import { listMeasures, type Measure } from './layout/measures';
-import { castVotes } from './layout/values';
+import { castVotes, type Votes } from './layout/values';
 import type { Conventions } from './meaning/ranges';
 import { couldBeReal, resolveMeasure, type Result } from './meaning/results';
 import { measureOddness } from './meaning/typical';
@@ -100,7 +100,7 @@ export function siftFindings(
     const around = votes
       .slice(Math.max(0, index - NEIGHBOURS), index + NEIGHBOURS)
       .filter(cast => cast !== votes[index]);
-    const measures = listMeasures(finding, around.flat());
+    const measures = listMeasures(finding, ([] as Votes).concat(...around));
     const resolved = measures
       .flatMap(measure => resolveMeasure(finding, measure, conventions) ?? [])
       .filter(

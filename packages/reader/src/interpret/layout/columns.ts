@@ -81,7 +81,7 @@ function readPeriods(tokens: Token[]): Column[] {
 
 /** The columns that a line heads: by words, by dates, or both. Empty for any other line. */
 export function readHeadings(tokens: Token[], isUnderHeadings: boolean): Column[] {
-  const periods = readPeriods(tokens);
+  const periods = tokens.some(({ text }) => /20\d\d$/.test(text)) ? readPeriods(tokens) : [];
   const others =
     periods.length > 1
       ? readWordHeadings(tokens.filter(token => periods.every(period => measureGap(period, token))))
@@ -190,24 +190,25 @@ export function fitsColumns(columns: Column[], tokens: Token[], line: Line): boo
   });
 }
 
-/** The column that something stands under. Figures are set left, right or centred, so any edge counts. */
+/** Figures are set left, right or centred under their heading, so any edge counts. */
+function measureOffset(column: Span, span: Span): number {
+  const [left, right] = [column.left - span.left, column.right - span.right];
+  return (
+    measureGap(column, span) +
+    Math.min(Math.abs(left), Math.abs(right), Math.abs(left + right) / 2) / 4
+  );
+}
+
+/** The column that something stands under. */
 export function findColumn(
   columns: Column[],
   span: Span,
   { height, source }: Line
 ): Column | undefined {
-  const measure = (column: Column): number =>
-    measureGap(column, span) +
-    Math.min(
-      Math.abs(column.left - span.left),
-      Math.abs(column.right - span.right),
-      Math.abs(column.left + column.right - span.left - span.right) / 2
-    ) /
-      4;
-  const nearest = columns.reduce<Column | undefined>(
-    (best, column) => (best && measure(best) <= measure(column) ? best : column),
-    undefined
-  );
+  let nearest: Column | undefined;
+  for (const column of columns) {
+    if (!nearest || measureOffset(column, span) < measureOffset(nearest, span)) nearest = column;
+  }
   return nearest && measureGap(nearest, span) < (source === 'table' ? 4 : 8) * height
     ? nearest
     : undefined;

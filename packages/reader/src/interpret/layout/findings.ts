@@ -51,7 +51,10 @@ export class FindingList {
     for (const finding of this.open) finding.linesBelow++;
     this.open = this.open.filter(({ linesBelow }) => linesBelow <= REACH.labelled);
     const above = [...this.open];
-    for (const entry of entries.flatMap(whole => splitByZones(whole, above))) {
+    const parts = entries.every(({ name }) => name.length)
+      ? entries
+      : entries.flatMap(whole => splitByZones(whole, above));
+    for (const entry of parts) {
       const x = leftOf(entry);
       this.addEntry(
         entry,
@@ -59,6 +62,11 @@ export class FindingList {
         columns
       );
     }
+  }
+
+  /** Nothing below a sentence belongs to a name above it. */
+  close(): void {
+    this.open = [];
   }
 
   private addEntry(entry: Entry, owner: Finding | undefined, columns: Column[]): void {
@@ -85,8 +93,10 @@ export class FindingList {
     if (sibling) sibling.zone.right = zone.left;
 
     const hasValue = hasNumber(entry) || isClosed(entry);
+    const whole = this.completeName(naming, entry, hasFigures ? owner : undefined);
     const finding: Finding = {
-      ...this.completeName(naming, entry, hasFigures ? owner : undefined),
+      name: whole.name,
+      identity: whole.identity,
       head: entry,
       values: hasValue ? [entry] : [],
       notes: hasValue ? [] : [entry],

@@ -3,6 +3,7 @@ import { isPlausible, type MarkerCode } from '@vena/core/markers';
 import { conversionFor, parseUnit, toSi, unitChoices, type Conversion } from '@vena/core/units';
 
 import type { Identity } from './names';
+import { remember } from '../remember';
 
 export interface UnitChoice {
   code: MarkerCode;
@@ -36,7 +37,7 @@ export function fitUnit(identity: Identity, printed: string): UnitChoice[] {
 }
 
 /** How a unit looks once the differences that OCR and broken fonts blur are taken out. */
-function blur(unit: string): string {
+const blur = remember(unit => {
   return unit
     .toLowerCase()
     .replace(/[\s^*.]/g, '')
@@ -45,7 +46,7 @@ function blur(unit: string): string {
     .replace(/rn/g, 'm')
     .replace(/q/g, 'g')
     .replace(/[µμ]/g, 'u');
-}
+});
 
 /** Thin strokes are the first to be lost. */
 const strip = (blurred: string): string => blurred.replace(/[l/]/g, '');

@@ -50,7 +50,7 @@ function matchAt(pattern: RegExp, text: string, index: number): RegExpExecArray 
  * open range (`107  bis 130`), or a value flagged low before its range (`11.6 -  12.0 - 15.6`).
  */
 function bridgesCells(range: string, before: string, after: string): boolean {
-  if (FURTHER_END.test(after)) return false;
+  if (FURTHER_END.test(after) || /^[^\t]*\p{L} $/u.test(before)) return false;
   if (/\t.*\t/.test(range)) return true;
   const followsValue = VALUE_CELL.test(before) || !before.includes('\t');
   return /\d\s*-/.test(range) && (followsValue || /\t- /.test(range));

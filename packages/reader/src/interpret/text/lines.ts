@@ -177,18 +177,20 @@ export interface Span {
   right: number;
 }
 
+function findX(line: Line, index: number, offset: number): number {
+  const owner = line.owners[index];
+  if (!owner) return line.right;
+  const { left, right, text } = owner.word;
+  return left + ((right - left) * Math.max(0, index + offset - owner.start)) / text.length;
+}
+
 /** Where a stretch of a line's text stands, and how sure its reading is. */
 export function locate(line: Line, start: number, end: number): Span & { confidence: number } {
-  const findX = (index: number, offset: number): number => {
-    const owner = line.owners[index];
-    if (!owner) return line.right;
-    const { left, right, text } = owner.word;
-    return left + ((right - left) * Math.max(0, index + offset - owner.start)) / text.length;
-  };
   let confidence = 1;
-  for (let index = start; index < end; index++)
+  for (let index = start; line.source === 'ocr' && index < end; index++) {
     confidence = Math.min(confidence, line.owners[index]?.word.confidence ?? 1);
-  return { left: findX(start, 0), right: findX(end - 1, 1), confidence };
+  }
+  return { left: findX(line, start, 0), right: findX(line, end - 1, 1), confidence };
 }
 
 /** The empty width between two spans; 0 where they overlap. */
