@@ -44,7 +44,7 @@ function openPdfSheet(pdf: PdfDocument, index: number): Sheet {
 export async function withSheets<T>(
   files: Uint8Array[],
   password: string | undefined,
-  use: (sheets: SheetOpener[]) => Promise<T>
+  work: (sheets: SheetOpener[]) => Promise<T>
 ): Promise<T> {
   const documents: PdfDocument[] = [];
   const sheets: SheetOpener[] = [];
@@ -67,7 +67,7 @@ export async function withSheets<T>(
         add(1, () => ({ needsOcr: false, page: loadTable(file) }));
       }
     }
-    return await use(sheets);
+    return await work(sheets);
   } finally {
     for (const pdf of documents) pdf.close();
   }

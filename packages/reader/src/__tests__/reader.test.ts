@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
 
-import { UPLOAD_LIMITS } from '@vena/core/uploads';
 import sharp from 'sharp';
 import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
+
+import { UPLOAD_LIMITS } from '@vena/core/uploads';
 
 import { createReader } from '..';
 import { drawReport, makePdf, makeReport, makeScan, photograph, RESULTS, TODAY } from './samples';

@@ -1,7 +1,7 @@
 import { sum } from '../numbers';
+import { runModel } from './models';
 import { resize } from '../picture/codec';
 import type { Mapping, Point, Raster } from '../picture/raster';
-import { runModel } from './models';
 
 const MAX_ENLARGEMENT = 2;
 /** The detector takes sides that are multiples of this. */

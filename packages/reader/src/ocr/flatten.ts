@@ -1,6 +1,6 @@
 import { findMedian, sum } from '../numbers';
-import type { Mapping, Point, Raster } from '../picture/raster';
 import type { Blob } from './detect';
+import type { Mapping, Point, Raster } from '../picture/raster';
 
 /** Between a picture and a flat page, whose rows are level and whose columns are plumb. */
 export interface Flattening {

@@ -1,9 +1,9 @@
 import { findMedian } from '../numbers';
 import type { Page, Word } from '../page';
-import type { Raster } from '../picture/raster';
 import { drawFlatPage, findLayout, type Layout } from './layout';
 import type { Line } from './lines';
 import { DISPUTED, readWords } from './words';
+import type { Raster } from '../picture/raster';
 
 const PREVIEW_PIXELS = 2_500_000;
 const LEGIBLE = 0.91;

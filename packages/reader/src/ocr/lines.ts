@@ -1,7 +1,7 @@
 import { clamp, findMedian, findQuantile, sum } from '../numbers';
-import { findTones, resample, type Mapping, type Raster } from '../picture/raster';
 import type { Blob } from './detect';
 import { isLong } from './flatten';
+import { findTones, resample, type Mapping, type Raster } from '../picture/raster';
 
 /** The detector was trained on boxes shrunk by a share of their area over their perimeter. */
 const UNSHRINK = 1.5;

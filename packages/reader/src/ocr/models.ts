@@ -5,8 +5,8 @@ import { dirname, join } from 'node:path';
 
 import ort from 'onnxruntime-node';
 
-import type { Raster } from '../picture/raster';
 import { streamlineModel } from './streamline';
+import type { Raster } from '../picture/raster';
 
 const FILES = {
   detect: 'ch_PP-OCRv4_det_infer.onnx',

@@ -1,6 +1,6 @@
 import { sum } from '../numbers';
-import type { Raster } from '../picture/raster';
 import { readAlphabet, runModel } from './models';
+import type { Raster } from '../picture/raster';
 
 /** The recogniser gives one frame of probabilities for this many pixels of a strip. */
 export const FRAME_WIDTH = 8;

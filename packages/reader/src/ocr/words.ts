@@ -1,8 +1,8 @@
 import { clamp, findMedian } from '../numbers';
 import type { Word } from '../page';
-import type { Raster } from '../picture/raster';
 import { cutLine, findLevel, measureColumns, reframeLine, type Line, type Surface } from './lines';
 import { FOREIGN, FRAME_WIDTH, recogniseStrips, type Letter } from './recognise';
+import type { Raster } from '../picture/raster';
 
 const STRIP_HEIGHT = 48;
 const MAX_STRIP_WIDTH = 2400;

@@ -142,11 +142,11 @@ export async function openPdf(bytes: Uint8Array, password?: string): Promise<Pdf
     throw new UnreadableError(password ? PROBLEMS.passwordWrong : PROBLEMS.passwordNeeded);
   }
 
-  function withPage<T>(index: number, use: (page: number) => T): T {
+  function withPage<T>(index: number, work: (page: number) => T): T {
     const page = api._FPDF_LoadPage(document, index);
     if (!page) throw new UnreadableError(PROBLEMS.brokenPdf);
     try {
-      return use(page);
+      return work(page);
     } finally {
       api._FPDF_ClosePage(page);
     }

@@ -1,5 +1,6 @@
-import { UPLOAD_LIMITS } from '@vena/core/uploads';
 import sharp, { type Sharp } from 'sharp';
+
+import { UPLOAD_LIMITS } from '@vena/core/uploads';
 
 import { PROBLEMS, UnreadableError } from '../problems';
 import type { Raster } from './raster';

@@ -6,6 +6,7 @@ import { PROBLEMS } from '../problems';
 import type { Job, Outcome, Reply, WorkerSetup } from './jobs';
 
 const BOOT = fileURLToPath(new URL('./boot.mjs', import.meta.url));
+const INHERITED = /^(?:PATH|TMPDIR|TEMP|SystemRoot)$/i;
 /** A worker that still holds this share of its cap after a job is replaced. */
 const WORN_SHARE = 0.8;
 
@@ -83,10 +84,10 @@ export class WorkerPool {
 
   private start(): ChildProcess {
     // The server's keys and addresses stay out of a process that opens strangers' files.
-    const { PATH, TMPDIR, TEMP, SystemRoot } = process.env;
+    const inherited = Object.entries(process.env).filter(([name]) => INHERITED.test(name));
     const worker = fork(BOOT, [JSON.stringify(this.setup)], {
       execArgv: [],
-      env: { PATH, TMPDIR, TEMP, SystemRoot, MALLOC_ARENA_MAX: '2' },
+      env: { ...Object.fromEntries(inherited), MALLOC_ARENA_MAX: '2' },
       serialization: 'advanced',
       stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
     });
