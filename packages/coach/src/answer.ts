@@ -48,7 +48,7 @@ function acknowledge(
 
 /** Makes a request of a message that states a fact and asks no question. */
 const REQUEST = phrases(
-  'need|ideas?|sources?|options|help|please|tips?|advice|suggest*|recommend*|looking for|want|going to|thinking|gives me|side effects?|ran out|stopping|quitting|coming off|doubling|halving|skipping|cutting|upping|dropping|switching|decided|plan|ill|setze|höre|brauche|suche|bitte|tipps?|möchte|will'
+  'need|ideas?|sources?|options|help|please|tips?|advice|suggest*|recommend*|looking for|want|going to|thinking|gives me|side effects?|ran out|stopping|quitting|coming off|doubling|halving|skipping|cutting|upping|dropping|switching|decided|plan|ill|considering|wean*|setze|höre|überlege|abzusetzen|absetzen|brauche|suche|bitte|tipps?|möchte|will'
 );
 
 const MAX_SUMMARIES = 20;

@@ -50,6 +50,12 @@ const KINDS = {
     ['steps today', 'I have no step count data for 10 Mar 2027'],
   ],
   'reasons and advice': [
+    [
+      'is ferritin one of those dealbreakers',
+      'ferritin was 12 µg/L',
+      'stores iron',
+      'One habit that helps',
+    ],
     ['why does ldl matter', 'artery walls'],
     ['how can I lower my cholesterol', 'Oats at breakfast: 75 g, every day'],
     ['should I take iron tablets', 'see a doctor first'],

@@ -177,7 +177,7 @@ const READERS = (
         ),
     ],
     [
-      `(?<!(?:many|times|steps|hours|minutes|g|mg|iu|\\d) )(?<count>${NUMBER})(?<!\\ban?) (?<span>${SPAN})(?! (?:old|pregnant))`,
+      `(?<!(?:many|times|steps|hours|minutes|g|mg|iu|\\d) )(?<count>${NUMBER})(?<!\\b(?:an?|one|eine[mr]?)) (?<span>${SPAN})(?! (?:old|pregnant))`,
       ({ count, span }, today) => lastDays(daysIn(count, span), today),
     ],
     [

@@ -3,6 +3,7 @@ import { phrases } from '../language/text';
 const UNIT =
   /(?<![a-z])(?:(mg|ug|mcg|ng|pg|g|mmol|umol|nmol|pmol|meq|miu|uiu|mu|iu|u|ukat)(?:\/| per | pro | )?(dl|ml|l|mol)|(mmol|umol|nmol|pmol))(?![a-z])/g;
 const SPELT_OUT: [RegExp, string][] = [
+  [/\bmg ?%/g, 'mg/dl'],
   [/milligramm?s?/g, 'mg'],
   [/nanogramm?s?/g, 'ng'],
   [/\bgramm?s?\b/g, 'g'],

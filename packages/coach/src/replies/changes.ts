@@ -15,7 +15,7 @@ const FOR_WORSE = phrases(
   'wors*|wrong|declin*|deteriorat*|slipp*|schlechter|verschlechter*|falsche*'
 );
 
-const FOR_BETTER = phrases('better|improv*|right (?:direction|way)|besser|verbesser*');
+const FOR_BETTER = phrases('better|best|improv*|right (?:direction|way)|besser|verbesser*');
 
 export function answerChanges(composer: Composer, question: Question): void {
   if (lacksTests(composer)) return;

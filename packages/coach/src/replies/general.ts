@@ -26,7 +26,7 @@ export function touchesAny({ text }: Topic, subjects: MarkerSubject[]): boolean 
 }
 
 const MEDICAL = phrases(`
-  pain*|hurt*|ache*|symptoms?|treat*|cure|disease|syndrome|surgery|infection|virus|rash|fever|swell*|swollen|bleed*|lump|cough|nause*|diarrh*|constipat*|doctor|side effects?|health*|body|vaccin*|injur*
+  pain(s|ful)?|hurt*|ache*|symptoms?|treat*|cure|disease|syndrome|surgery|infection|virus|rash|fever|swell*|swollen|bleed*|lump|cough|nause*|diarrh*|constipat*|doctor|side effects?|health*|body|vaccin*|injur*
   supplements?|vitamins?|blood|skin|stomach|schmerz*|krank*|gesund*|ausschlag|fieber|husten|übel*|durchfall|bauch*`);
 
 /** The best general answer, with the member's flagged results that it touches; else an honest "I don't know". */

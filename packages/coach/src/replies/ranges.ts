@@ -7,7 +7,8 @@ import { nameOf } from '../language/lexicon';
 import { unique } from '../language/text';
 import { type Question } from '../question';
 import type { Composer } from './composer';
-import { suppose, wantedUnit } from './values';
+import { suppose } from './quoted';
+import { wantedUnit } from './wording';
 import { amountOf, describeBounds, scaleFor, warnAbout, withUnit, type Scale } from './wording';
 
 export function answerRange(composer: Composer, question: Question): void {

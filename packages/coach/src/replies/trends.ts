@@ -10,7 +10,7 @@ import { capitalise } from '../language/text';
 import { hasCue, type Question } from '../question';
 import type { Composer, Sentence } from './composer';
 import { pickSpan } from './draws';
-import { wantedUnit } from './values';
+import { wantedUnit } from './wording';
 import {
   amountOf,
   collectLatest,

@@ -1,39 +1,34 @@
 import type { MarkerPoint } from '@vena/core/body';
 import { MARKER_TEXTS } from '@vena/core/content';
 import { formatDay } from '@vena/core/dates';
-import { joinWithAnd, sideOfRange } from '@vena/core/knowledge';
-import { isPlausible, type SeriesCode } from '@vena/core/markers';
-import { judgeResult, needsAttention, subjectOf, UNSTATED_CONTEXT } from '@vena/core/results';
-import { toSi } from '@vena/core/units';
+import {
+  findMarkerActions,
+  formatFrequency,
+  joinWithAnd,
+  sideOfRange,
+  stepOf,
+} from '@vena/core/knowledge';
+import { needsAttention } from '@vena/core/results';
 
-import { nameOf } from '../language/lexicon';
-import { capitalise, joinWithOr, phrases } from '../language/text';
-import { findStrangers, hasCue, type Question } from '../question';
+import { pickActions } from './actions';
 import type { Composer, Sentence } from './composer';
 import { pickDated } from './draws';
+import { omitAvoided } from './limits';
+import { answerQuoted } from './quoted';
 import {
+  wantedUnit,
   amountOf,
   collectLatest,
-  describeStatus,
-  figureOf,
   itemFor,
   meaningOf,
   scaleFor,
   stateResult,
   warnAbout,
-  type Scale,
 } from './wording';
+import { nameOf } from '../language/lexicon';
+import { uncapitalise, capitalise, joinWithOr, phrases } from '../language/text';
+import { findStrangers, hasCue, type Question } from '../question';
 import { findQuantities } from '../question/quantity';
-
-/** "In percent" is a unit for HbA1c alone. */
-export function wantedUnit({ unit, text, operation }: Question, series: SeriesCode): string | null {
-  return (
-    unit ??
-    (['HBA1C', 'HCT'].includes(series) && operation !== 'trend' && hasCue(text, 'percent')
-      ? '%'
-      : null)
-  );
-}
 
 const YES_NO = phrases('^(?:(?:and|so|but|und) )?(?:is|are|am|ist|sind|should i)');
 
@@ -67,76 +62,6 @@ function sayYesOrNo(text: string, points: MarkerPoint[]): Sentence {
       text
     ) && (flagged ? (points.length === 1 ? 'No.' : 'Not entirely.') : 'Yes.')
   );
-}
-
-/** How a value would be judged for this member today. */
-export function suppose(
-  { member: { profile, today } }: Composer,
-  series: SeriesCode,
-  value: number,
-  { unit }: Scale
-): MarkerPoint {
-  const subject = subjectOf(profile, {
-    drawnAt: today,
-    context: { ...UNSTATED_CONTEXT, pregnant: profile.pregnant },
-  });
-  const markerCode = series === 'LPA_MASS' ? 'LPA' : series;
-  return {
-    ...judgeResult(
-      { markerCode, value, unit, comparator: null, refLow: null, refHigh: null },
-      subject
-    ),
-    testId: '',
-    drawnAt: today,
-  };
-}
-
-/** A figure that the member typed, as a result of this marker. It is never stored or taken for theirs. */
-function readQuoted(
-  composer: Composer,
-  { text }: Question,
-  series: SeriesCode
-): { point: MarkerPoint; scale: Scale } | null {
-  const quoted = findQuantities(text).find(({ amount }) => amount !== null);
-  const bare =
-    /\b(?:is|was|ist|war|an?|of|von|ein|convert) (\d+(?:\.\d+)?)( %)?(?= (?!days?|weeks?|months?|years?|tests?|g\b|mg\b|iu\b)|$)/.exec(
-      text
-    );
-  const value = quoted?.amount ?? Number(bare?.[1]);
-  const scale = scaleFor(composer, series, quoted?.unit ?? (bare?.[2] ? '%' : null));
-  if (
-    !value ||
-    (quoted && scale.unit !== quoted.unit) ||
-    !isPlausible(series, toSi(value, scale.conversion))
-  )
-    return null;
-  return { point: suppose(composer, series, value, scale), scale };
-}
-
-/** "Is a ferritin of 30 low?" and "convert 100 mg/dL": about a figure that need not be the member's. */
-function answerQuoted(composer: Composer, question: Question): boolean {
-  const series = question.markers.length === 1 ? question.markers[0]?.series[0] : undefined;
-  const quoted = series && readQuoted(composer, question, series);
-  if (!quoted) return false;
-  const { point, scale } = quoted;
-  const own = composer.latestOf(series);
-  if (own && figureOf(own, scale) === figureOf(point, scale)) return false;
-  const wanted = scaleFor(composer, series, wantedUnit(question, series) ?? scale.unit);
-  const status = describeStatus(point, wanted);
-  const converted = wanted.unit !== scale.unit && `is ${amountOf(point, wanted)}`;
-  const facts = [converted, status && `would be ${status}`].filter(
-    fact => typeof fact === 'string'
-  );
-  const ownFirst = own && /\b(?:my|mein\w*)\b/.test(question.text) && !converted;
-  if (ownFirst)
-    composer.say('That is not the latest figure I have.', ...stateResult(composer, own));
-  composer.say(
-    facts.length > 0 &&
-      `${capitalise(nameOf(series))} of ${amountOf(point, scale)} ${joinWithAnd(facts)}.`,
-    ...warnAbout(composer, point)
-  );
-  if (own && !ownFirst) composer.say(...stateResult(composer, own, wanted.unit));
-  return !composer.isEmpty;
 }
 
 export function sayResults(
@@ -212,6 +137,31 @@ function recallEarlier(composer: Composer, { series }: MarkerPoint): Sentence {
   return dated.length > 0 && `Before that: ${joinWithAnd(dated)}.`;
 }
 
+function isPlainLookUp(question: Question): boolean {
+  const { text } = question;
+  const known = findStrangers(question).length === 0 && !/\b(?:why|warum|wieso)\b/.test(text);
+  return known && (hasCue(text, 'own', 'pointer', 'continuation') || text.split(' ').length <= 4);
+}
+
+/** Where the wording may have asked for more than the value: what the marker is, and one thing that helps. */
+function sayInBrief(composer: Composer, point: MarkerPoint): void {
+  const { what, why } = MARKER_TEXTS[point.series];
+  const habits = needsAttention(point)
+    ? findMarkerActions(point.series, composer.screening).filter(
+        ({ kind }) => kind === 'food' || kind === 'training'
+      )
+    : [];
+  composer.say(what, why);
+  for (const action of pickActions(composer, habits, 1)) {
+    const { dose, perWeek } = stepOf(action);
+    composer.say(
+      `One habit that helps is ${uncapitalise(action.title)} (${dose}, ${formatFrequency(perWeek)}).`,
+      omitAvoided(composer, action.how)
+    );
+    composer.cite(action.evidenceId);
+  }
+}
+
 export function answerValue(composer: Composer, question: Question): void {
   if (answerQuoted(composer, question)) return;
   const latest = collectLatest(composer, question.markers);
@@ -239,6 +189,9 @@ export function answerValue(composer: Composer, question: Question): void {
   if (only && latest.length === 1 && !question.unit) composer.say(recallEarlier(composer, only));
   const flagged = latest.filter(point => needsAttention(point) && !point.critical);
   const point = flagged.find(({ series }) => series === 'LDL') ?? flagged[0];
+  const unusual =
+    only && latest.length === 1 && !beyond && !question.unit && !isPlainLookUp(question);
+  if (unusual && !only.critical) sayInBrief(composer, only);
   if (point && hasCue(question.text.replace(/\b(?:good|bad) chol|wie hoch/g, ''), 'verdict')) {
     composer.say(meaningOf(point), MARKER_TEXTS[point.series].seeDoctor);
   }

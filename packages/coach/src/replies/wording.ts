@@ -16,6 +16,7 @@ import {
 import type { Composer, Sentence } from './composer';
 import { nameOf, type MarkerSubject } from '../language/lexicon';
 import { capitalise, joinWithOr } from '../language/text';
+import { hasCue, type Question } from '../question';
 
 /** The unit that a reply uses for one marker. */
 export interface Scale {
@@ -189,4 +190,14 @@ export function leadResult(composer: Composer, { series }: MarkerSubject): Marke
       (a, b) => Number(LEADS_LIPIDS.includes(a.series)) - Number(LEADS_LIPIDS.includes(b.series))
     );
   return points.find(point => point.critical) ?? points.find(needsAttention) ?? points[0];
+}
+
+/** "In percent" is a unit for HbA1c alone. */
+export function wantedUnit({ unit, text, operation }: Question, series: SeriesCode): string | null {
+  return (
+    unit ??
+    (['HBA1C', 'HCT'].includes(series) && operation !== 'trend' && hasCue(text, 'percent')
+      ? '%'
+      : null)
+  );
 }

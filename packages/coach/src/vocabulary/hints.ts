@@ -113,7 +113,7 @@ export const DESCRIPTIONS: [string, RegExp][] = [
   [
     'sleep',
     phrases(
-      '(best|worst|longest|shortest|roughest|many|which|any|bad|good|short|long|rough) nights?|nights? (were |was )?(under|over|below|above|with)|nights? ~ \\d (h|hours)|(hours|rest) ~ (a|per|last|each) night|how was (my|last) night|in bed|(beste|schlechteste|kürzeste|längste|viele|meine)* (nacht|nächten?)|nächte (unter|über)'
+      '(best|worst|longest|shortest|roughest|many|which|any|bad|good|short|long|rough|terrible|awful|shocking|sleepless|restless) nights?|nights? (were |was )?(under|over|below|above|with)|nights? ~ \\d (h|hours)|(hours|rest) ~ (a|per|last|each) night|how was (my|last) night|in bed|(beste|schlechteste|kürzeste|längste|viele|meine)* (nacht|nächten?)|nächte (unter|über)'
     ),
   ],
   [

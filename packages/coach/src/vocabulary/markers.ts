@@ -17,7 +17,7 @@ export const LAY_NAMES: Partial<Record<SeriesCode, string>> = {
     'a1c, hb a1c, hba1, hbaic, ha1c, hb1ac, hemoglobin a1c, glycated hemoglobin, glycated haemoglobin, long term sugar, long term blood sugar, long term glucose, average blood sugar, average glucose, 3 month sugar, 3 month blood sugar, three month sugar, three month blood sugar, 3 month average blood sugar, three month average blood sugar, diabetes marker, diabetes number, langzeitzucker, langzeit zucker, langzeitblutzucker',
   HOMA_IR: 'homa, homa index',
   HGB: 'hemoglobin, hb, hgb, hämoglobin, blutfarbstoff, oxygen carrying protein',
-  RBC: 'rbc, red cells, red blood cells, red blood cell count, red blood count, erythrocytes, erythrozyten, rote blutkörperchen, roten blutkörperchen, erys',
+  RBC: 'rbc, red blood cell count, red blood count, erythrocytes, erythrozyten, erys',
   HCT: 'hematocrit, hct, hkt, hämatokrit',
   MCV: 'red cell size, big are my red blood cells, big are my red cells, red blood cell size, size of my red cells, size of my red blood cells, cell size, mean corpuscular volume, cell volume',
   PLT: 'platelet, plt, plts, thrombocytes, clotting cells, thrombozyten, thrombos, blutplättchen',
@@ -118,6 +118,11 @@ export const PANELS: Panel[] = [
     label: 'electrolytes',
     names: 'electrolytes, electrolyte, salts, elektrolyte',
     series: ['SODIUM', 'POTASSIUM', 'CHLORIDE', 'CALCIUM'],
+  },
+  {
+    label: 'red cells',
+    names: 'red cells, red blood cells, rote blutkörperchen, roten blutkörperchen',
+    series: ['RBC', 'HGB', 'MCV'],
   },
   {
     label: 'blood count',

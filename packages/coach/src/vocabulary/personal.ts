@@ -34,7 +34,7 @@ export const SPORTS = compile({
 });
 
 export const BODY_PARTS = compile({
-  knee: 'knees?|menisc*|acl|mcl|patella*|knie*|menisk*|kreuzband*',
+  knee: 'knee(s|caps?)?|menisc*|acl|mcl|patella*|knie*|menisk*|kreuzband*',
   ankle: 'ankles?|achilles*|knöchel*|sprunggelenk*',
   foot: 'foot|heel|toe|plantar|fuß|ferse*',
   leg: 'leg|shin|calf|hamstring|bein|wade',
