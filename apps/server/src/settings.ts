@@ -18,7 +18,9 @@ export interface Settings {
   smtp: { url: string; from: string } | null;
   /** Null leaves the coach to its built-in engine. */
   languageModel: ModelSettings | null;
-  rateLimits: boolean;
+  /** Null turns Apple sign-in off. */
+apple: { appId: string; keysUrl: string } | null;
+rateLimits: boolean;
   logLevel: string;
   /** The built web app. */
   webDir: string;
@@ -62,7 +64,8 @@ const environment = object({
     .min(1, TIMEOUT_RULE)
     .max(120, TIMEOUT_RULE)
     .default(20),
-  VENA_RATE_LIMITS: string().oneOf(['on', 'off']).default('on'),
+  VENA_APPLE_APP_ID: string(),
+VENA_RATE_LIMITS: string().oneOf(['on', 'off']).default('on'),
   VENA_LOG_LEVEL: string().oneOf(['silent', 'error', 'warn', 'info']).default('info'),
 });
 
@@ -96,7 +99,8 @@ export function readSettings(
             timeoutMs: env.VENA_MODEL_TIMEOUT * 1000,
           }
         : null,
-    rateLimits: env.VENA_RATE_LIMITS === 'on',
+    apple: env.VENA_APPLE_APP_ID ? { appId: env.VENA_APPLE_APP_ID, keysUrl: 'https://appleid.apple.com/auth/keys' } : null,
+rateLimits: env.VENA_RATE_LIMITS === 'on',
     logLevel: env.VENA_LOG_LEVEL,
     webDir: resolve(ROOT, 'apps/mobile/dist'),
     ...overrides,

@@ -5,6 +5,7 @@ import { booking } from './booking';
 import { coach } from './coach';
 import { cycle } from './cycle';
 import { doctor } from './doctor';
+import { dataExport } from './export';
 import { habits } from './habits';
 import { health } from './health';
 import { journey } from './journey';
@@ -25,7 +26,8 @@ export const SUBJECTS: Subject[] = [
   health,
   auth,
   account,
-  body,
+dataExport,
+body,
   uploads,
   wearables,
   habits,

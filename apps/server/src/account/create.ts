@@ -25,7 +25,7 @@ interface NewUser {
 }
 
 /** Null if the address is taken. */
-async function insertUser(
+export async function insertUser(
   services: Services,
   unit: Unit,
   { name, ...user }: NewUser
@@ -56,7 +56,7 @@ async function insertUser(
 }
 
 /** Keyboards differ in how they compose an accented letter. The library's default is argon2id. */
-function hashPassword(password: string): Promise<string> {
+export function hashPassword(password: string): Promise<string> {
   return hash(password.normalize('NFKC'));
 }
 
@@ -80,7 +80,7 @@ export async function findByPassword(
   const user = await unrestricted
     .selectFrom('users')
     .select(['id', 'role', 'passwordHash'])
-    .where('email', '=', email)
+    .where('email', '=', email).where('disabled', '=', false)
     .executeTakeFirst();
   if (user?.passwordHash)
     return (await verify(user.passwordHash, password.normalize('NFKC'))) ? user : null;

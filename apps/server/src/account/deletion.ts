@@ -1,4 +1,5 @@
 import type { Scope } from '../access';
+import type { Services } from '../services';
 
 declare module '../database/tables' {
   interface Tables {
@@ -14,4 +15,8 @@ export async function deleteAccount(me: Scope): Promise<void> {
     .insertInto('deletedUsers')
     .values({ id: me.id, deletedAt: me.now, filesRemoved: false })
     .execute();
+}
+
+export async function wasDeleted({ unrestricted }: Services, id: string): Promise<boolean> {
+return Boolean(await unrestricted.selectFrom('deletedUsers').select('id').where('id', '=', id).executeTakeFirst());
 }

@@ -1,8 +1,9 @@
 import type { Subject } from '../services';
 import { routes } from './routes';
 
-export { changeConsents } from './consents';
+export { changeConsents, listConsentChanges } from './consents';
 export * from './create';
+export { deleteAccount, wasDeleted } from './deletion';
 export { changeProfile } from './profile';
 
 export const account: Subject = { routes };

@@ -1,13 +1,13 @@
-import { object, string } from 'yup';
 
-import { consentsSchema, profileSchema } from '@vena/core/account';
+
+import { consentsSchema, deletionSchema, profileSchema } from '@vena/core/account';
 
 import { ANY_ROLE, route } from '../http';
 import { changeConsents, listConsentChanges } from './consents';
 import { deleteAccount } from './deletion';
 import { changeProfile, describeAccount } from './profile';
 
-const CONFIRM = 'Type DELETE to confirm';
+
 
 export const routes = [
   route({
@@ -33,7 +33,7 @@ export const routes = [
     url: '/me',
     summary: 'Delete the account and all its data',
     role: 'member',
-    body: object({ confirm: string().required(CONFIRM).oneOf(['DELETE'], CONFIRM) }),
+    body: deletionSchema,
     keepsNoAnswer: true,
     handle: ({ me }) => deleteAccount(me),
   }),

@@ -1,13 +1,16 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { object, string } from 'yup';
 
-import { registerSchema, signInSchema, type Tokens } from '@vena/core/account';
+import { appleSignInSchema, registerSchema, signInSchema, type Tokens } from '@vena/core/account';
 
 import { createAccount, findByPassword, findOrCreateSample } from '../account';
 import { notFound, publicRoute, Refusal } from '../http';
 import type { Services } from '../services';
 import { allowsStandIns } from '../settings';
+import { signInWithApple } from './apple';
+import { countGuess, forgiveGuesses } from './guesses';
 import { endSignIn, MEMBER_IDLE_MS, refreshSignIn, startSignIn } from './signIns';
+import { checkAuthenticator } from './staff';
 
 const COOKIE = 'vena_refresh';
 const COOKIE_PATH = '/auth';
@@ -67,16 +70,23 @@ export const routes = [
     body: signInSchema,
     perMinute: 20,
     async handle(input) {
-      const user = await findByPassword(input.services, input.body);
+      const target = `password ${input.body.email}` as const;
+await countGuess(input.services, target);
+const user = await findByPassword(input.services, input.body);
       if (!user)
         throw new Refusal(401, {
           code: 'wrong_sign_in',
           message: 'The email address or the password is wrong.',
         });
+await checkAuthenticator(input.services, user, input.body.code);
+await forgiveGuesses(input.services, target);
       return deliver(input, await startSignIn(input.services, user));
     },
   }),
   publicRoute({
+method: 'POST', url: '/auth/apple', summary: 'Sign in, or with consent register, by Apple’s identity token', body: appleSignInSchema, perMinute: 20,
+handle: async input => deliver(input, await startSignIn(input.services, await signInWithApple(input.services, input.body))) }),
+publicRoute({
     method: 'POST',
     url: '/auth/refresh',
     summary: 'Exchange a refresh token for new tokens',
@@ -109,6 +119,6 @@ export const routes = [
     method: 'GET',
     url: '/auth/options',
     summary: 'Which ways of signing in this server offers',
-    handle: ({ services }) => ({ sample: allowsStandIns(services.settings) }),
+    handle: ({ services }) => ({ sample: allowsStandIns(services.settings), apple: services.settings.apple !== null }),
   }),
 ];

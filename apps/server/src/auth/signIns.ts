@@ -2,8 +2,9 @@ import { randomUUID, timingSafeEqual } from 'node:crypto';
 
 import type { Role, Tokens } from '@vena/core/account';
 
-import { transact } from '../access';
-import { signedOut } from '../http';
+import { closeEndedSockets, transact } from '../access';
+import { wasDeleted } from '../account';
+import { Refusal, signedOut } from '../http';
 import { deriveKey } from '../sealing';
 import type { Services } from '../services';
 import { signAccessToken } from './accessTokens';
@@ -22,6 +23,8 @@ declare module '../database/tables' {
   }
 }
 
+type TokenName = Omit<SignIn, 'expiresAt'>;
+
 const HOUR_MS = 3_600_000;
 export const MEMBER_IDLE_MS = 60 * 24 * HOUR_MS;
 const STAFF_IDLE_MS = 12 * HOUR_MS;
@@ -30,22 +33,23 @@ function expiryFor({ clock }: Services, role: Role): Date {
   return new Date(clock().getTime() + (role === 'member' ? MEMBER_IDLE_MS : STAFF_IDLE_MS));
 }
 
-function writeRefreshToken({ keys }: Services, id: string, generation: number): string {
-  const name = `${id}.${generation}`;
+function writeRefreshToken({ keys }: Services, { id, generation, userId }: TokenName): string {
+const name = `${id}.${generation}.${userId}`;
   return `${name}.${deriveKey(keys.refreshTokens, name).toString('base64url')}`;
 }
 
 function readRefreshToken(
   services: Services,
   token: string
-): Pick<SignIn, 'id' | 'generation'> | null {
-  const [id = '', generation] = token.split('.');
+): TokenName | null {
+  const [id = '', generation, userId = ''] = token.split('.');
+const name = { id, generation: Number(generation), userId };
   const [given, genuine] = [
     Buffer.from(token),
-    Buffer.from(writeRefreshToken(services, id, Number(generation))),
+    Buffer.from(writeRefreshToken(services, name)),
   ];
   return given.length === genuine.length && timingSafeEqual(given, genuine)
-    ? { id, generation: Number(generation) }
+    ? name
     : null;
 }
 
@@ -56,7 +60,7 @@ async function issueTokens(
 ): Promise<Tokens> {
   return {
     accessToken: await signAccessToken(services, { userId, signInId: id }, role),
-    refreshToken: writeRefreshToken(services, id, generation),
+    refreshToken: writeRefreshToken(services, { id, generation, userId }),
   };
 }
 
@@ -97,13 +101,17 @@ export async function refreshSignIn(services: Services, token: string): Promise<
     return issueTokens(services, { ...signIn, ...next }, signIn.role);
   });
   if (tokens) return tokens;
-  await endSignIn(services, token);
+  // Tells the account's other devices to wipe what they hold.
+if (await wasDeleted(services, shown.userId)) throw new Refusal(401, { code: 'account_deleted', message: 'This account was deleted.' });
+await endSignIn(services, token);
   throw signedOut();
 }
 
 export async function endSignIn(services: Services, refreshToken: string): Promise<void> {
   const shown = readRefreshToken(services, refreshToken);
-  if (shown) await services.unrestricted.deleteFrom('signIns').where('id', '=', shown.id).execute();
+  if (!shown) return;
+await services.unrestricted.deleteFrom('signIns').where('id', '=', shown.id).execute();
+await closeEndedSockets(services);
 }
 
 export async function removeExpiredSignIns({ unrestricted, clock }: Services): Promise<void> {

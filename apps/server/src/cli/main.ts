@@ -21,15 +21,25 @@ program
     (await import('./read')).printReport(files, options)
   );
 
-program
-  .command('staff')
-  .description('manage staff accounts')
+const staff = program.command('staff').description('manage staff accounts');
+
+staff
   .command('add')
   .description('add a doctor or an operator; asks for a password, or takes VENA_STAFF_PASSWORD')
   .addOption(new Option('--role <role>').choices(['doctor', 'admin']).makeOptionMandatory())
   .requiredOption('--email <email>')
   .option('--name <name>', 'as members will see it')
   .action(async (options: StaffOptions) => (await import('./staff')).addStaff(options));
+
+for (const [name, description] of [['disable', 'sign a member of staff out and refuse their sign-ins'], ['enable', 'let a disabled member of staff sign in again']] as const) {
+staff.command(name).description(description).requiredOption('--email <email>').action(async ({ email }: StaffOptions) => (await import('./staff')).switchStaff(email, name === 'disable'));
+}
+
+staff.command('authenticator').description('print a new secret for one-time codes, replacing the old one').requiredOption('--email <email>').action(async ({ email }: StaffOptions) => (await import('./staff')).enrolStaff(email));
+
+const deletions = program.command('deletions').description('keep deleted accounts deleted across a restore');
+deletions.command('list').description('print the ids of deleted accounts').action(async () => (await import('./deletions')).listDeletions());
+deletions.command('replay').description('delete the listed accounts again').argument('<file>').action(async (file: string) => (await import('./deletions')).replayDeletions(file));
 
 try {
   await program.parseAsync();

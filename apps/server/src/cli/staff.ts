@@ -3,8 +3,9 @@ import { createInterface } from 'node:readline/promises';
 import { profileSchema, registerSchema } from '@vena/core/account';
 
 import { createAccount } from '../account';
-import { openServices } from '../services';
-import { readSettings } from '../settings';
+import { enrolAuthenticator, setStaffDisabled } from '../auth';
+import type { Services } from '../services';
+import { withServices } from './services';
 
 export interface StaffOptions {
   role: 'doctor' | 'admin';
@@ -31,11 +32,22 @@ export async function addStaff({ role, ...given }: StaffOptions): Promise<void> 
     password: process.env.VENA_STAFF_PASSWORD ?? (await askPassword()),
   });
   const { name } = profileSchema.pick(['name']).validateSync(given);
-  const services = await openServices(readSettings(process.env), [], { share: true });
-  try {
-    await createAccount(services, { email, password, role, name: name ?? undefined });
-  } finally {
-    await services.close();
-  }
-  process.stdout.write(`Added ${email} as ${role}. Sign in at /console.\n`);
+  await withServices(async services => {
+await createAccount(services, { email, password, role, name: name ?? undefined });
+process.stdout.write(`Added ${email} as ${role}. Sign in at /console.\n`);
+if (services.settings.mode === 'production') await printEnrolment(services, email);
+});
+}
+
+async function printEnrolment(services: Services, email: string): Promise<void> {
+process.stdout.write(`Give this to ${email} alone, for their authenticator app:\n${await enrolAuthenticator(services, email)}\n`);
+}
+
+export function enrolStaff(email: string): Promise<void> {
+return withServices(services => printEnrolment(services, email.toLowerCase()));
+}
+
+export async function switchStaff(email: string, disabled: boolean): Promise<void> {
+await withServices(services => setStaffDisabled(services, email.toLowerCase(), disabled));
+process.stdout.write(disabled ? `Disabled ${email}, and signed them out.\n` : `Enabled ${email}.\n`);
 }

@@ -8,7 +8,7 @@ import { askSchema, type ServerFrame } from '@vena/core/coach';
 import { dayIn } from '@vena/core/dates';
 import { screenEmergency } from '@vena/core/safety';
 
-import { openScope, type Caller } from '../access';
+import { holdSocket, openScope, type Caller } from '../access';
 import { verifyAccessToken } from '../auth';
 import { forbidden, invalid, toRefusal, validate } from '../http';
 import type { Services } from '../services';
@@ -77,6 +77,7 @@ function converse(
       const caller = await identify(services, token);
       await openScope(services, caller);
       request.caller = caller;
+holdSocket(services, caller, socket);
       return send({ type: 'ready' });
     }
     if (frame.type !== 'ask')
@@ -97,6 +98,7 @@ function converse(
 
   // The screen's patterns compile on first use, which is better spent while the member is typing.
   screenEmergency('hello');
+if (request.caller) holdSocket(services, request.caller, socket);
   socket.on('message', (data: Buffer) => void receive(data).catch(refuse));
   socket.on('close', () => {
     clearTimeout(deadline);

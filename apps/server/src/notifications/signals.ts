@@ -2,7 +2,7 @@ import { EventEmitter } from 'node:events';
 
 import type { FastifyInstance } from 'fastify';
 
-import { openScope, type Scope } from '../access';
+import { holdSocket, openScope, type Scope } from '../access';
 import { verifyAccessToken } from '../auth';
 import type { Services } from '../services';
 
@@ -32,7 +32,9 @@ export function serveSignals(app: FastifyInstance, services: Services): void {
     socket.on('close', () => clearTimeout(timer));
 
     async function subscribe(token: string): Promise<void> {
-      const me = await openScope(services, await verifyAccessToken(services, token));
+      const caller = await verifyAccessToken(services, token);
+const me = await openScope(services, caller);
+holdSocket(services, caller, socket);
       if (socket.readyState !== socket.OPEN) return;
       const audience = me.role === 'member' ? me.id : me.role;
       clearTimeout(timer);

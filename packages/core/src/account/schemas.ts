@@ -10,9 +10,15 @@ const email = textField(254)
   .required('Enter your email address')
   .email('Enter a valid email address');
 
+export const CODE_DIGITS = 8;
+
+const withoutSpaces = (text: unknown): unknown => typeof text === 'string' ? text.replace(/\s/g, '') : text;
+
 export const signInSchema = object({
   email,
   password: string().required('Enter your password').max(1024),
+/** From a member of staff's authenticator app. */
+code: string().transform(withoutSpaces).max(20),
 });
 
 export const newPasswordField = string()
@@ -26,6 +32,18 @@ export const registerSchema = object({
   /** Registering records this consent; a form that asks for it may not send a refusal. */
   healthDataConsent: boolean().isTrue('Vena cannot read your results without this consent'),
 });
+
+export const emailCodeSchema = object({ code: string().transform(withoutSpaces).required('Enter the code from the mail').length(CODE_DIGITS, `The code has ${CODE_DIGITS} digits`) });
+export const forgottenSchema = object({ email });
+export const resetSchema = emailCodeSchema.shape({ email, password: newPasswordField });
+export const changePasswordSchema = object({ current: string().required('Enter your current password').max(1024), password: newPasswordField });
+
+export const appleSignInSchema = object({ identityToken: string().required().max(8192), nonce: string().required().max(200),
+/** Needed only where this sign-in would create the account. */
+healthDataConsent: boolean() });
+
+const TYPE_DELETE = 'Type DELETE, in capitals, to confirm';
+export const deletionSchema = object({ confirm: string().trim().required(TYPE_DELETE).oneOf(['DELETE'], TYPE_DELETE) });
 
 export const consentsSchema = object({
   analytics: boolean(),
@@ -73,6 +91,7 @@ export const profileSchema = object({
 });
 
 export type SignInInput = InferType<typeof signInSchema>;
+export type AppleSignInInput = InferType<typeof appleSignInSchema>;
 export type RegisterInput = InferType<typeof registerSchema>;
 export type ConsentsInput = InferType<typeof consentsSchema>;
 export type ProfileInput = InferType<typeof profileSchema>;
