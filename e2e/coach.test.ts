@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
-import { addLdl, askCoach } from '../apps/server/src/coach/__tests__/client';
 import { expectAccessible, press, screenshot, see, setUpApp, shown, signIn, type } from './support';
+import { addLdl, askCoach } from '../apps/server/src/coach/__tests__/client';
 
 const app = setUpApp();
 const FIELD = 'Message to the coach';

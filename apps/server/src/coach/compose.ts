@@ -4,6 +4,7 @@ import { adviseOnEmergency, screenEmergency } from '@vena/core/safety';
 
 import type { Scope } from '../access';
 import { changeMemories, loadMemories } from '../memories';
+import type { OpenedTests } from '../tests';
 import { loadContext } from './context';
 import { addExchange, findExchange, loadRecentExchanges, moveHorizon } from './exchanges';
 
@@ -26,7 +27,11 @@ export interface Composed {
  * Screens, answers and stores one message. It runs under the member's lock, so a memory deleted at
  * the same moment is either absent from the reply or puts the reply behind the horizon.
  */
-export async function composeExchange(me: Scope, { id, text }: Ask): Promise<Composed> {
+export async function composeExchange(
+  me: Scope,
+  { id, text }: Ask,
+  opened: OpenedTests
+): Promise<Composed> {
   const memories = await loadMemories(me);
   const earlier = await findExchange(me, id, memories);
   if (earlier) return { exchange: earlier, draft: null };
@@ -64,7 +69,7 @@ export async function composeExchange(me: Scope, { id, text }: Ask): Promise<Com
       { role: 'user', text: question },
       { role: 'assistant', text: reply },
     ]);
-  const request = { text, member: await loadContext(me, memories), recentTurns };
+  const request = { text, member: await loadContext(me, memories, opened), recentTurns };
   const reply = answer(request);
   const { kept } = await changeMemories(me, { remember: reply.remember, forget: reply.forget });
   const exchange = {

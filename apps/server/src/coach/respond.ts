@@ -4,6 +4,7 @@ import type { ServerFrame } from '@vena/core/coach';
 
 import { writeAs, type Caller } from '../access';
 import type { Services } from '../services';
+import type { OpenedTests } from '../tests';
 import { composeExchange, type Ask } from './compose';
 import { updateExchange } from './exchanges';
 
@@ -13,6 +14,8 @@ export interface Channel {
   send: (frame: ServerFrame) => void;
   /** Aborted with `STOPPED` by the member, and with any other reason when the socket closes. */
   signal: AbortSignal;
+  /** Lives as long as the socket: interpreting a long history is most of a reply's time. */
+  opened: OpenedTests;
 }
 
 /** Streams the reply to one message. Whatever the client misses, asking again with the same id replays it. */
@@ -21,9 +24,9 @@ export async function respond(
   model: LanguageModel | null,
   caller: Caller,
   ask: Ask,
-  { send, signal }: Channel
+  { send, signal, opened }: Channel
 ): Promise<void> {
-  const composed = await writeAs(services, caller, me => composeExchange(me, ask));
+  const composed = await writeAs(services, caller, me => composeExchange(me, ask, opened));
   let { exchange } = composed;
 
   if (model && composed.draft) {

@@ -12,6 +12,7 @@ import { holdSocket, openScope, type Caller } from '../access';
 import { verifyAccessToken } from '../auth';
 import { forbidden, invalid, toRefusal, validate } from '../http';
 import type { Services } from '../services';
+import type { OpenedTests } from '../tests';
 import { respond, STOPPED } from './respond';
 
 const SIGN_IN_MS = 10_000;
@@ -51,6 +52,7 @@ function converse(
 ): void {
   let token = readBearer(request) ?? '';
   let replying: AbortController | null = null;
+  const opened: OpenedTests = new Map();
   const send = (frame: ServerFrame): void => socket.send(JSON.stringify(frame));
   const deadline = setTimeout(() => request.caller ?? socket.close(POLICY_VIOLATION), SIGN_IN_MS);
 
@@ -66,7 +68,7 @@ function converse(
         'too_many_requests',
         'That is a lot of messages. Wait a minute, then send it again.'
       );
-    await respond(services, model, caller, { id, text: text.trim() }, { send, signal });
+    await respond(services, model, caller, { id, text: text.trim() }, { send, signal, opened });
   }
 
   async function receive(data: Buffer): Promise<void> {

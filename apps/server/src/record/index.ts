@@ -4,7 +4,7 @@ import type { SavedTest } from '@vena/core/tests';
 
 import type { Scope } from '../access';
 import { loadHabits } from '../habits';
-import { loadTests } from '../tests';
+import { loadTests, type OpenedTests } from '../tests';
 import { loadWearables } from '../wearables';
 
 export interface LoadedRecord extends MemberRecord {
@@ -12,12 +12,16 @@ export interface LoadedRecord extends MemberRecord {
 }
 
 /** Memories are the caller's to pass in, so that they cannot reach a doctor by accident. */
-export async function loadMemberRecord(me: Scope, memories: Memory[] = []): Promise<LoadedRecord> {
+export async function loadMemberRecord(
+  me: Scope,
+  memories: Memory[] = [],
+  opened?: OpenedTests
+): Promise<LoadedRecord> {
   const { today, profile } = me;
   return {
     today,
     profile,
-    tests: await loadTests(me),
+    tests: await loadTests(me, opened),
     wearables: await loadWearables(me, [[addDays(today, -WEARABLE_DAYS), today]]),
     habits: await loadHabits(me),
     memories,

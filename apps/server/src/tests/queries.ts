@@ -38,15 +38,31 @@ function openTest(
   return { ...interpretTest({ ...me.open(content), id }, me.profile), source, status, fileId };
 }
 
+/** Tests already interpreted, by id, for a caller that loads one member's again and again. */
+export type OpenedTests = Map<string, { version: string; test: SavedTest }>;
+
 /** Oldest draw first. */
-export async function loadTests(me: Scope): Promise<SavedTest[]> {
+export async function loadTests(me: Scope, opened: OpenedTests = new Map()): Promise<SavedTest[]> {
   const rows = await me
     .selectFrom('tests')
     .selectAll()
     .orderBy('drawnAt')
     .orderBy('position')
     .execute();
-  return rows.map(row => openTest(me, row));
+  const profile = JSON.stringify(me.profile);
+  return rows.map(row => {
+    const version = [
+      row.content.toString('base64'),
+      row.source,
+      row.status,
+      row.fileId,
+      profile,
+    ].join();
+    const known = opened.get(row.id);
+    const test = known?.version === version ? known.test : openTest(me, row);
+    opened.set(row.id, { version, test });
+    return test;
+  });
 }
 
 export async function loadTest(me: Scope, id: string): Promise<SavedTest> {

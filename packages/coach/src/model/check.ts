@@ -1,6 +1,7 @@
 import { collectSeries } from '@vena/core/body';
 import { isSeriesCode } from '@vena/core/markers';
 import type { MemberRecord } from '@vena/core/member';
+import { presentResult } from '@vena/core/results';
 
 import { findSubjects } from '../language/lexicon';
 import { normalise, phrases, toSentences } from '../language/text';
@@ -28,6 +29,8 @@ const CITATION =
 const PLAIN_OPENER = /^(?:The|This|That|One|Another|No) /;
 const FLAG_CLAIM =
   /\b(?:is|are|looks?|remains?|ist) (?:now |still |currently |too |very |quite |a bit |slightly |zu )*(high|elevated|raised|hoch|erhoeht|low|niedrig|optimal|normal|fine|healthy|in range|within range)\b/;
+const PRESENT_VALUE =
+  /\b(?:is|ist|liegt) (?:(?:now|at|currently|still|jetzt|aktuell|bei) )*(\d+(?:\.\d+)?)/;
 const CHANGE = phrases(
   'stop*|start*|quit*|skip*|pause|doubl*|halv*|increas*|reduc*|lower|raise|come off|dont need|no longer need|take|absetz*|setze*|nimm|verdopp*|erhöh*|reduzier*'
 );
@@ -92,6 +95,7 @@ export class FactCheck {
         this.#isNew(words.match(SPELLED_AMOUNT) ?? [])
       )
         return 'number';
+      if (this.#isOutdated(words)) return 'number';
       if (this.#contradictsFlag(words)) return 'flag';
       const isAboutMedicine = ANY_MEDICINE.test(words) || findMedicines(words).length > 0;
       if (isAboutMedicine && CHANGE.test(words) && this.#isNew([words])) return 'medicine';
@@ -119,6 +123,18 @@ export class FactCheck {
                 amounts.some(other => other.unit === unit)))
         )
     );
+  }
+
+  /** Whether an earlier result is given as the present one. */
+  #isOutdated(words: string): boolean {
+    const claimed = PRESENT_VALUE.exec(words)?.[1];
+    if (claimed === undefined) return false;
+    const { tests, profile } = this.#member;
+    return [...collectSeries(tests)].some(([series, points]) => {
+      if (!this.#subjects.includes(series)) return false;
+      const values = points.map(point => Number(presentResult(point, profile.units ?? 'si').value));
+      return values.includes(Number(claimed)) && values.at(-1) !== Number(claimed);
+    });
   }
 
   #contradictsFlag(words: string): boolean {

@@ -42,7 +42,7 @@ async function* streamSentences(
   client: OpenAI,
   model: string,
   messages: ChatCompletionMessageParam[],
-  useTool: (name: string, json: string) => string,
+  callTool: (name: string, json: string) => string,
   signal: AbortSignal
 ): AsyncGenerator<string> {
   for (let round = 0; round <= MAX_TOOL_ROUNDS; round += 1) {
@@ -73,13 +73,16 @@ async function* streamSentences(
     }
     // The client ends an aborted or cut stream without throwing.
     if (finish !== 'stop' && finish !== 'tool_calls') throw new Rejected('cut off');
-    if (calls.size === 0) return yield pending;
+    if (calls.size === 0) {
+      yield pending;
+      return;
+    }
     messages.push({ role: 'assistant', tool_calls: [...calls.values()] });
     for (const { id, function: called } of calls.values())
       messages.push({
         role: 'tool',
         tool_call_id: id,
-        content: useTool(called.name, called.arguments),
+        content: callTool(called.name, called.arguments),
       });
   }
   throw new Rejected('tools');
@@ -106,7 +109,7 @@ export function connectModel({ url, name, apiKey, timeoutMs }: ModelSettings): L
     const facts = describeMember(request.member);
     const check = new FactCheck(request.member);
     check.learn(`${facts}\n${draft.text}`);
-    const useTool = (tool: string, json: string): string => {
+    const callTool = (tool: string, json: string): string => {
       const result = runTool(request.member, tool, json);
       check.learn(result);
       return result;
@@ -120,7 +123,7 @@ export function connectModel({ url, name, apiKey, timeoutMs }: ModelSettings): L
         client,
         name,
         buildPrompt(request, facts, draft.text),
-        useTool,
+        callTool,
         AbortSignal.any([signal, patience.signal])
       )) {
         const sentence = raw.replace(/^\s*(?:[-*]|\d\.) /, '• ').replace(/[*`#]/g, '');

@@ -2,12 +2,13 @@ import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { EmergencyAdvice } from '@vena/core/safety';
+
 import { Button } from './Button';
 import { Card } from './Card';
 import { IconDisc } from './Icon';
 import { Column, Row } from './Stacks';
 import { Text } from './Text';
-import type { EmergencyAdvice } from '@vena/core/safety';
 
 /** Mobile networks put this number through to the local service almost everywhere. */
 const ANYWHERE = '112';

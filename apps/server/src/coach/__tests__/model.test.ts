@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { afterAll, beforeAll, expect, it } from 'vitest';
 
+import { addLdl, askCoach, openCoach } from './client';
 import { startMockModel } from '../../../../../packages/coach/src/model/__tests__/mockModel';
 import { startTestServer } from '../../__tests__/harness';
-import { addLdl, askCoach, openCoach } from './client';
 
 let server, model;
 beforeAll(async () => {

@@ -3,8 +3,8 @@ import { once } from 'node:events';
 
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
-import { startTestServer } from '../../__tests__/harness';
 import { addLdl, askCoach, openCoach } from './client';
+import { startTestServer } from '../../__tests__/harness';
 
 let server;
 beforeAll(async () => (server = await startTestServer({ rateLimits: true })));
@@ -50,6 +50,19 @@ describe('a reply', () => {
     expect(await memories(member)).toEqual([]);
     expect(await history(member)).toMatchObject([{ id, remembered: [] }]);
   });
+});
+
+it('answers from a corrected result on a socket that had read the old one', async () => {
+  const member = await server.member();
+  await addLdl(member);
+  const coach = await openCoach(server, await member.token());
+  expect((await coach.ask('What is my LDL?')).text).toContain('4.2');
+  const [{ id, drawnAt }] = (await member.get('/me/tests')).body.items;
+  await member.put(`/me/tests/${id}`, {
+    drawnAt,
+    results: [{ markerCode: 'LDL', value: 2.4, unit: 'mmol/L' }],
+  });
+  expect((await coach.ask('What is my LDL?')).text).toContain('2.4');
 });
 
 describe('an emergency', () => {

@@ -1,0 +1,8 @@
+import { BODY_FLAGS } from './body';
+import { CHEST_FLAGS } from './chest';
+import { GENERAL_FLAGS } from './general';
+
+export type { Finding, RedFlag } from './groups';
+
+/** Findings, and combinations of them, that need emergency care. The first that holds names the concern. */
+export const RED_FLAGS = [...CHEST_FLAGS, ...BODY_FLAGS, ...GENERAL_FLAGS];
