@@ -65,8 +65,8 @@ export async function printReport(
       password: process.env.VENA_PDF_PASSWORD,
     })
     .finally(() => reader.close());
-  for (const line of json ? [JSON.stringify(reading, null, 2)] : formatReading(reading))
-    process.stdout.write(`${line}\n`);
+  const lines = json ? [JSON.stringify(reading, null, 2)] : formatReading(reading);
+  process.stdout.write(lines.map(line => `${line}\n`).join(''));
   if (!reading.problem) return;
   const hint = reading.problem.code === 'password_needed' ? ' Set it in VENA_PDF_PASSWORD.' : '';
   throw new Error(reading.problem.message + hint);
