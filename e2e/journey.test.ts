@@ -1,6 +1,6 @@
 import { beforeEach, expect, it } from 'vitest';
 
-import { expectAccessible, press, screenshot, see, setUpApp, shown, type } from './support';
+import { expectAccessible, press, screenshot, see, setUpApp, shown, signIn, type } from './support';
 
 const NOW = '2026-06-15T09:00:00Z';
 const app = setUpApp({ now: NOW });
@@ -105,6 +105,28 @@ it('keeps a draft, and takes ticks and a check-in offline for the week that they
       ticks: { '2026-06-21': ['oats'] },
       checkIns: [{ weekNo: 1, note: 'A busy week' }],
     });
+});
+
+it('reminds the member on the morning that a check-in opens', async () => {
+  const member = await startedMember();
+  app.server.advance({ days: 7, minutes: -5 });
+  const page = await app.open();
+  await page.evaluate(() => {
+    window.raised = [];
+    window.Notification = class {
+      static permission = 'granted';
+      constructor(title) {
+        window.raised.push(title);
+      }
+    };
+  });
+  await signIn(page, member.email);
+  await see(page, 'Your week 2 check-in is due');
+  expect(await page.evaluate(() => window.raised)).toEqual([]);
+  await page.clock.fastForward('06:00');
+  await expect
+    .poll(() => page.evaluate(() => window.raised), { timeout: 20_000 })
+    .toEqual(['Your week 2 check-in is open']);
 });
 
 it('travels all 12 weeks, through a swap, misses, a pause, a retest and into the next cycle', async () => {

@@ -1,4 +1,5 @@
 import { countOf } from '../body';
+import { daysBetween } from '../dates';
 import { ACTIONS, joinWithAnd, stepOf, type ActionId } from '../knowledge';
 import { CYCLE_WEEKS } from './calendar';
 import { changePlan, findReplacement, removeAction, type NewChange } from './changes';
@@ -82,6 +83,8 @@ class Revision {
 }
 
 const MAX_UNEXPLAINED_CHANGES = 2;
+/** Check-ins closer together than this report much the same days, so they are not two weeks. */
+const MIN_DAYS_APART = 4;
 
 function describeEffort({ done, planned }: Effort): string {
   return done === 0 ? 'It did not happen this week' : `You managed ${done} of ${planned} days`;
@@ -179,7 +182,8 @@ function raiseOrHold(
   const changedLately = cycle.changes.some(
     ({ weekNo, cause }) => weekNo >= report.weekNo - (cause === 'check_in' ? 1 : 0)
   );
-  if (!isGoodWeek(previous) || changedLately)
+  const spacedOut = previous && daysBetween(previous.filledOn, report.filledOn) >= MIN_DAYS_APART;
+  if (!isGoodWeek(previous) || !spacedOut || changedLately)
     return 'A good week. Your plan stays as it is: it steps up only after two good weeks in a row on the same plan.';
   const [from] = cycle.plan
     .filter(slot => mayRaise(slot, revision))

@@ -1,11 +1,11 @@
 import {
   boolean,
-  lazy,
+  mixed,
   number,
   object,
   string,
+  type AnyObject,
   type InferType,
-  type Lazy,
   type NumberSchema,
   type Schema,
 } from 'yup';
@@ -15,7 +15,6 @@ import { CYCLE_WEEKS, MOVES } from './calendar';
 import { BARRIERS } from './types';
 
 export const MAX_NOTE_LENGTH = 1000;
-const MAX_ACTIONS_NAMED = 20;
 
 function wholeNumber(min: number, max: number, message: string): NumberSchema<number> {
   return number()
@@ -27,12 +26,19 @@ function wholeNumber(min: number, max: number, message: string): NumberSchema<nu
 }
 
 /** An object from action ids to values of one kind. */
-function byAction<Value>(field: Schema<Value>): Lazy<Record<string, Value>> {
-  return lazy((value: unknown) => {
-    const ids = value && typeof value === 'object' ? Object.keys(value) : [];
-    const fields = Object.fromEntries(ids.slice(0, MAX_ACTIONS_NAMED).map(id => [id, field]));
-    return object(fields).typeError('Give one answer for each action').default({});
-  }) as Lazy<Record<string, Value>>;
+function byAction<Value>(
+  allowed: readonly Value[],
+  message: string
+): Schema<Record<string, Value>, AnyObject, object, 'd'> {
+  const isTable = (table: unknown): table is Record<string, Value> =>
+    typeof table === 'object' &&
+    table !== null &&
+    !Array.isArray(table) &&
+    Object.values(table).every(value => allowed.includes(value as Value));
+  return mixed(isTable)
+    .typeError(message)
+    .defined()
+    .default(() => ({}));
 }
 
 const rating = wholeNumber(1, 5, 'Choose from 1 to 5');
@@ -41,8 +47,11 @@ export const checkInSchema = object({
   weekNo: wholeNumber(1, CYCLE_WEEKS, 'A cycle has weeks 1 to 12'),
   /** The day on which it was filled in, where that was not today. */
   filledOn: pastDayField(),
-  adherence: byAction(wholeNumber(0, 7, 'Count the days, from 0 to 7')),
-  barriers: byAction(string().oneOf(BARRIERS, 'Choose one of the listed reasons').required()),
+  adherence: byAction<number>(
+    [0, 1, 2, 3, 4, 5, 6, 7],
+    'Count the days for each action, from 0 to 7'
+  ),
+  barriers: byAction(BARRIERS, 'Choose one of the listed reasons'),
   mood: rating,
   energy: rating,
   sleep: rating,

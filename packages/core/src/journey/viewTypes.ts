@@ -1,5 +1,4 @@
 import type { WearablePanel } from '../body';
-
 import type { ActionId, Domain, Offer } from '../knowledge';
 import type { SeriesCode } from '../markers';
 import type { ChangeVerdict, Flag } from '../results';

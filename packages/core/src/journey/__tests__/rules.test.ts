@@ -104,6 +104,10 @@ describe('a check-in', () => {
     });
   });
 
+  it('does not take check-ins on neighbouring days for two good weeks', () => {
+    expect(kinds(after([{}, { filledOn: day(7) }]).outcome)).toEqual([]);
+  });
+
   it('eases training when HRV falls', () => {
     const wearables = Array.from({ length: 30 }, (_, index) => ({
       date: day(index - 24),
