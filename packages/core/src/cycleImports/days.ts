@@ -1,5 +1,8 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import { parse } from 'date-fns/parse';
+
 import { FLOWS, type Flow, type ImportedDay, type Symptom } from '../cycle';
-import { addDays, daysBetween, isDay, type Day } from '../dates';
+import { addDays, daysBetween, type Day } from '../dates';
 
 /** A fault of the file, in words for the member. */
 export class ImportFault extends Error {}
@@ -9,14 +12,34 @@ export const WRONG_FILE =
 
 const LONGEST_PERIOD_DAYS = 60;
 
+/** With slashes and the year last, day and month could be either way round, so that is not among them. */
+const SPELLINGS = [
+  'yyyy-M-d',
+  'yyyy/M/d',
+  'yyyy.M.d',
+  'd.M.yyyy',
+  'd MMM yyyy',
+  'd MMMM yyyy',
+  'd-MMM-yyyy',
+  'MMM d, yyyy',
+  'MMMM d, yyyy',
+];
+
 /** The day as printed, whatever time or zone follows it. */
 export function readDay(printed: unknown): Day {
-  const [, year, month = '', day = ''] =
-    /^\s*(\d{4})[-/.](\d\d?)[-/.](\d\d?)(?!\d)/.exec(String(printed)) ?? [];
-  const date = `${year ?? ''}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
-  if (isDay(date) && date >= '1900') return date;
+  const text = String(printed)
+    .slice(0, 40)
+    .trim()
+    .replace(/[T ]\d\d?:.*/i, '');
+  for (const spelling of SPELLINGS) {
+    const date = parse(text, spelling, 0);
+    if (date.getFullYear() >= 1900) return lightFormat(date, 'yyyy-MM-dd');
+  }
+  const fault = /^\d\d?[/-]\d\d?[/-]\d+$/.test(text)
+    ? 'does not say whether day or month comes first'
+    : 'is not a date';
   throw new ImportFault(
-    `"${String(printed).slice(0, 30)}" is not a date of the form YYYY-MM-DD. Import the file as the app saved it, without opening it in a spreadsheet.`
+    `"${text}" ${fault}. Write dates as YYYY-MM-DD, or import the file as the app saved it.`
   );
 }
 

@@ -71,7 +71,7 @@ it.each([
   ['name,value\nLDL,3', /not an export/],
   ['PK\u0003\u0004\u0000', /unzipped/],
   ['[{"type":"period"', /cut short/],
-  ['date,bleeding.value\n01/02/2026,1', /"01\/02\/2026" is not a date/],
+  ['date,bleeding.value\n01/02/2026,1', /"01\/02\/2026" does not say whether day or month/],
   ['<html></html>', /no period days/],
 ])('names the fault in %j', async (text, message) => {
   await expect(read(text)).rejects.toThrow(message);
