@@ -51,8 +51,8 @@ function degrees(limit: number) {
   // Degrees never reach a thousand, so a comma is always the decimal mark.
   return decimalField()
     .transform((cast: unknown, typed: unknown) =>
-      typeof typed === 'string' && /^-?\d+,\d+$/.test(typed)
-        ? Number(typed.replace(',', '.'))
+      typeof typed === 'string' && typed.trim()
+        ? Number(typed.replace(',', '.').replace('−', '-'))
         : cast
     )
     .min(-limit, message)

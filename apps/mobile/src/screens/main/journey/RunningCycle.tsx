@@ -15,13 +15,13 @@ import { FocusMarkers } from './FocusMarkers';
 import { KeyResults } from './KeyResults';
 import { ProgressCharts } from './ProgressCharts';
 import { WeekStrip } from './WeekStrip';
-import { useRetestAction } from '../home/journey';
+import { useWeek12TestAction } from '../home/journey';
 
 export function RunningCycle({ cycle, calendar }: DatedCycle): ReactNode {
   const { navigate } = useNavigation();
   const [today, edit, { run, problem }] = [useToday(), useEdit(), useTask()];
   const [ending, setEnding] = useState(false);
-  const retest = useRetestAction();
+  const retest = useWeek12TestAction();
   const move = (to: Move) => () => run(() => edit(moveJourney(to, today)));
   const { week, checkedIn, asksToPause, due } = calendar;
   const paused = calendar.status === 'paused';
