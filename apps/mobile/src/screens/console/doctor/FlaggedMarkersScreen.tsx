@@ -30,7 +30,7 @@ export function FlaggedMarkersScreen(): ReactNode {
     <DoctorPage title="Flagged markers">
       <Text tone="secondary">
         A high or low result on a chosen marker goes to review. Critical values, guideline
-        thresholds and a laboratory's own flags on other tests always do. The list is shared by all
+        thresholds and a laboratory’s own flags on other tests always do. The list is shared by all
         doctors, and applies to tests saved or corrected from now on.
       </Text>
       <Loaded state={state}>
