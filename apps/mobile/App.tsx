@@ -5,11 +5,15 @@ import { PersistGate } from 'redux-persist/integration/react';
 
 import { ErrorBoundary } from '@/components/app/ErrorBoundary';
 import { RootNavigator } from '@/navigation/RootNavigator';
+import { keepShellOffline } from '@/services/device/offlineShell';
 import { createStore } from '@/store';
 import { syncInBackground } from '@/store/background';
+import { followOwner } from '@/store/owner';
 import { ThemeProvider } from '@/theme';
 
 const { store, persistor } = createStore();
+followOwner(store);
+keepShellOffline();
 syncInBackground(store, persistor);
 
 export function App(): ReactNode {

@@ -1,5 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
+import firebaseFiles from './firebaseFiles';
+
 const INDIGO = '#2B216C';
 const MAPS_KEY = process.env.VENA_MAPS_KEY;
 const APP_ID = process.env.VENA_APP_ID ?? 'com.example.vena';
@@ -22,15 +24,18 @@ const config: ExpoConfig = {
   backgroundColor: INDIGO,
   icon: './assets/icon.png',
   updates: { enabled: false },
-  ios: { bundleIdentifier: APP_ID },
+  ios: { bundleIdentifier: APP_ID, usesAppleSignIn: true, googleServicesFile: firebaseFiles?.ios },
   // A backup would hold the sealed cache without its key.
   android: {
     package: APP_ID,
+    googleServicesFile: firebaseFiles?.android,
     allowBackup: false,
     permissions: HEALTH_DATA.map(kind => `android.permission.health.READ_${kind}`),
   },
   web: { output: 'single', favicon: './assets/icon.png', themeColor: INDIGO },
   plugins: [
+    ...(firebaseFiles ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics'] : []),
+    'expo-apple-authentication',
     'expo-secure-store',
     'expo-localization',
     'expo-font',
@@ -74,9 +79,16 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/icon.png', imageWidth: 160, backgroundColor: INDIGO },
     ],
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    [
+      'expo-build-properties',
+      { android: { minSdkVersion: 26 }, ios: firebaseFiles ? { useFrameworks: 'dynamic' } : {} },
+    ],
   ],
-  extra: { serverUrl: process.env.VENA_SERVER_URL, hasMapsKey: Boolean(MAPS_KEY) },
+  extra: {
+    serverUrl: process.env.VENA_SERVER_URL,
+    crashlytics: firebaseFiles !== null,
+    hasMapsKey: Boolean(MAPS_KEY),
+  },
 };
 
 export default config;

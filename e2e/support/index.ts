@@ -128,6 +128,8 @@ export function setUpApp({ now, ...settings } = {}) {
       locale: 'en-GB',
       timezoneId: 'UTC',
       baseURL: app.server.url,
+      // Playwright cannot intercept what a service worker answers.
+      serviceWorkers: 'block',
       ...options,
     });
     context.setDefaultTimeout(20_000);

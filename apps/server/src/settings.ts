@@ -19,8 +19,12 @@ export interface Settings {
   /** Null leaves the coach to its built-in engine. */
   languageModel: ModelSettings | null;
   /** Null turns Apple sign-in off. */
-apple: { appId: string; keysUrl: string } | null;
-rateLimits: boolean;
+  apple: { appId: string; keysUrl: string } | null;
+  /** Paths of PEM files. Null serves plain HTTP. */
+  tls: { cert: string; key: string } | null;
+  /** The addresses of the proxies whose X-Forwarded headers are believed, with commas between. */
+  trustProxy: string | null;
+  rateLimits: boolean;
   logLevel: string;
   /** The built web app. */
   webDir: string;
@@ -65,13 +69,22 @@ const environment = object({
     .max(120, TIMEOUT_RULE)
     .default(20),
   VENA_APPLE_APP_ID: string(),
-VENA_RATE_LIMITS: string().oneOf(['on', 'off']).default('on'),
+  VENA_TLS_CERT: string(),
+  VENA_TLS_KEY: string().when('VENA_TLS_CERT', ([cert], key) =>
+    cert ? key.required('VENA_TLS_CERT needs VENA_TLS_KEY') : key
+  ),
+  VENA_TRUST_PROXY: string(),
+  VENA_RATE_LIMITS: string().oneOf(['on', 'off']).default('on'),
   VENA_LOG_LEVEL: string().oneOf(['silent', 'error', 'warn', 'info']).default('info'),
 });
 
-function checkProduction({ databaseUrl, masterKey, rateLimits }: Settings): void {
+function checkProduction({ databaseUrl, masterKey, rateLimits, tls, trustProxy }: Settings): void {
   if (!databaseUrl) throw new Error('Production mode needs DATABASE_URL');
   if (!masterKey) throw new Error('Production mode needs VENA_MASTER_KEY');
+  if (!tls && !trustProxy)
+    throw new Error(
+      'Production mode needs HTTPS: set VENA_TLS_CERT and VENA_TLS_KEY, or VENA_TRUST_PROXY'
+    );
   if (!rateLimits) throw new Error('Production mode refuses VENA_RATE_LIMITS=off');
 }
 
@@ -99,8 +112,15 @@ export function readSettings(
             timeoutMs: env.VENA_MODEL_TIMEOUT * 1000,
           }
         : null,
-    apple: env.VENA_APPLE_APP_ID ? { appId: env.VENA_APPLE_APP_ID, keysUrl: 'https://appleid.apple.com/auth/keys' } : null,
-rateLimits: env.VENA_RATE_LIMITS === 'on',
+    apple: env.VENA_APPLE_APP_ID
+      ? { appId: env.VENA_APPLE_APP_ID, keysUrl: 'https://appleid.apple.com/auth/keys' }
+      : null,
+    tls:
+      env.VENA_TLS_CERT && env.VENA_TLS_KEY
+        ? { cert: env.VENA_TLS_CERT, key: env.VENA_TLS_KEY }
+        : null,
+    trustProxy: env.VENA_TRUST_PROXY ?? null,
+    rateLimits: env.VENA_RATE_LIMITS === 'on',
     logLevel: env.VENA_LOG_LEVEL,
     webDir: resolve(ROOT, 'apps/mobile/dist'),
     ...overrides,
@@ -110,6 +130,6 @@ rateLimits: env.VENA_RATE_LIMITS === 'on',
 }
 
 /** Stand-ins such as the sample sign-in are for one person's own machine. */
-export function allowsStandIns({ mode, host }: Settings): boolean {
-  return mode === 'local' && ['127.0.0.1', '::1', 'localhost'].includes(host);
+export function allowsStandIns({ mode, host, trustProxy }: Settings): boolean {
+  return mode === 'local' && !trustProxy && ['127.0.0.1', '::1', 'localhost'].includes(host);
 }

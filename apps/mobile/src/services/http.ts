@@ -19,6 +19,7 @@ interface Session {
   accountId: () => string | undefined;
   onReachable: (reachable: boolean) => void;
   onExpired: () => void;
+  onDeleted: () => void;
 }
 
 let session: Session | undefined;
@@ -34,11 +35,16 @@ export async function callOpen<Answer>(request: AxiosRequestConfig): Promise<Ans
     session?.onReachable(true);
     return data;
   } catch (error) {
-    if (!axios.isAxiosError<Partial<ErrorBody> | null>(error) || error.code === 'ERR_CANCELED') throw error;
+    if (!axios.isAxiosError<Partial<ErrorBody> | null>(error) || error.code === 'ERR_CANCELED')
+      throw error;
     const { response } = error;
     session?.onReachable(Boolean(response));
     if (!response) throw new ApiError(null, UNREACHABLE);
-    throw new ApiError(response.status, response.data?.message ? (response.data as ErrorBody) : FAULT);
+    if (response.data?.code === 'account_deleted') session?.onDeleted();
+    throw new ApiError(
+      response.status,
+      response.data?.message ? (response.data as ErrorBody) : FAULT
+    );
   }
 }
 
@@ -53,7 +59,11 @@ function ownerOf(accessToken: string): unknown {
 
 async function exchangeRefreshToken(): Promise<string> {
   const { refreshToken } = await loadTokens();
-  const tokens = await callOpen<Tokens>({ method: 'POST', url: '/auth/refresh', data: { refreshToken } });
+  const tokens = await callOpen<Tokens>({
+    method: 'POST',
+    url: '/auth/refresh',
+    data: { refreshToken },
+  });
   // Tabs share one cookie, so another tab may have signed in as someone else.
   if (ownerOf(tokens.accessToken) !== session?.accountId()) {
     throw new ApiError(401, { code: 'signed_out', message: 'Please sign in again.' });
@@ -76,7 +86,10 @@ export async function call<Answer>(request: AxiosRequestConfig): Promise<Answer>
   const account = session?.accountId();
   const send = (token: string) => {
     if (session?.accountId() !== account) throw new ApiError(null, UNREACHABLE);
-    return callOpen<Answer>({ ...request, headers: { ...request.headers, Authorization: `Bearer ${token}` } });
+    return callOpen<Answer>({
+      ...request,
+      headers: { ...request.headers, Authorization: `Bearer ${token}` },
+    });
   };
   try {
     const token = await getAccessToken();

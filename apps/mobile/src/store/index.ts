@@ -11,6 +11,7 @@ import { persistReducer, persistStore, type PersistConfig, type Persistor } from
 import { attachSession } from '@/services/http';
 
 import { createCourier, type Courier } from './api/courier';
+import { signOut } from './api/session';
 import { cacheCap, createSealedStorage } from './persistence';
 import { cache } from './slices/cache';
 import { drafts } from './slices/drafts';
@@ -82,6 +83,7 @@ export function createStore() {
     accountId: () => store.getState().session.account?.id,
     onReachable: online =>
       online !== store.getState().requests.online && store.dispatch(connectionChanged(online)),
+    onDeleted: () => void store.dispatch(signOut('deleted')),
     onExpired: () => store.dispatch(expired()),
   });
   return { store, persistor };

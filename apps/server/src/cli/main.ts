@@ -1,4 +1,4 @@
-import { Command, Option } from 'commander';
+import { Argument, Command, Option } from 'commander';
 
 import type { ReadCommandOptions } from './read';
 import type { StaffOptions } from './staff';
@@ -31,15 +31,45 @@ staff
   .option('--name <name>', 'as members will see it')
   .action(async (options: StaffOptions) => (await import('./staff')).addStaff(options));
 
-for (const [name, description] of [['disable', 'sign a member of staff out and refuse their sign-ins'], ['enable', 'let a disabled member of staff sign in again']] as const) {
-staff.command(name).description(description).requiredOption('--email <email>').action(async ({ email }: StaffOptions) => (await import('./staff')).switchStaff(email, name === 'disable'));
+for (const [name, description] of [
+  ['disable', 'sign a member of staff out and refuse their sign-ins'],
+  ['enable', 'let a disabled member of staff sign in again'],
+] as const) {
+  staff
+    .command(name)
+    .description(description)
+    .requiredOption('--email <email>')
+    .action(async ({ email }: StaffOptions) =>
+      (await import('./staff')).switchStaff(email, name === 'disable')
+    );
 }
 
-staff.command('authenticator').description('print a new secret for one-time codes, replacing the old one').requiredOption('--email <email>').action(async ({ email }: StaffOptions) => (await import('./staff')).enrolStaff(email));
+staff
+  .command('authenticator')
+  .description('print a new secret for one-time codes, replacing the old one')
+  .requiredOption('--email <email>')
+  .action(async ({ email }: StaffOptions) => (await import('./staff')).enrolStaff(email));
 
-const deletions = program.command('deletions').description('keep deleted accounts deleted across a restore');
-deletions.command('list').description('print the ids of deleted accounts').action(async () => (await import('./deletions')).listDeletions());
-deletions.command('replay').description('delete the listed accounts again').argument('<file>').action(async (file: string) => (await import('./deletions')).replayDeletions(file));
+program
+  .command('consented')
+  .description('print as CSV what members allow for a purpose')
+  .addArgument(new Argument('<purpose>').choices(['analytics', 'marketing', 'research']))
+  .action(async (purpose: 'analytics' | 'marketing' | 'research') =>
+    (await import('./consented')).printConsented(purpose)
+  );
+
+const deletions = program
+  .command('deletions')
+  .description('keep deleted accounts deleted across a restore');
+deletions
+  .command('list')
+  .description('print the ids of deleted accounts')
+  .action(async () => (await import('./deletions')).listDeletions());
+deletions
+  .command('replay')
+  .description('delete the listed accounts again')
+  .argument('<file>')
+  .action(async (file: string) => (await import('./deletions')).replayDeletions(file));
 
 try {
   await program.parseAsync();

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import cookie from '@fastify/cookie';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
@@ -11,7 +13,7 @@ import fastify, {
 
 import { verifyAccessToken } from '../auth';
 import type { Services } from '../services';
-import { forbidden, notFound, toRefusal } from './errors';
+import { forbidden, notFound, Refusal, toRefusal } from './errors';
 import { describeRoute, serveOpenApi } from './openApi';
 import type { Access, Route } from './route';
 import { serveWebApp } from './webApp';
@@ -89,12 +91,30 @@ function acceptEmptyJson(app: FastifyInstance): void {
   );
 }
 
+/** In production, what did not reach the proxy over HTTPS is refused, save for the health check. */
+function refusePlainHttp(app: FastifyInstance, { settings }: Services): void {
+  app.addHook('onRequest', ({ protocol, routeOptions }, _reply, done) => {
+    const plain =
+      settings.mode === 'production' && protocol !== 'https' && routeOptions.url !== '/health';
+    done(
+      plain
+        ? new Refusal(403, { code: 'https_needed', message: 'Vena answers only over HTTPS.' })
+        : undefined
+    );
+  });
+}
+
 export async function buildApp(
   services: Services
 ): Promise<{ app: FastifyInstance; routes: RegisteredRoute[] }> {
   const { settings, subjects } = services;
   const app: FastifyInstance = fastify({
     loggerInstance: services.log,
+    https: settings.tls && {
+      cert: readFileSync(settings.tls.cert),
+      key: readFileSync(settings.tls.key),
+    },
+    trustProxy: settings.trustProxy ?? false,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: BODY_LIMIT,
     requestTimeout: 300_000,
@@ -106,6 +126,7 @@ export async function buildApp(
     throw notFound();
   });
   acceptEmptyJson(app);
+  if (settings.trustProxy) refusePlainHttp(app, services);
   // The pattern, never the address, which can name a marker or a day.
   app.addHook('onResponse', (request, reply, done) => {
     request.log.info(

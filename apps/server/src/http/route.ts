@@ -8,6 +8,7 @@ import { openScope, writeAs, type Caller, type Scope } from '../access';
 import type { Services } from '../services';
 import { notFound, signedOut } from './errors';
 import { answerOnce } from './idempotency';
+import { countUse } from './usage';
 import { isUuid, validate } from './validate';
 
 export type Access = readonly Role[] | 'public';
@@ -115,9 +116,10 @@ export function route<
         (await prepare(inputFor(await openScope(services, caller))))) as Prepared;
       const answer = (me: Scope) => handle({ ...inputFor(me), prepared });
       if (method === 'GET') return answer(await openScope(services, caller));
-      return writeAs(services, caller, async me =>
-        keepsNoAnswer ? await answer(me) : answerOnce(me, request, () => answer(me))
-      );
+      return writeAs(services, caller, async me => {
+        countUse(me, request);
+        return keepsNoAnswer ? await answer(me) : answerOnce(me, request, () => answer(me));
+      });
     },
   };
 }

@@ -1,6 +1,7 @@
 import { Component, type ReactNode } from 'react';
 
 import { Button, EmptyState, Screen } from '@/components/common';
+import { crashReports } from '@/services/crashes';
 
 interface Props {
   children: ReactNode;
@@ -15,11 +16,19 @@ export class ErrorBoundary extends Component<Props, { failed: boolean }> {
     return { failed: true };
   }
 
+  override componentDidCatch(error: unknown): void {
+    crashReports.record(error);
+  }
+
   override render(): ReactNode {
     if (!this.state.failed) return this.props.children;
     return (
       <Screen title={this.props.title}>
-        <EmptyState icon="bandage-outline" title="This screen could not be shown" text="Your data is safe. Check your connection and try again.">
+        <EmptyState
+          icon="bandage-outline"
+          title="This screen could not be shown"
+          text="Your data is safe. Check your connection and try again."
+        >
           <Button label="Try again" onPress={() => this.setState({ failed: false })} />
         </EmptyState>
       </Screen>

@@ -7,6 +7,9 @@ declare module '../types' {
     Profile: undefined;
     Lifestyle: undefined;
     Privacy: undefined;
+    Security: undefined;
+    Export: undefined;
+    DeleteAccount: undefined;
   }
 }
 
@@ -22,6 +25,19 @@ export const account: Feature = {
     Lifestyle: {
       path: 'profile/about',
       load: async () => (await import('@/screens/main/profile/LifestyleScreen')).LifestyleScreen,
+    },
+    Security: {
+      path: 'profile/security',
+      load: async () => (await import('@/screens/main/profile/SecurityScreen')).SecurityScreen,
+    },
+    Export: {
+      path: 'profile/export',
+      load: async () => (await import('@/screens/main/profile/ExportScreen')).ExportScreen,
+    },
+    DeleteAccount: {
+      path: 'profile/delete',
+      load: async () =>
+        (await import('@/screens/main/profile/DeleteAccountScreen')).DeleteAccountScreen,
     },
     Privacy: {
       path: 'profile/privacy',

@@ -1,58 +1,50 @@
 import { useState, type ReactNode } from 'react';
 
-import { registerSchema, signInSchema } from '@vena/core/account';
-import { Button, Notice, RoundButton, TextField, ToggleField } from '@/components/common';
+import { Button, Notice, TextField, ToggleField } from '@/components/common';
 import { useAppDispatch, useSchemaForm } from '@/hooks';
+import { ApiError } from '@/services/apiError';
 import { signIn } from '@/store/api/session';
+import { registerSchema, signInSchema } from '@vena/core/account';
+
+import { CODE_INPUT, EMAIL_INPUT, HEALTH_DATA_CONSENT } from './fields';
+import { PasswordField } from './PasswordField';
 
 export function CredentialsForm({ registering }: { registering: boolean }): ReactNode {
   const dispatch = useAppDispatch();
-  const [revealed, setRevealed] = useState(false);
+  const [needsCode, setNeedsCode] = useState(false);
   const { control, submit, problem, busy } = useSchemaForm(
     registering ? registerSchema : signInSchema,
-    { email: '', password: '', healthDataConsent: false }
+    { email: '', password: '', code: '', healthDataConsent: false }
   );
   const send = submit(valid =>
-    dispatch(signIn(registering ? '/auth/register' : '/auth/email', valid))
+    dispatch(signIn(registering ? '/auth/register' : '/auth/email', valid)).catch(
+      (error: unknown) => {
+        if (error instanceof ApiError && error.body.code === 'code_needed') setNeedsCode(true);
+        throw error;
+      }
+    )
   );
   return (
     <>
-      <TextField
-        control={control}
-        name="email"
-        label="Email"
-        icon="mail-outline"
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="email"
-        autoCorrect={false}
-      />
-      <TextField
+      <TextField control={control} name="email" {...EMAIL_INPUT} />
+      <PasswordField
         control={control}
         name="password"
         label="Password"
-        icon="lock-closed-outline"
-        hint={registering ? 'At least 8 characters' : undefined}
-        secureTextEntry={!revealed}
-        autoCapitalize="none"
-        autoComplete={registering ? 'new-password' : 'current-password'}
+        choosing={registering}
         onSubmitEditing={() => void send()}
-        trailing={
-          <RoundButton
-            bare
-            icon={revealed ? 'eye-off-outline' : 'eye-outline'}
-            label={revealed ? 'Hide what I typed' : 'Show what I typed'}
-            onPress={() => setRevealed(!revealed)}
-          />
-        }
       />
-      {registering && (
-        <ToggleField
+      {needsCode && (
+        <TextField
           control={control}
-          name="healthDataConsent"
-          label="Vena may process my health data"
-          hint="To explain my results, and to let a doctor review flagged ones. I can withdraw this by deleting my account."
+          name="code"
+          {...CODE_INPUT}
+          autoFocus
+          onSubmitEditing={() => void send()}
         />
+      )}
+      {registering && (
+        <ToggleField control={control} name="healthDataConsent" {...HEALTH_DATA_CONSENT} />
       )}
       <Notice kind="danger" text={problem} />
       <Button label={registering ? 'Create account' : 'Sign in'} busy={busy} onPress={send} />

@@ -4,7 +4,7 @@ import type { AlertAccess } from './alertTypes';
 
 const ACCESS = { granted: 'granted', default: 'unasked', denied: 'blocked' } as const;
 
-/** Phone browsers show notifications only through a service worker, which this app does not have. */
+/** Phone browsers show notifications only through a service worker, and ours only serves files. */
 function isSupported(): boolean {
   return 'Notification' in window && !/Android|iPhone|iPad/.test(navigator.userAgent);
 }

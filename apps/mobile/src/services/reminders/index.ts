@@ -1,4 +1,4 @@
-import { replaceScheduled } from './schedule';
+import { cancelScheduled, replaceScheduled } from './schedule';
 import type { Reminder } from './types';
 import { getAlertAccess } from '../device/alerts';
 
@@ -19,4 +19,8 @@ export function setReminders(group: string, reminders: Reminder[]): Promise<void
     );
   }
   return (working = working.then(replace).catch(() => undefined));
+}
+
+export function cancelReminders(): Promise<void> {
+  return (working = working.then(cancelScheduled).catch(() => undefined));
 }

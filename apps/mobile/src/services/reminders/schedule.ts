@@ -19,3 +19,9 @@ export async function replaceScheduled(group: string, reminders: Reminder[]): Pr
       },
     });
 }
+
+/** Also takes down the notifications already shown. */
+export async function cancelScheduled(): Promise<void> {
+  await Notifications.cancelAllScheduledNotificationsAsync();
+  await Notifications.dismissAllNotificationsAsync();
+}

@@ -19,3 +19,7 @@ export function replaceScheduled(group: string, reminders: Reminder[]): Promise<
   );
   return Promise.resolve();
 }
+
+export async function cancelScheduled(): Promise<void> {
+  for (const group of timers.keys()) await replaceScheduled(group, []);
+}

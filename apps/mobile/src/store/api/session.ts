@@ -17,13 +17,23 @@ export function signIn(url: string, data: object = {}): Thunk {
 }
 
 /** Wipes the cache, the queue and the drafts, whether or not the server can be told. */
-export function signOut(): Thunk {
+export function signOut(reason?: 'deleted'): Thunk {
   return async (dispatch, _getState, { save }) => {
     const { refreshToken } = await loadTokens();
     await saveTokens({});
-    dispatch(wiped());
+    dispatch(wiped(reason));
     await save();
-    await callOpen({ method: 'POST', url: '/auth/sign-out', data: { refreshToken } }).catch(() => undefined);
+    await callOpen({ method: 'POST', url: '/auth/sign-out', data: { refreshToken } }).catch(
+      () => undefined
+    );
+  };
+}
+
+/** Never queued: the member must see it happen. */
+export function deleteAccount(data: { confirm: string }): Thunk {
+  return async dispatch => {
+    await call({ method: 'DELETE', url: '/me', data });
+    await dispatch(signOut('deleted'));
   };
 }
 
@@ -34,13 +44,16 @@ export function refreshAccount(): Thunk {
     const { session, outbox } = getState();
     // An edit made meanwhile is newer than this answer.
     const unedited = session.account === before.session.account && outbox.edits.length === 0;
-    if (account && unedited && JSON.stringify(account) !== JSON.stringify(session.account)) dispatch(accountChanged(account));
+    if (account && unedited && JSON.stringify(account) !== JSON.stringify(session.account))
+      dispatch(accountChanged(account));
   };
 }
 
 export function saveProfile(changes: ProfileInput): Thunk {
   return async dispatch => {
-    await dispatch(sendEdit({ method: 'PATCH', path: '/me', body: changes, label: 'Your profile' }));
+    await dispatch(
+      sendEdit({ method: 'PATCH', path: '/me', body: changes, label: 'Your profile' })
+    );
     dispatch(accountChanged(changes));
   };
 }
@@ -49,6 +62,8 @@ export function saveConsents(changes: ConsentsInput): Thunk {
   return async (dispatch, getState) => {
     const { account } = getState().session;
     if (account) dispatch(accountChanged({ consents: { ...account.consents, ...changes } }));
-    await dispatch(sendEdit({ method: 'PATCH', path: '/me/consents', body: changes, label: 'Your consent' }));
+    await dispatch(
+      sendEdit({ method: 'PATCH', path: '/me/consents', body: changes, label: 'Your consent' })
+    );
   };
 }

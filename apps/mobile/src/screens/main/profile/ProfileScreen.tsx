@@ -102,7 +102,27 @@ export function ProfileScreen(): ReactNode {
         <Notice kind="danger" text={problem} />
       </Section>
       <Section title="Account">
+        {!sample && (
+          <ListRow
+            icon="key-outline"
+            title="Email and password"
+            detail="Confirm your address, or change your password"
+            onPress={() => navigate('Security')}
+          />
+        )}
+        <ListRow
+          icon="download-outline"
+          title="Export your data"
+          detail="As a PDF, or everything in one archive"
+          onPress={() => navigate('Export')}
+        />
         <SignOutButton />
+        <Button
+          kind="danger"
+          icon="trash-outline"
+          label="Delete account"
+          onPress={() => navigate('DeleteAccount')}
+        />
       </Section>
     </Screen>
   );

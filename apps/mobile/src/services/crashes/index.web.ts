@@ -1,0 +1,1 @@
+export { NO_REPORTS as crashReports } from './types';

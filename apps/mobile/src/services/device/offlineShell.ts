@@ -1,0 +1,2 @@
+/** A phone has the app's code installed. */
+export function keepShellOffline(): void {}
