@@ -4,6 +4,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { gzipSync } from 'node:zlib';
 
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 
@@ -52,12 +53,19 @@ export function install() {
   );
 }
 
+/** The server sends a file's `.gz` twin to the browsers that take it. */
+function compress(folder) {
+  for (const name of readdirSync(folder, { recursive: true })) {
+    const file = join(folder, name);
+    if (/\.(js|ttf)$/.test(name)) writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
+  }
+}
+
 export function buildApp() {
+  const app = join(ROOT, 'apps/mobile');
   const inputs = ['package-lock.json', 'apps/mobile', 'packages/core'];
-  refresh('apps/mobile/dist/.vena-stamp', inputs, 'Building the app (a minute or two)…', () =>
-    run('npx', ['expo', 'export', '--platform', 'web'], {
-      cwd: join(ROOT, 'apps/mobile'),
-      stdio: PROGRESS,
-    })
-  );
+  refresh('apps/mobile/dist/.vena-stamp', inputs, 'Building the app (a minute or two)…', () => {
+    run('npx', ['expo', 'export', '--platform', 'web'], { cwd: app, stdio: PROGRESS });
+    compress(join(app, 'dist'));
+  });
 }
