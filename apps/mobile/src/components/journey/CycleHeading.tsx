@@ -37,7 +37,9 @@ export function CycleHeading({
       </Ring>
       <Column flexGrow={1} flexShrink={1} flexBasis={growWithText(WORDS_WIDTH)} gap={2}>
         <Text type="caption" tone="muted">{`Your Journey · week ${week}`}</Text>
-        <Text type="strong">{cycle.focusName}</Text>
+        <Text type="strong" {...capGrowth('strong')}>
+          {cycle.focusName}
+        </Text>
         <Text type="small" tone="secondary">
           {describeCheckIn(calendar)}
         </Text>

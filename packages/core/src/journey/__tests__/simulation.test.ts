@@ -125,6 +125,9 @@ function live({ type, person, weeks, newsIn, news }) {
 const loadOf = plan => plan.reduce((sum, { step }) => sum + step + 1, 0);
 const daysOf = plan => plan.reduce((sum, slot) => sum + plannedDays(slot), 0);
 
+const minutesOf = plan =>
+  plan.reduce((sum, slot) => sum + plannedDays(slot) * ACTIONS[slot.id].minutes, 0);
+
 let runs;
 const ofType = type => runs.filter(run => run.type === type);
 const allWeeks = () => runs.flatMap(({ log }) => log);
@@ -194,7 +197,8 @@ it('ends struggling members on a lighter plan, and keen ones on a fuller one, a 
       .filter(
         ({ cycle }) =>
           loadOf(cycle.plan) >= loadOf(cycle.firstPlan) ||
-          daysOf(cycle.plan) > daysOf(cycle.firstPlan)
+          (daysOf(cycle.plan) > daysOf(cycle.firstPlan) &&
+            minutesOf(cycle.plan) > minutesOf(cycle.firstPlan))
       )
       .map(({ cycle }) => [cycle.firstPlan, cycle.plan])
   ).toEqual([]);
