@@ -11,6 +11,11 @@ import {
   signIn,
   type,
 } from './support';
+import { asForm, makeReport } from '../apps/server/src/__tests__/fixtures';
+import { writeAs } from '../apps/server/src/access';
+import { validate } from '../apps/server/src/http';
+import { saveTest as enterTest } from '../apps/server/src/tests';
+import { testSchema } from '../packages/core/src/results';
 import { testOf } from '../apps/server/src/doctor/__tests__/clinic';
 
 const app = setUpApp();
@@ -157,4 +162,39 @@ test('the console edits the flagged markers, stores no case, and signs out when 
   expect(stored.sort()).toEqual(['vena.cacheKey', 'vena.console.activeAt', 'vena.session']);
   await desk.clock.fastForward('16:00');
   await see(desk, 'The console for doctors and operations staff');
+});
+
+test('a doctor sees the original and a correction, and flags from the recent lab tests', async () => {
+  const member = await app.member({ name: 'Eva Roos' });
+  const { fileId } = (await member.post('/uploads', asForm(await makeReport()))).body;
+  const { id } = (await member.post('/me/tests', { ...testOf({ LDL: 4.2 }, daysAgo(3)), fileId }))
+    .body;
+  const desk = await openConsole();
+  await shown(desk, 'Eva Roos').click();
+  await press(desk, 'The original report, page 1');
+  await desk.getByRole('img', { name: 'A page of the report' }).first().waitFor();
+  await member.put(`/me/tests/${id}`, testOf({ LDL: 4.7 }, daysAgo(3)));
+  await see(desk, 'This draft is older than the findings');
+  expect(await desk.getByRole('button', { name: 'Preview' }).isDisabled()).toBe(true);
+  await screenshot(desk, 'console-corrected');
+  await press(desk, 'Start again from the findings');
+  expect(await desk.getByRole('textbox', { name: 'Letter' }).inputValue()).toContain(
+    'is 4.7 mmol/L'
+  );
+
+  await member.delete(`/me/tests/${id}`);
+  await type(desk, 'How was “To review” dealt with?', 'Uploaded by mistake');
+  await press(desk, 'Take out of “To review”');
+  await see(desk, /^To review \(/);
+  await writeAs(app.server.services, member.id, me =>
+    enterTest(me, validate(testSchema, testOf({ MCV: 70, LDL: 2 }, daysAgo(1)), me), 'lab')
+  );
+  await press(desk, 'Recent lab tests');
+  await see(desk, /70 fL, low/);
+  await screenshot(desk, 'console-recent');
+  await press(desk, /^Flag .* 70 fL/);
+  await see(desk, /Yours until/);
+  expect(await desk.getByRole('textbox', { name: 'Letter' }).inputValue()).toContain(
+    '70 fL, which is low'
+  );
 });
