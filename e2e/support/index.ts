@@ -66,6 +66,8 @@ export async function screenshot(page, name) {
 
 /** No serious axe finding and no sideways scrolling: as it is, then at 360 px with text at 200%. */
 export async function expectAccessible(page, name) {
+  // A sheet gets its role only once it has faded in.
+  await page.waitForFunction(() => !document.querySelector('[aria-modal]:not([role])'));
   await screenshot(page, name);
   const viewport = page.viewportSize();
   const setText = size =>

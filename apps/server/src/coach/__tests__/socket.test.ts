@@ -103,9 +103,13 @@ describe('the socket', () => {
       '403'
     );
     const member = await server.member();
-    const coach = await openCoach(server, await member.token());
+    const token = await member.token();
+    const closed = once((await openCoach(server, token)).socket, 'close');
     await member.delete('/me', { confirm: 'DELETE' });
-    expect(await coach.ask('hello')).toMatchObject({ code: 'signed_out' });
+    await closed;
+    expect(await (await openCoach(server, token)).ask('hello')).toMatchObject({
+      code: 'signed_out',
+    });
   });
 
   it('refuses bad frames, says why and stays open', async () => {
