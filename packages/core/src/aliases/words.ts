@@ -57,8 +57,10 @@ export const LETTERED_RELATIVES =
 
 /** Words that leave a name's meaning as it is: methods, timing, grammar. */
 export const FILLERS = [
-  'level|lvl|test|assay|count|cnt|ct|number|no of|value|result|estimation|determination|dosage|dosagem|dosaggio|determinacion|taux|tasa|taxa|numeration|recuento|conteo|contagem|conta|conteggio|zahl|anzahl|aantal|wert|spiegel|gehalt|teneur|contenuto|content|activity|aktivitat|index|indic|coefficient|coeficient|coef|cv|variation',
-  'of|in|by|on|with|without|w|and|or|the|for|if|at|per|pro|de|du|des|d|la|le|l|en|a|au|el|del|della|di|da|do|dos|das|im|i|nach|mit|ohne|van|e|y|et|par|por|selon|em|com|con|using|based|from|via|segun|sec|dans|sur|bij|s|p|b|sr|f|h|us|as',
+  'labor|bloods|level|lvl|test|assay|count|cnt|ct|number|no of|value|result|estimation|determination|dosage|dosagem|dosaggio|determinacion|taux|tasa|taxa|numeration|recuento|conteo|contagem|conta|conteggio|zahl|anzahl|aantal|wert|spiegel|gehalt|teneur|contenuto|content|activity|aktivitat|index|indic|coefficient|coeficient|coef|cv|variation',
+  'of|in|by|on|with|without|w|and|or|the|for|if|at|per|pro|de|du|des|d|la|le|l|en|a|au|el|del|della|di|da|do|dos|das|im|i|nach|mit|ohne|van|e|y|et|par|por|selon|em|com|con|using|based|from|via|segun|sec|dans|sur|bij|s|p|b|sr|se|f|fp|fs|fb|pt|h|us|as',
+  // Watermarks, whose words land among the names.
+  'copy|copie|copia|kopie|draft|entwurf|duplicate|duplicata|duplikat|confidential|confidentiel|confidencial|vertraulich',
   'fasting|fast|nuchtern|nuechtern|nuchter|jeun|ayunas|ayuno|jejum|digiuno|basal|am|morning|morgens|matin|matutin|manha|ochtend|baseline',
   'calc|calculated|calculation|calcule|calculad|calcolat|berechnet|ber|berekend|rechnerisch|estimated|est|estime|estimad|stimat|geschatzt|geschat|measured|mesure|gemessen|formula|formel|formule|equation|friedewald|martin|hopkins|sampson|nih|vermeulen|american|amer|female|male',
   'hs|high sensitivity|high sensitive|highly sensitive|high sens|sensitiv|sensitivity|hochsensitiv|ultra|ultrasensitiv|sensibl|sensibil|sensivel|alta sensibilidad|cardio|cardiac|quantitativ|quant|cuantitativ|qn|generation|gen|3 rd|3 a|3 e|3 eme|third|reflex|standardised|standardized|aligned|iq',

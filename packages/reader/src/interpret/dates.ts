@@ -42,6 +42,7 @@ const BY_PRECEDENCE: Label[] = [
 export interface PrintedDay {
   readings: DayReadings;
   label: Label | null;
+  line?: Line;
 }
 
 function readLabel(text: string): Label | null {
@@ -82,10 +83,11 @@ function findLabel(lines: TokenLine[], index: number, date: Token): Label | null
 }
 
 export function listDays(lines: TokenLine[]): PrintedDay[] {
-  return lines.flatMap(({ tokens }, index) =>
+  return lines.flatMap(({ line, tokens }, index) =>
     pickTokens(tokens, 'date').map(date => ({
       readings: date.readings,
       label: findLabel(lines, index, date),
+      line,
     }))
   );
 }

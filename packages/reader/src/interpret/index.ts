@@ -9,10 +9,12 @@ import {
   type PrintedDay,
   type TokenLine,
 } from './dates';
+import { headBareLimits } from './layout/bounds';
 import { keepNewest, readHeadings, stackHeadings, type Column } from './layout/columns';
 import { splitEntries } from './layout/entries';
 import { hasLostValue, type Finding } from './layout/finding';
 import { FindingList } from './layout/findings';
+import { findLateNames, liftNames, liftUnits } from './layout/order';
 import { keepNewestRows } from './layout/series';
 import { findSexOfPatient } from './patient';
 import { buildRows } from './rows';
@@ -45,7 +47,8 @@ function collectFindings(lines: TokenLine[], order: DayOrder, drawDays: Day[]): 
   let headings: Column[] = [];
   let columns: Column[] = [];
   let headedAt = -Infinity;
-  lines.forEach(({ line, tokens }, index) => {
+  const lateNames = findLateNames(lines);
+  liftNames(liftUnits(lines)).forEach(({ line, tokens }, index) => {
     if (!tokens.length) {
       if (isSentence(line)) list.close();
       return;
@@ -57,11 +60,14 @@ function collectFindings(lines: TokenLine[], order: DayOrder, drawDays: Day[]): 
       headedAt = index;
       return;
     }
-    list.addLine(splitEntries(line, tokens), columns);
+    const late = lateNames.get(line);
+    list.addLine(late ? [late] : splitEntries(line, tokens), columns);
     const last = list.findings.at(-1);
     if (last?.identity && last.values.at(-1)?.line === line) headedAt = -Infinity;
   });
-  return list.findings.filter(finding => finding.values.length || hasLostValue(finding));
+  return headBareLimits(
+    list.findings.filter(finding => finding.values.length || hasLostValue(finding))
+  );
 }
 
 /** Reads results, ranges and dates from a report's positioned words. */
@@ -78,6 +84,7 @@ export function interpretPages(pages: Page[], { today, country }: Hints): Report
   );
   const { findings, earlier, newest } = keepNewestRows(
     collectFindings(lines, order ?? 'dayFirst', labelledDays),
+    days,
     order ?? 'dayFirst'
   );
   const figures = findings.flatMap(({ values }) =>

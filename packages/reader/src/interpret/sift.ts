@@ -64,7 +64,7 @@ function isProse({
   const isRunOn =
     measure.entry === finding.head &&
     name.at(-1)?.cell === measure.value.cell &&
-    !rest.some(({ kind }) => kind === 'colon');
+    !rest.some(({ kind, left }) => kind === 'colon' && left > (name.at(-1)?.left ?? 0));
   if (range.printed) return false;
   if (unitSource === 'guessed' && measureOddness(value, conversion) > 5) return true;
   if (comparator && !isOftenBeyondLimits(code)) return true;

@@ -25,6 +25,13 @@ function looksLikeResult(
       (standsApart && /^[^/]*\/\p{L}/u.test(unit.text) && unit.left > value.left));
   if (value.comparator) return hasUnit && standsApart;
   if (standsApart) return hasUnit || range !== undefined || identity !== null;
+  if (
+    entry.rest.some(
+      ({ kind, text, cell }) =>
+        kind === 'text' && cell === value.cell && /^\p{Ll}+ \p{Ll}+ /u.test(text)
+    )
+  )
+    return false;
   if (identity && !identity.strangers && !name.main.includes(' ')) return true;
   const isLabelled = entry.rest.some(({ kind }) => kind === 'colon');
   return (

@@ -27,8 +27,18 @@ function giveValue(owner: Finding, entry: Entry): void {
 /** A number alone may be a chart's axis, so it needs a unit or a range, beside it or above it. */
 function couldBeFirstValue({ notes, linesBelow }: Finding, entry: Entry): boolean {
   if (hasKind([entry], 'unit') && hasPlainNumber(entry)) return true;
+  const [number, ...others] = pickTokens(entry.rest, 'number');
+  // A slider prints its limits as well as the value.
+  const isLimit = notes.some(({ rest }) =>
+    rest.some(token =>
+      token.kind === 'range'
+        ? [token.low, token.high].includes(number?.text ?? '')
+        : token.kind === 'number' && token.figure === number?.text
+    )
+  );
   const isUnderItsRange =
-    pickTokens(entry.rest, 'number').length === 1 &&
+    !others.length &&
+    !isLimit &&
     hasKind(notes, 'unit') &&
     notes.some(({ rest }) => rest.some(isFigure));
   return (

@@ -34,7 +34,7 @@ function splitByZones(entry: Entry, above: Finding[]): Entry[] {
       ],
     }))
     .filter(({ rest }) => rest.length > dates.length);
-  return parts.length > 1 && parts.every(hasNumber) ? parts : [entry];
+  return parts.length > 1 && parts.every(({ rest }) => rest.some(isFigure)) ? parts : [entry];
 }
 
 /** Gathers entries into findings, line by line, as the eye goes down the page. */

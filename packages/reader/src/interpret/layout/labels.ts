@@ -6,17 +6,17 @@ import { remember } from '../remember';
 export const WORDS = {
   name: 'test ?name|test description|tests?|analy[sz]es?|analytes?|analyt|analisis?|investigations?|parameters?|parametr[eoi]s?|component|description|untersuchung(?:en)?|bezeichnung|examens?|examenes|examination|exames?|esam[ei]|pruebas?|determinacion(?:es)?|estudio|onderzoek|bepaling|(?:bio)?markers?|name',
   previous:
-    '(?:valeurs?|resultats?|resultados?|valor(?:es|i)?|risultat[oi]) (?:anteri\\w+|preced\\w+|previos?)|(?:previous|prev|prior|past|last|earlier|historical|vorige?|letzter)\\.?(?: (?:results?|values?|wert|uitslag|waarde|resultaat))?|history|vorwerte?|vorbefunde?|anteriorites?|antecedents?|anterieure?s?|anterior(?:es)?|precedent[eis]?|historico|historie|storico|eerdere?',
+    '(?:valeurs?|resultats?|resultados?|valor(?:es|i)?|risultat[oi]) (?:anteri\\w+|preced\\w+|previos?)|(?:previous|prev|prior|past|last|earlier|historical|vorige?|letzter)\\.?(?: (?:results?|values?|wert|uitslag|waarde|resultaat))?|baseline|history|vorwerte?|vorbefunde?|anteriorites?|antecedents?|anterieure?s?|anterior(?:es)?|precedent[eis]?|historico|historie|storico|eerdere?',
   low: '(?:ref(?:erence)?[ _.]*|range[ _])?(?:low(?:er)?(?: limit)?|min(?:imum)?)|untergrenze|ondergrens',
   high: '(?:ref(?:erence)?[ _.]*|range[ _])?(?:high|upper(?: limit)?|max(?:imum)?)|obergrenze|bovengrens',
   range:
     '(?:bio(?:logical)?\\.? ?)?(?:ref(?:erence)?|normal|standard|expected)\\.? ?(?:ranges?|intervals?|values?|limits?)|(?:valeurs?|valor(?:es|i)?|intervall?[eoi]s?|rangos?|limites?|range|faixa|val\\.?|v\\.) ?(?:de |di )?(?:ref\\w*|rif\\w*|norma\\w*|usuelles)|referen[czt]\\w*(?: ?(?:bereich|waarden?))?|ref\\.?[ -]?(?:bereich|werte?|waarden?)|riferimento|norm(?:al)?(?:bereich|werte?)|normaalwaarden?|richtwerte?|normales|normes?|norm|ranges?|interval|limits|ref|v\\.?r|v\\.?n',
   result:
-    '(?:in|out of|within|outside|above|below) range|(?:current|latest|your|observed|patient|test) (?:results?|values?)|results?|values?|observation|current|abnormal|ergebnis(?:se)?|resultate?s?|resultaa?t(?:en)?|messwerte?|wert|befund|aktuell|valeurs?|resultados?|valor(?:es|e)?|actual|atual|risultat[oi]|esito|uitslag(?:en)?|waarde',
+    '(?:in|out of|within|outside|above|below) range|(?:current|latest|your|observed|patient|test) (?:results?|values?)|results?|values?|you|follow-? ?up|observation|current|abnormal|ergebnis(?:se)?|resultate?s?|resultaa?t(?:en)?|messwerte?|wert|befund|aktuell|valeurs?|resultados?|valor(?:es|e)?|actual|atual|risultat[oi]|esito|uitslag(?:en)?|waarde',
   unit: 'units?(?: of measure)?|uom|einheit(?:en)?|dimension|unites?|unidad(?:es?)?|unita(?: di misura)?|u\\.? ?m|eenhe(?:id|den)',
   date: '(?:collection |test |sample )?date|collected|datum|fecha|data',
   other:
-    'flags?|status|lab|site|methode?|metodo|methodology|technology|specimen|material|comments?|notes?|remarks?|bewertung|graph|grafik|trend|change|difference|code|loinc|optimal(?: range)?|target',
+    'flags?|status|lab|site|methode?|metodo|methodology|technology|specimen|material|comments?|notes?|remarks?|bewertung|graph|grafik|trend|change|difference|code|loinc|optimal(?: range)?|target|(?:population |peer )?average(?: for (?:your )?age)?',
 } as const;
 
 export type Role = keyof typeof WORDS;
@@ -51,7 +51,7 @@ export const isDetailLabel = matcher(
   '^\\W*(?:m[e]th?od\\w*|materia\\w+|specimen|sample|amostra|muestra|campione|te[ck]h?ni\\w+|colet\\w+|collected|liberado|status|view trends?)\\b'
 );
 export const saysPending = matcher(
-  '^\\W*(?:pending|to follow|in progress|not (?:done|performed|tested|calculated)|cancell?ed|tnp|qns|n/a|see (?:note|below|comment)|ha?emoly\\w+|folgt|in arbeit|en cours|pendiente|in corso|volgt|pendente|em andamento)\\b'
+  '^\\W*(?:pending|to follow|in progress|not (?:done|performed|tested|calculated)|cancell?ed|tnp|qns|n/a|see (?:note|below|comment)|ha?emoly\\w+|folgt|in arbeit|en cours|pendiente|in corso|volgt|pendente|em andamento|(?:\\w+ )?(?:sample|specimen|muestra|amostra|campione|echantillon|material) (?:insuf\\w+|rejected|hemoli\\w+)|(?:insufficient|unsuitable|no) (?:sample|specimen)|clotted|(?:not|non?|nao) (?:calc[uo]la\\w+|reali[sz]\\w+|eseguit\\w+)|entfallt|nicht (?:berechenbar|bestimmbar|durchgefuhrt))\\b'
 );
 /** Results in words, which are listed as unread. */
 export const isWordResult = matcher(

@@ -35,15 +35,27 @@ export function castVotes(entry: Entry): Votes {
     first &&
     (plain.length === 1 || ['unit', 'range'].includes(findNeighbour(entry, first, 1)?.kind ?? ''));
   const others = isClear ? plain.slice(1).filter(token => !findUnitAfter(entry, token)) : [];
+  const limits = isClear
+    ? pickTokens(entry.rest, 'number').filter(({ comparator }) => comparator)
+    : [];
   return [
     ...(isClear ? [{ span: first, weight: 1 }] : []),
-    ...[...others, ...pickTokens(entry.rest, 'range')].map(span => ({ span, weight: -1 })),
+    ...[...others, ...limits, ...pickTokens(entry.rest, 'range')].map(span => ({
+      span,
+      weight: -1,
+    })),
   ];
 }
 
 /** Drops the numbers that the words beside them give away as earlier results, limits or codes. */
 function listCandidates(entry: Entry): NumberToken[] {
   const numbers = pickTokens(entry.rest, 'number');
+  // In "22 → 61" the first is where the value came from.
+  const arrived = numbers.findLast((token, index) => {
+    const before = findNeighbour(entry, token, -1);
+    return before?.text === '→' && numbers[index - 1]?.cell === token.cell;
+  });
+  if (arrived) return [arrived];
   const stop = entry.rest.findIndex(
     ({ kind, text }) => kind === 'text' && (isEarlierLabel(text) || saysPending(text))
   );
@@ -107,7 +119,15 @@ function chooseByPosition(
     !second.comparator &&
     !value.comparator &&
     [1, -1].some(step => findNeighbour(entry, value, step as 1 | -1) === second);
-  return { value, hasRival: Boolean(isSideBySide && count(value) < 2) };
+  const unit = findUnitAfter(entry, value);
+  // With a unit each and nothing between them, neither is more like a result than the other.
+  const isTwin =
+    unit &&
+    second &&
+    !second.comparator &&
+    findNeighbour(entry, unit, 1) === second &&
+    findUnitAfter(entry, second)?.text === unit.text;
+  return { value, hasRival: Boolean(isTwin) || Boolean(isSideBySide && count(value) < 2) };
 }
 
 /** A white cell's count per microlitre, printed with no unit of its own after its percentage. */

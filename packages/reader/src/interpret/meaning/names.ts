@@ -39,7 +39,7 @@ const URINE_CODE = /^[dD]?U[rR]?(?:$|[- ](?!S\b)\p{L})|(?:\bi\. ?|[,/ ])U[rR]?\.
 const WHOLE_BLOOD = /whole|vollblut|\bVB\b|sang total|sangre total/i;
 const FOLLOW_UP = /\b(?:reflex|rflx?|rfx)\b.*/i;
 const AFTER_A_LOAD =
-  /\b(?:[12] ?(?:h|hrs?|hours?|std|horas?|heures?|ore)|(?:30|60|90|120) ?(?:min\w*|'))(?!\w)/i;
+  /\b(?:[12] ?(?:h|hrs?|hours?|std|horas?|heures?|ore)|(?:30|60|90|120) ?(?:min\w*|')|t ?\+?(?:30|60|90|120|180))(?!\w)/i;
 
 const listMeanings = (phrases: Phrase[]): Meaning[] =>
   phrases.flatMap(({ meaning }) => meaning ?? []);

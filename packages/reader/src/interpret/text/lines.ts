@@ -41,6 +41,7 @@ const cleanText = remember(text => {
     )
     .replace(/(\d)·(?=\d\d?\b(?![\^/]))/g, '$1.')
     .replace(/\( ?a ?\)/gi, ' a')
+    .replace(/^-+>$|[➔➜⟶]/g, '→')
     .replace(/\(oh\)/gi, 'OH')
     .replace(/^[°*](?=\d+[./]\d+[./]\d)/, '° ')
     .replace(/10\((\d\d?)\)/, '10^$1')
