@@ -30,7 +30,11 @@ const config: ExpoConfig = {
     package: APP_ID,
     googleServicesFile: firebaseFiles?.android,
     allowBackup: false,
-    permissions: HEALTH_DATA.map(kind => `android.permission.health.READ_${kind}`),
+    // The task manager's jobs, which carry positions, need the last one.
+    permissions: [
+      ...HEALTH_DATA.map(kind => `android.permission.health.READ_${kind}`),
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+    ],
   },
   web: { output: 'single', favicon: './assets/icon.png', themeColor: INDIGO },
   plugins: [
@@ -46,10 +50,24 @@ const config: ExpoConfig = {
       {
         locationWhenInUsePermission:
           'Vena uses your position to sort partner locations by distance, and to map your runs and rides.',
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: MAPS_KEY }],
     'expo-video',
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: true },
+    ],
+    [
+      'react-native-ble-plx',
+      {
+        modes: ['central'],
+        bluetoothAlwaysPermission: 'Vena reads your heart rate from your chest strap.',
+      },
+    ],
+    ['expo-widgets', { bundleIdentifier: `${APP_ID}.widgets`, groupIdentifier: `group.${APP_ID}` }],
     'react-native-health-connect',
     [
       '@kingstinct/react-native-healthkit',

@@ -70,3 +70,6 @@ globalThis.WebSocket = class {
   close() {}
 };
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('expo-audio', () => ({}));
+jest.mock('react-native-ble-plx', () => ({}));
+jest.mock('expo-widgets', () => ({ createLiveActivity: () => ({ getInstances: () => [] }) }));

@@ -18,6 +18,7 @@ import { products } from './products';
 import { sample } from './sample';
 import type { Subject } from './services';
 import { shop } from './shop';
+import { training } from './training';
 import { uploads } from './uploads';
 import { wearables } from './wearables';
 
@@ -26,8 +27,8 @@ export const SUBJECTS: Subject[] = [
   health,
   auth,
   account,
-dataExport,
-body,
+  dataExport,
+  body,
   uploads,
   wearables,
   habits,
@@ -43,5 +44,6 @@ body,
   cycle,
   learning,
   journey,
+  training,
   coach,
 ];

@@ -6,6 +6,7 @@ import { lastDays } from './question/period';
 import { Composer } from './replies/composer';
 import { answerLetter, answerProfile } from './replies/personal';
 import { describePlan } from './replies/plan';
+import { saySessions } from './replies/sessions';
 import { findReadings, METRICS, summariseRecent, USUAL_DAYS } from './replies/readings';
 import { describeChange, judgeMove } from './replies/trends';
 import { itemFor, scaleFor, warnAbout } from './replies/wording';
@@ -79,6 +80,7 @@ export function describeMember(member: MemberRecord): string {
     'None kept.'
   );
   describePlan(composer);
+  saySessions(composer);
   answerLetter(composer);
   return composer.finish().text;
 }

@@ -2,9 +2,11 @@ import type { Persistor } from 'redux-persist';
 
 import { scheduleInBackground } from '@/services/device/backgroundTask';
 import { deliverNotifications } from '@/services/push';
+import { receiveFixes } from '@/services/tracker/positions';
 
 import type { AppDispatch, RootState } from '.';
 import { deliverEdits } from './api/edits';
+import { recordFixes } from './api/tracker';
 
 function whenRestored(persistor: Persistor): Promise<void> {
   return new Promise(resolve => {
@@ -18,11 +20,15 @@ function whenRestored(persistor: Persistor): Promise<void> {
   });
 }
 
-/** While the app is closed, sends its queued edits and raises the notifications that wait. */
+/** While the app is closed, records a workout, sends queued edits and raises notifications. */
 export function syncInBackground(
   store: { dispatch: AppDispatch; getState: () => RootState },
   persistor: Persistor
 ): void {
+  receiveFixes(async fixes => {
+    await whenRestored(persistor);
+    await store.dispatch(recordFixes(fixes));
+  });
   scheduleInBackground(async () => {
     await whenRestored(persistor);
     if (store.getState().session.account?.role !== 'member') return;

@@ -18,8 +18,9 @@ import { drafts } from './slices/drafts';
 import { outbox } from './slices/outbox';
 import { connectionChanged, requests } from './slices/requests';
 import { expired, session } from './slices/session';
+import { tracker } from './slices/tracker';
 
-const SLICES = { session, cache, outbox, drafts, requests };
+const SLICES = { session, cache, outbox, drafts, tracker, requests };
 
 export type RootState = {
   [Name in keyof typeof SLICES]: ReturnType<(typeof SLICES)[Name]['reducer']>;
@@ -61,6 +62,7 @@ export function createStore() {
       cache: kept('cache', cache.reducer, { transforms: [cacheCap], throttle: 200 }),
       outbox: kept('outbox', outbox.reducer),
       drafts: kept('drafts', drafts.reducer),
+      tracker: kept('tracker', tracker.reducer, { blacklist: ['heartRate'], throttle: 1000 }),
       requests: requests.reducer,
     }),
     middleware: defaults =>

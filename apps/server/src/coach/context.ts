@@ -1,9 +1,11 @@
 import type { MemberRecord, Memory } from '@vena/core/member';
+import { listWeek, mondayOf } from '@vena/core/training';
 
 import type { Scope } from '../access';
 import { loadInbox } from '../doctor';
 import { loadCycleView } from '../journey';
 import { loadMemberRecord } from '../record';
+import { loadSessions } from '../training';
 import type { OpenedTests } from '../tests';
 
 /** The one context that both engines answer from. */
@@ -15,6 +17,9 @@ export async function loadContext(
   const record = await loadMemberRecord(me, memories, opened);
   return {
     ...record,
+    sessions: (await loadSessions(me, mondayOf(me.today))).filter(({ date }) =>
+      listWeek(me.today).includes(date)
+    ),
     letters: (await loadInbox(me)).items,
     journey: await loadCycleView(me, record),
   };

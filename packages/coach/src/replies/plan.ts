@@ -14,6 +14,7 @@ import type { Question } from '../question';
 import { answerPriority } from './advice';
 import type { Composer } from './composer';
 import { deferToCritical } from './referrals';
+import { saySessions } from './sessions';
 
 function sayCheckIns(composer: Composer, journey: CycleView): void {
   const last = journey.checkIns.at(-1);
@@ -63,6 +64,8 @@ const ABOUT_PROGRESS = phrases(
 export function answerPlan(composer: Composer, question: Question): void {
   const { journey } = composer.member;
   const { text } = question;
+  if (![ABOUT_CHECK_IN, ABOUT_CHANGE, ABOUT_PROGRESS].some(subject => subject.test(text)))
+    saySessions(composer);
   if (!journey || hasEnded(journey.status)) {
     composer.say(
       journey?.summary?.text,

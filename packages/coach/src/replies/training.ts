@@ -1,24 +1,18 @@
 import { summariseWearables } from '@vena/core/body';
 import { CAUTIONS, joinWithAnd, sideOfRange, type Caution } from '@vena/core/knowledge';
+import { NEEDS_CLEARANCE } from '@vena/core/trainingPlan';
 
 import { joinWithOr, phrases } from '../language/text';
 import type { Question } from '../question';
 import type { Composer } from './composer';
 import { listCircumstances, nameInjury, namePregnancy } from './limits';
 import { ENOUGH_SLEEP_MIN, METRICS } from './readings';
+import { saySessions } from './sessions';
 import { lacksConsent } from './wearables';
 import { mention } from './wording';
 
 const LOWER_BODY = /knee|ankle|foot|leg|hip|menisc|achilles/;
 const UPPER_BODY = /shoulder|wrist|elbow/;
-const NEEDS_CLEARANCE: Caution[] = [
-  'heart',
-  'exertion',
-  'anaemia',
-  'lungs',
-  'cannot_walk',
-  'eating_disorder',
-];
 const LIMITING: Caution[] = ['joint', 'pregnant', ...NEEDS_CLEARANCE];
 const IMPACT = phrases('run|running|jog*|jump*|squats?|lunges?|marathon|laufen|joggen');
 
@@ -60,6 +54,7 @@ export function answerWorkout(composer: Composer, { text }: Question): void {
     composer.fix();
     return;
   }
+  saySessions(composer);
   const { cardio, strength } = chooseSessions(composer);
   const daysOff = [...listCircumstances(composer).matchAll(/does not train on (\w)(\w+)/g)].map(
     ([, first = '', rest]) => `${first.toUpperCase()}${rest}`

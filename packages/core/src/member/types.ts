@@ -4,6 +4,7 @@ import type { DoctorThread } from '../doctor';
 import type { Habit } from '../habits';
 import type { CycleView } from '../journey';
 import type { InterpretedTest } from '../results';
+import type { PlanSession } from '../training';
 import type { WearableDay } from '../wearables';
 
 export interface Memory {
@@ -30,4 +31,6 @@ export interface MemberRecord {
   letters?: DoctorThread[];
   /** The latest Journey cycle. Only the coach loads it. */
   journey?: CycleView | null;
+  /** This week's training, earliest first. Only the coach loads it. */
+  sessions?: PlanSession[];
 }

@@ -8,6 +8,7 @@ import { doctor } from './doctor';
 import { learning } from './learning';
 import { journey } from './journey';
 import { shop } from './shop';
+import { training } from './training';
 import { upload } from './upload';
 
 /** Tabs appear in this order. */
@@ -15,6 +16,7 @@ export const FEATURES: Feature[] = [
   account,
   body,
   journey,
+  training,
   upload,
   cycle,
   learning,

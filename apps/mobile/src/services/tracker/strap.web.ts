@@ -1,0 +1,3 @@
+import type { Strap } from './types';
+
+export const strap: Strap | null = null;

@@ -1,0 +1,3 @@
+export * from './schemas';
+export type * from './types';
+export * from './words';
