@@ -51,7 +51,7 @@ export const CONSENTED = {
       .execute(),
   marketing: async (services: Services): Promise<object[]> =>
     (await openConsenting(services, 'marketing')).map(({ email }) => ({ email })),
-  async research(services: Services): Promise<object[]> {
+  research: async (services: Services): Promise<object[]> => {
     const rows = [];
     for (const member of await openConsenting(services, 'research'))
       rows.push(...(await listResults(member)));

@@ -3,8 +3,8 @@ jest.mock('@react-native-firebase/crashlytics', () => mockFirebase);
 
 async function crash(crashlytics) {
   jest.resetModules();
-  require('expo-constants').default.expoConfig.extra.crashlytics = crashlytics;
-  const { crashReports } = require('..');
+  jest.requireMock('expo-constants').default.expoConfig.extra.crashlytics = crashlytics;
+  const { crashReports } = jest.requireActual('..');
   crashReports.identify('member-id');
   crashReports.record(new TypeError('ferritin 12\n    at ferritin.js:12:1'));
   await new Promise(resolve => setTimeout(resolve, 0));
