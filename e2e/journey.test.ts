@@ -109,7 +109,7 @@ it('keeps a draft, and takes ticks and a check-in offline for the week that they
 
 it('reminds the member on the morning that a check-in opens', async () => {
   const member = await startedMember();
-  app.server.advance({ days: 7, minutes: -5 });
+  app.server.advance({ days: 7, minutes: -2 });
   const page = await app.open();
   await page.evaluate(() => {
     window.raised = [];
@@ -123,7 +123,7 @@ it('reminds the member on the morning that a check-in opens', async () => {
   await signIn(page, member.email);
   await see(page, 'Your week 2 check-in is due');
   expect(await page.evaluate(() => window.raised)).toEqual([]);
-  await page.clock.fastForward('06:00');
+  await page.clock.runFor('02:00');
   await expect
     .poll(() => page.evaluate(() => window.raised), { timeout: 20_000 })
     .toEqual(['Your week 2 check-in is open']);
