@@ -13,10 +13,10 @@ import {
 } from './support';
 import { asForm, makeReport } from '../apps/server/src/__tests__/fixtures';
 import { writeAs } from '../apps/server/src/access';
+import { testOf } from '../apps/server/src/doctor/__tests__/clinic';
 import { validate } from '../apps/server/src/http';
 import { saveTest as enterTest } from '../apps/server/src/tests';
 import { testSchema } from '../packages/core/src/results';
-import { testOf } from '../apps/server/src/doctor/__tests__/clinic';
 
 const app = setUpApp();
 const MARKUP = '<img src=x> & <b>bold</b>';
