@@ -1,11 +1,15 @@
 import { beforeAll, expect, it } from 'vitest';
 
-import { openShop } from '../apps/server/src/shop/__tests__/journey';
 import { DESKTOP, expectAccessible, press, screenshot, see, setUpApp, type } from './support';
 import { chooseFile, reportPdf } from './support/reports';
+import { openShop } from '../apps/server/src/shop/__tests__/journey';
 
 const app = setUpApp();
-const IN_KIEL = { permissions: ['geolocation', 'notifications'], geolocation: { latitude: 54.321, longitude: 10.131 }, timezoneId: 'Europe/Berlin' };
+const IN_KIEL = {
+  permissions: ['geolocation', 'notifications'],
+  geolocation: { latitude: 54.321, longitude: 10.131 },
+  timezoneId: 'Europe/Berlin',
+};
 let shop;
 beforeAll(async () => void (shop = await openShop(app.server)));
 
@@ -33,7 +37,9 @@ it('acceptance 4: a paid test is booked at the nearest location, with fasting re
   await bookLastDay(page, /^1\. Sample lab Kiel 1/);
   await see(page, /Fasting reminders are set for .* at 18:00 and .* at 20:00/);
   await expectAccessible(page, 'orders');
-  expect(await ordersOf(member)).toMatchObject([{ status: 'scheduled', appointment: { location: { name: 'Sample lab Kiel 1' } } }]);
+  expect(await ordersOf(member)).toMatchObject([
+    { status: 'scheduled', appointment: { location: { name: 'Sample lab Kiel 1' } } },
+  ]);
 
   await press(page, 'Cancel appointment');
   await press(page, 'Yes, cancel it');
@@ -87,7 +93,11 @@ it("goes from a referral through a cut-off purchase, booking and results to the 
   await press(admin, 'Enter results');
   await type(admin, 'Name on the report', 'VOSS, Ada');
   await admin.getByLabel('Birth date on the report').fill('1988-04-17');
-  await chooseFile(admin, await reportPdf([['Ferritin', '85', 'µg/L', '15 - 200']]), 'Read the report');
+  await chooseFile(
+    admin,
+    await reportPdf([['Ferritin', '85', 'µg/L', '15 - 200']]),
+    'Read the report'
+  );
   await press(admin, 'Confirm results');
   await see(admin, 'Results in');
 
@@ -101,7 +111,9 @@ it("goes from a referral through a cut-off purchase, booking and results to the 
 
 it('lets staff import a location and change a price', async () => {
   const admin = await app.openAs(shop.admin, '/console/locations', { viewport: DESKTOP });
-  const buffer = Buffer.from('name;address;postcode;town;lat;lng;time zone;hours\nLabor Nord;Kai 1;24937;Flensburg;54,78;9,43;Europe/Berlin;Mon 07:00-09:00');
+  const buffer = Buffer.from(
+    'name;address;postcode;town;lat;lng;time zone;hours\nLabor Nord;Kai 1;24937;Flensburg;54,78;9,43;Europe/Berlin;Mon 07:00-09:00'
+  );
   await chooseFile(admin, { name: 'places.csv', mimeType: 'text/csv', buffer }, 'Import CSV');
   await see(admin, 'Locations imported: 1.');
   await type(admin, 'Postcode or town', 'flens');

@@ -5,8 +5,8 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { chromium } from 'playwright-core';
 import { afterAll, afterEach, beforeAll, expect } from 'vitest';
 
-import { PASSWORD, startTestServer } from '../../apps/server/src/__tests__/harness';
 import { findBrowser } from './browser';
+import { PASSWORD, startTestServer } from '../../apps/server/src/__tests__/harness';
 
 export { PASSWORD };
 export const PHONE = { width: 390, height: 844 };

@@ -6,8 +6,8 @@ import { lastDays } from './question/period';
 import { Composer } from './replies/composer';
 import { answerLetter, answerProfile } from './replies/personal';
 import { describePlan } from './replies/plan';
-import { saySessions } from './replies/sessions';
 import { findReadings, METRICS, summariseRecent, USUAL_DAYS } from './replies/readings';
+import { saySessions } from './replies/sessions';
 import { describeChange, judgeMove } from './replies/trends';
 import { itemFor, scaleFor, warnAbout } from './replies/wording';
 

@@ -2,8 +2,8 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { SCREENS, TABS } from '@/navigation/registry';
 
-import { App } from '../../App';
 import { fakeServer } from './fakeServer';
+import { App } from '../../App';
 
 const PATIENCE = { timeout: 30_000 };
 
@@ -18,6 +18,9 @@ it('boots, signs in and opens Home and Profile', async () => {
   expect(await screen.findByText('maya@example.test', {}, PATIENCE)).toBeTruthy();
 });
 
-it.each([...TABS, ...SCREENS].map(({ name, load }) => [name, load]))('loads the code of %s', async (_name, load) => {
-  expect(await load()).toEqual(expect.any(Function));
-});
+it.each([...TABS, ...SCREENS].map(({ name, load }) => [name, load]))(
+  'loads the code of %s',
+  async (_name, load) => {
+    expect(await load()).toEqual(expect.any(Function));
+  }
+);

@@ -1,12 +1,24 @@
 import { AxiosError } from 'axios';
 
-import { EMPTY_PROFILE } from '@vena/core/account';
 import { client } from '@/services/http';
 import { createStore } from '@/store';
+import { EMPTY_PROFILE } from '@vena/core/account';
 
 export function accountOf(id) {
   const consents = { analytics: false, marketing: false, research: false, wearables: false };
-  return { ...EMPTY_PROFILE, id, email: `${id}@example.test`, role: 'member', sample: false, onboarded: true, consents, name: 'Maya Lind', units: 'si', timeZone: 'UTC', country: 'GB' };
+  return {
+    ...EMPTY_PROFILE,
+    id,
+    email: `${id}@example.test`,
+    role: 'member',
+    sample: false,
+    onboarded: true,
+    consents,
+    name: 'Maya Lind',
+    units: 'si',
+    timeZone: 'UTC',
+    country: 'GB',
+  };
 }
 
 /**
@@ -34,7 +46,11 @@ export function fakeServer(answer = () => [404, { code: 'not_found', message: 'N
     if (url === '/auth/sign-out') return [204];
     if (url === '/auth/refresh') {
       server.refreshes += 1;
-      return server.refuseRefresh === null ? null : server.refuseRefresh ? [401] : issue(body.refreshToken);
+      return server.refuseRefresh === null
+        ? null
+        : server.refuseRefresh
+          ? [401]
+          : issue(body.refreshToken);
     }
     const owner = owners.get(headers.Authorization);
     if (!owner) return [401];
@@ -44,7 +60,8 @@ export function fakeServer(answer = () => [404, { code: 'not_found', message: 'N
   client.defaults.adapter = async config => {
     const reply = await route(config);
     const response = reply && { status: reply[0], data: reply[1], headers: {}, config };
-    if (!response || response.status >= 400) throw new AxiosError('failed', undefined, config, null, response ?? undefined);
+    if (!response || response.status >= 400)
+      throw new AxiosError('failed', undefined, config, null, response ?? undefined);
     return response;
   };
   return server;
@@ -53,6 +70,12 @@ export function fakeServer(answer = () => [404, { code: 'not_found', message: 'N
 /** Starts the store from what the device holds, as a launch does. */
 export async function launch() {
   const { store, persistor } = createStore();
-  await new Promise(resolve => persistor.subscribe(() => persistor.getState().bootstrapped && resolve()));
-  return { ...store, persistor, save: () => store.dispatch((_dispatch, _getState, { save }) => save()) };
+  await new Promise(resolve =>
+    persistor.subscribe(() => persistor.getState().bootstrapped && resolve())
+  );
+  return {
+    ...store,
+    persistor,
+    save: () => store.dispatch((_dispatch, _getState, { save }) => save()),
+  };
 }

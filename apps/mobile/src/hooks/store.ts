@@ -1,14 +1,14 @@
 import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import type { Account } from '@vena/core/account';
-import { dayIn, type Day } from '@vena/core/dates';
-import type { UnitSystem } from '@vena/core/units';
 import type { Edit } from '@/services/resource';
 import type { AppDispatch, RootState } from '@/store';
 import type { Outcome } from '@/store/api/courier';
 import { sendEdit } from '@/store/api/edits';
 import { draftDiscarded, draftSaved } from '@/store/slices/drafts';
+import type { Account } from '@vena/core/account';
+import { dayIn, type Day } from '@vena/core/dates';
+import type { UnitSystem } from '@vena/core/units';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();
@@ -25,7 +25,10 @@ export function useUnits(): UnitSystem {
 }
 
 export function useToday(): Day {
-  return dayIn(useAppSelector(state => state.session.account?.timeZone ?? null), new Date());
+  return dayIn(
+    useAppSelector(state => state.session.account?.timeZone ?? null),
+    new Date()
+  );
 }
 
 export function useOnline(): boolean {
@@ -43,7 +46,12 @@ export function useDraft<Draft>(key: string): [Draft | undefined, (draft: Draft 
   const dispatch = useAppDispatch();
   const save = useCallback(
     // A copy, since the store freezes what it holds and a form goes on changing its values.
-    (draft: Draft | null) => void dispatch(draft === null ? draftDiscarded(key) : draftSaved({ key, value: JSON.parse(JSON.stringify(draft)) })),
+    (draft: Draft | null) =>
+      void dispatch(
+        draft === null
+          ? draftDiscarded(key)
+          : draftSaved({ key, value: JSON.parse(JSON.stringify(draft)) })
+      ),
     [dispatch, key]
   );
   return [useAppSelector(state => state.drafts.byKey[key]) as Draft | undefined, save];

@@ -1,9 +1,9 @@
 import { getCalendars, getLocales } from 'expo-localization';
 import { useEffect } from 'react';
 
+import { saveProfile } from '@/store/api/session';
 import type { ProfileInput } from '@vena/core/account';
 import { usualUnitsIn } from '@vena/core/units';
-import { saveProfile } from '@/store/api/session';
 
 import { useAccount, useAppDispatch } from './store';
 

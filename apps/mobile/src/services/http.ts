@@ -1,9 +1,9 @@
 import axios, { type AxiosRequestConfig } from 'axios';
 import { Platform } from 'react-native';
 
+import { SERVER_URL } from '@/config';
 import type { Tokens } from '@vena/core/account';
 import type { ErrorBody } from '@vena/core/api';
-import { SERVER_URL } from '@/config';
 
 import { ApiError, FAULT, UNREACHABLE } from './apiError';
 import { loadTokens, saveTokens } from './device/tokenStore';

@@ -20,11 +20,18 @@ import { connectionChanged, requests } from './slices/requests';
 import { expired, session } from './slices/session';
 import { tracker } from './slices/tracker';
 
-const SLICES = { session, cache, outbox, drafts, tracker, requests };
+type StateOf<Slice extends { getInitialState: () => unknown }> = ReturnType<
+  Slice['getInitialState']
+>;
 
-export type RootState = {
-  [Name in keyof typeof SLICES]: ReturnType<(typeof SLICES)[Name]['reducer']>;
-};
+export interface RootState {
+  session: StateOf<typeof session>;
+  cache: StateOf<typeof cache>;
+  outbox: StateOf<typeof outbox>;
+  drafts: StateOf<typeof drafts>;
+  tracker: StateOf<typeof tracker>;
+  requests: StateOf<typeof requests>;
+}
 
 export interface Extra {
   courier: Courier;

@@ -5,8 +5,8 @@ import type { Scope } from '../access';
 import { loadInbox } from '../doctor';
 import { loadCycleView } from '../journey';
 import { loadMemberRecord } from '../record';
-import { loadSessions } from '../training';
 import type { OpenedTests } from '../tests';
+import { loadSessions } from '../training';
 
 /** The one context that both engines answer from. */
 export async function loadContext(

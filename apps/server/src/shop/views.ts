@@ -1,8 +1,8 @@
 import { CURRENCY, type Order } from '@vena/core/shop';
 
 import type { Scope } from '../access';
-import { loadAppointments } from '../booking/appointments';
 import { requireOrder, type OrderRow } from './orders';
+import { loadAppointments } from '../booking/appointments';
 
 /** Each row is opened with its own member's key. */
 export async function viewOrders(

@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 
-import { fastingReminders, formatSlot, type Order } from '@vena/core/shop';
 import { useAppDispatch, useResource } from '@/hooks';
 import { useReminders } from '@/hooks/useReminders';
 import type { Reminder } from '@/services/reminders';
 import { ORDERS } from '@/services/shop';
 import { restorePurchases } from '@/store/api/checkout';
+import { fastingReminders, formatSlot, type Order } from '@vena/core/shop';
 
 function remindersFor({ appointment }: Order): Reminder[] {
   if (appointment?.status !== 'booked') return [];

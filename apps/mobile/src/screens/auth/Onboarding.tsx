@@ -5,8 +5,8 @@ import { useAppDispatch } from '@/hooks';
 import { saveProfile, signOut } from '@/store/api/session';
 
 import { ConsentToggles } from '../main/profile/ConsentToggles';
-import { FriendCodeForm } from '../main/shop/CodeForm';
 import { LifestyleForm } from '../main/profile/LifestyleForm';
+import { FriendCodeForm } from '../main/shop/CodeForm';
 
 export function Onboarding(): ReactNode {
   const dispatch = useAppDispatch();

@@ -1,6 +1,6 @@
-import type { Order } from '@vena/core/shop';
 import { ApiError } from '@/services/apiError';
 import { billing, type Receipt } from '@/services/billing';
+import type { Order } from '@vena/core/shop';
 
 import type { Thunk } from '..';
 import { sendNow } from './direct';
@@ -16,13 +16,18 @@ export function isUnpaid({ status, paymentRef }: Order): boolean {
 /** Hands in the receipts of purchases that were cut off midway. Returns whether it found any. */
 export function restorePurchases(orders: Order[]): Thunk<Promise<boolean>> {
   return async dispatch => {
-    const lost = (await billing.restore()).filter(({ orderId }) => orders.some(order => order.id === orderId && isUnpaid(order)));
+    const lost = (await billing.restore()).filter(({ orderId }) =>
+      orders.some(order => order.id === orderId && isUnpaid(order))
+    );
     for (const receipt of lost) await dispatch(handIn(receipt));
     return lost.length > 0;
   };
 }
 
-const NOT_PAID = { cancelled: 'The payment was cancelled, and nothing was charged.', failed: 'The payment failed, and nothing was charged.' };
+const NOT_PAID = {
+  cancelled: 'The payment was cancelled, and nothing was charged.',
+  failed: 'The payment failed, and nothing was charged.',
+};
 
 export function payFor(order: Order): Thunk {
   return async dispatch => {

@@ -1,10 +1,10 @@
-import type { Account, ConsentsInput, ProfileInput, Tokens } from '@vena/core/account';
 import { loadTokens, saveTokens } from '@/services/device/tokenStore';
 import { call, callOpen } from '@/services/http';
+import type { Account, ConsentsInput, ProfileInput, Tokens } from '@vena/core/account';
 
 import type { Thunk } from '..';
-import { accountChanged, signedIn, wiped } from '../slices/session';
 import { sendEdit } from './edits';
+import { accountChanged, signedIn, wiped } from '../slices/session';
 
 /** Signs in through any route that answers with tokens. */
 export function signIn(url: string, data: object = {}): Thunk {

@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
-import { startTestServer } from '../../__tests__/harness';
 import { ANNA, openShop, RESULTS } from './journey';
+import { startTestServer } from '../../__tests__/harness';
 
 const NOW = '2026-06-15T09:00:00Z';
 let server, shop, member;

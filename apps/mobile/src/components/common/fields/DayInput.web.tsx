@@ -1,9 +1,9 @@
 import type { CSSProperties, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatDay, isDay } from '@vena/core/dates';
 import { PALETTE } from '@/constants';
 import { TYPE } from '@/theme/fonts';
+import { formatDay, isDay } from '@vena/core/dates';
 
 import type { DayInputProps } from './dayInputProps';
 import { Field, fieldStyles } from './Field';
@@ -24,7 +24,10 @@ const INPUT: CSSProperties = {
 /** The browser prints the day in digits, whose order varies, so it is repeated in words. */
 export function DayInput({ value, onChange, min, max, ...field }: DayInputProps): ReactNode {
   return (
-    <Field {...field} hint={[isDay(value) && formatDay(value), field.hint].filter(Boolean).join('. ')}>
+    <Field
+      {...field}
+      hint={[isDay(value) && formatDay(value), field.hint].filter(Boolean).join('. ')}
+    >
       <View style={[fieldStyles.box, field.error ? fieldStyles.invalid : null]}>
         <input
           type="date"

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 
-import { patientSchema, type PatientInput, type StaffOrder } from '@vena/core/shop';
 import { Button, DayField, Notice, Screen, Text, TextField } from '@/components/common';
 import { useAppDispatch, useSchemaForm } from '@/hooks';
 import { blankDraft, draftFromUpload, type TestDraft } from '@/screens/health/upload/draft';
@@ -8,12 +7,22 @@ import { DraftEditor } from '@/screens/health/upload/DraftEditor';
 import { pickDocuments } from '@/services/device/reportFiles';
 import { sendFiles } from '@/services/uploads';
 import { sendNow } from '@/store/api/direct';
+import { patientSchema, type PatientInput, type StaffOrder } from '@vena/core/shop';
 
 /** First whom the report is about, which the server checks; then the table that members use. */
-export function ResultsEntry({ order, onDone }: { order: StaffOrder; onDone: () => void }): ReactNode {
+export function ResultsEntry({
+  order,
+  onDone,
+}: {
+  order: StaffOrder;
+  onDone: () => void;
+}): ReactNode {
   const dispatch = useAppDispatch();
   const [started, setStarted] = useState<{ patient: PatientInput; draft: TestDraft }>();
-  const { control, submit, problem, busy } = useSchemaForm(patientSchema, { name: '', birthDate: null });
+  const { control, submit, problem, busy } = useSchemaForm(patientSchema, {
+    name: '',
+    birthDate: null,
+  });
   const path = `/admin/orders/${order.id}`;
 
   const start = (makeDraft: () => Promise<TestDraft | null>) =>
@@ -36,7 +45,11 @@ export function ResultsEntry({ order, onDone }: { order: StaffOrder; onDone: () 
         uploadsUrl={`${path}/uploads`}
         onBack={onDone}
         onDiscard={onDone}
-        onConfirm={test => dispatch(sendNow('POST', `${path}/results`, { ...test, patient: started.patient })).then(onDone)}
+        onConfirm={test =>
+          dispatch(sendNow('POST', `${path}/results`, { ...test, patient: started.patient })).then(
+            onDone
+          )
+        }
       />
     );
   }
@@ -46,8 +59,18 @@ export function ResultsEntry({ order, onDone }: { order: StaffOrder; onDone: () 
       <TextField control={control} name="name" label="Name on the report" autoComplete="off" />
       <DayField control={control} name="birthDate" label="Birth date on the report" />
       <Notice kind="danger" text={problem} />
-      <Button icon="document-text-outline" label="Read the report" busy={busy} onPress={start(readReport)} />
-      <Button kind="secondary" label="Enter by hand" disabled={busy} onPress={start(() => Promise.resolve(blankDraft()))} />
+      <Button
+        icon="document-text-outline"
+        label="Read the report"
+        busy={busy}
+        onPress={start(readReport)}
+      />
+      <Button
+        kind="secondary"
+        label="Enter by hand"
+        disabled={busy}
+        onPress={start(() => Promise.resolve(blankDraft()))}
+      />
     </Screen>
   );
 }

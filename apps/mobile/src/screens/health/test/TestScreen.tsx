@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { ReviewNotice } from '@/components/doctor/ReviewNotice';
 import { Loaded } from '@/components/app/Loaded';
 import { Card, Column, Notice, Screen, Section, Text } from '@/components/common';
+import { ReviewNotice } from '@/components/doctor/ReviewNotice';
 import { CriticalNotice, ResultCard, StatusMix } from '@/components/health';
 import { useResource } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';

@@ -1,7 +1,7 @@
 import { useCallback, useState, type ReactNode } from 'react';
 
-import type { TestInput } from '@vena/core/results';
 import { Confirm, RoundButton } from '@/components/common';
+import type { TestInput } from '@vena/core/results';
 
 import type { TableValues, TestDraft } from './draft';
 import { ResultsTable } from './ResultsTable';
@@ -29,7 +29,10 @@ export function DraftEditor({
 }: DraftEditorProps): ReactNode {
   const [draft] = useState(current);
   const [asking, setAsking] = useState(false);
-  const onChange = useCallback((values: TableValues) => keep?.({ ...draft, values }), [draft, keep]);
+  const onChange = useCallback(
+    (values: TableValues) => keep?.({ ...draft, values }),
+    [draft, keep]
+  );
   return (
     <>
       <ResultsTable

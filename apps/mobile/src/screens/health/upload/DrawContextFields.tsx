@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 
-import type { DrawContext } from '@vena/core/results';
 import { ChoiceField, ToggleField } from '@/components/common';
 import { useAccount } from '@/hooks';
+import type { DrawContext } from '@vena/core/results';
 
 const YES_NO = [
   { value: true, label: 'Yes' },

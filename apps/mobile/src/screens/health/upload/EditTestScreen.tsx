@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-
-import { drawContextSchema, type TestInput } from '@vena/core/results';
-import type { TestView } from '@vena/core/tests';
 import { object } from 'yup';
+
 import { Loaded } from '@/components/app/Loaded';
 import { Button, Notice, Screen } from '@/components/common';
 import { useDraft, useEdit, useResource, useSchemaForm } from '@/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { resource } from '@/services/resource';
+import { drawContextSchema, type TestInput } from '@vena/core/results';
+import type { TestView } from '@vena/core/tests';
 
 import { draftFromTest, type TestDraft } from './draft';
 import { DraftEditor } from './DraftEditor';

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
+import { Column, Input, Sheet, Text, Touchable } from '@/components/common';
 import { searchMarkers } from '@vena/core/aliases';
 import { MARKERS, type MarkerCode } from '@vena/core/markers';
-import { Column, Input, Sheet, Text, Touchable } from '@/components/common';
 
 export function MarkerPicker({
   onPick,

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
 
-import type { MarkerCode } from '@vena/core/markers';
-import { otherResultSchema } from '@vena/core/results';
-import type { UnreadRow } from '@vena/core/uploads';
 import { Button, ChoiceField, ListRow, Section, Sheet, Text, TextField } from '@/components/common';
 import { ReportPage } from '@/components/health/ReportPage';
 import { useSchemaForm } from '@/hooks';
+import type { MarkerCode } from '@vena/core/markers';
+import { otherResultSchema } from '@vena/core/results';
+import type { UnreadRow } from '@vena/core/uploads';
 
 import type { TableValues } from './draft';
 import { MarkerPicker } from './MarkerPicker';

@@ -1,4 +1,4 @@
-import { CameraView, useCameraPermissions } from 'expo-camera';
+import { CameraView, PermissionStatus, useCameraPermissions } from 'expo-camera';
 import { useRef, useState, type ReactNode } from 'react';
 import { Image, ScrollView, StyleSheet, View } from 'react-native';
 
@@ -29,7 +29,7 @@ export function PageCamera({
           icon="camera-outline"
           what="camera"
           why="The photos go only to your Vena server, to be read. You can choose a file or type the results instead."
-          blocked={permission?.status === 'denied'}
+          blocked={permission?.status === PermissionStatus.DENIED}
           onAsk={ask}
         />
       </Screen>

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { UPLOAD_LIMITS } from '@vena/core/uploads';
 import {
   Button,
   Card,
@@ -17,6 +16,7 @@ import {
 import { PALETTE } from '@/constants';
 import { useOnline } from '@/hooks';
 import { pickDocuments, pickPhotos } from '@/services/device/reportFiles';
+import { UPLOAD_LIMITS } from '@vena/core/uploads';
 
 import { blankDraft, draftFromUpload, type TestDraft } from './draft';
 import { PageCamera } from './PageCamera';

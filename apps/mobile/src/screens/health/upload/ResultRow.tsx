@@ -1,8 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MARKERS } from '@vena/core/markers';
-import { IMPLAUSIBLE } from '@vena/core/results';
 import {
   Button,
   Card,
@@ -15,6 +13,8 @@ import {
   Text,
   Touchable,
 } from '@/components/common';
+import { MARKERS } from '@vena/core/markers';
+import { IMPLAUSIBLE } from '@vena/core/results';
 
 import { asTyped, splitSign, type DraftRow } from './draft';
 import { useRow } from './useRow';

@@ -1,11 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { FormProvider, useFieldArray, useWatch } from 'react-hook-form';
 
-import { formatDay } from '@vena/core/dates';
-import type { MarkerCode } from '@vena/core/markers';
-import { testSchema, type TestInput } from '@vena/core/results';
-import { conversionFor, displayUnit } from '@vena/core/units';
-import type { UnreadRow } from '@vena/core/uploads';
 import {
   Button,
   ChoiceField,
@@ -17,6 +12,11 @@ import {
   Text,
 } from '@/components/common';
 import { useSchemaForm, useToday, useUnits } from '@/hooks';
+import { formatDay } from '@vena/core/dates';
+import type { MarkerCode } from '@vena/core/markers';
+import { testSchema, type TestInput } from '@vena/core/results';
+import { conversionFor, displayUnit } from '@vena/core/units';
+import type { UnreadRow } from '@vena/core/uploads';
 
 import { splitSign, type TableValues, type TestDraft } from './draft';
 import { DrawContextFields } from './DrawContextFields';

@@ -1,8 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { MARKERS } from '@vena/core/markers';
-import type { Comparator } from '@vena/core/results';
-import { unitChoices } from '@vena/core/units';
 import {
   Button,
   Chips,
@@ -15,6 +12,9 @@ import {
   type Option,
 } from '@/components/common';
 import { ReportPage } from '@/components/health/ReportPage';
+import { MARKERS } from '@vena/core/markers';
+import type { Comparator } from '@vena/core/results';
+import { unitChoices } from '@vena/core/units';
 
 import { useRow } from './useRow';
 

@@ -1,9 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
-import type { TestInput } from '@vena/core/results';
 import { Button, EmptyState, Screen, Skeleton } from '@/components/common';
 import { useAppSelector, useDraft, useEdit } from '@/hooks';
+import type { TestInput } from '@vena/core/results';
 
 import type { TestDraft } from './draft';
 import { DraftEditor } from './DraftEditor';

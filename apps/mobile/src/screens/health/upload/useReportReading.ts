@@ -1,9 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
 
-import type { Upload } from '@vena/core/uploads';
 import { messageOf } from '@/services/apiError';
 import type { PickedFile } from '@/services/device/filePart';
 import { sendFiles } from '@/services/uploads';
+import type { Upload } from '@vena/core/uploads';
 
 export type Step =
   | { name: 'choose'; problem?: string }

@@ -17,10 +17,10 @@ import {
 import { useAccount, useAppDispatch, useToday } from '@/hooks';
 import { outdated } from '@/store/slices/requests';
 
-import { JourneyProgress, useCheckInAction, useWeek12TestAction } from './journey';
 import { InboxButton, useLetterAction, useRetestAction } from './doctor';
-import { OrderRow, useBookingAction } from './orders';
+import { JourneyProgress, useCheckInAction, useWeek12TestAction } from './journey';
 import type { NextAction } from './nextAction';
+import { OrderRow, useBookingAction } from './orders';
 import { LatestResults, useBaselineAction, useCriticalAction } from './results';
 
 function NextActionCard({ icon, title, text, urgent, buttons }: NextAction): ReactNode {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import type { ConsentPurpose } from '@vena/core/account';
 import { Card, Notice, Text, Toggle } from '@/components/common';
 import { useAccount, useAppDispatch, useTask } from '@/hooks';
 import { saveConsents } from '@/store/api/session';
+import type { ConsentPurpose } from '@vena/core/account';
 
 const PURPOSES: Record<ConsentPurpose, { label: string; hint: string }> = {
   analytics: { label: 'Analytics', hint: 'Counts of how the app is used, never your results.' },

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 
-import { profileSchema, type Account, type ProfileInput } from '@vena/core/account';
 import {
   Button,
   ChoiceField,
@@ -16,6 +15,7 @@ import {
   ToggleField,
 } from '@/components/common';
 import { useAccount, useSchemaForm, useToday } from '@/hooks';
+import { profileSchema, type Account, type ProfileInput } from '@vena/core/account';
 
 const SEXES = optionsOf({ female: 'Female', male: 'Male', other: 'Other' });
 const ACTIVITY = optionsOf({

@@ -1,9 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
-import { CANCEL_HOURS, fastingReminders, formatPrice, formatSlot, mayCancel, type Appointment, type Order } from '@vena/core/shop';
 import { Loaded } from '@/components/app/Loaded';
-import { Button, Card, Confirm, EmptyState, Notice, Pill, Screen, SplitRow, Text } from '@/components/common';
+import {
+  Button,
+  Card,
+  Confirm,
+  EmptyState,
+  Notice,
+  Pill,
+  Screen,
+  SplitRow,
+  Text,
+} from '@/components/common';
 import { AlertsOffer } from '@/components/permissions/AlertsOffer';
 import { useAccount, useAppDispatch, useOnline, useResource, useTask } from '@/hooks';
 import { useAlertAccess } from '@/hooks/useAlertAccess';
@@ -11,6 +20,15 @@ import { ORDERS } from '@/services/shop';
 import type { Thunk } from '@/store';
 import { isUnpaid, payFor } from '@/store/api/checkout';
 import { sendNow } from '@/store/api/direct';
+import {
+  CANCEL_HOURS,
+  fastingReminders,
+  formatPrice,
+  formatSlot,
+  mayCancel,
+  type Appointment,
+  type Order,
+} from '@vena/core/shop';
 
 import { describeAppointment, FASTING, STATUS_NAMES } from './orderText';
 
@@ -18,8 +36,15 @@ function FastingReminders({ appointment }: { appointment: Appointment }): ReactN
   const [access] = useAlertAccess();
   const { timeZone } = useAccount();
   if (access !== 'granted') return <AlertsOffer why="Vena can remind you when to start fasting." />;
-  const times = Object.values(fastingReminders(new Date(appointment.startsAt))).map(at => formatSlot(at.toISOString(), timeZone ?? 'UTC'));
-  return <Notice icon="alarm-outline" text={`Fasting reminders are set for ${times.map(({ day, time }) => `${day} at ${time}`).join(' and ')}.`} />;
+  const times = Object.values(fastingReminders(new Date(appointment.startsAt))).map(at =>
+    formatSlot(at.toISOString(), timeZone ?? 'UTC')
+  );
+  return (
+    <Notice
+      icon="alarm-outline"
+      text={`Fasting reminders are set for ${times.map(({ day, time }) => `${day} at ${time}`).join(' and ')}.`}
+    />
+  );
 }
 
 function OrderCard({ order }: { order: Order }): ReactNode {
@@ -35,35 +60,85 @@ function OrderCard({ order }: { order: Order }): ReactNode {
   return (
     <Card>
       <SplitRow>
-        <Pill solid={status === 'scheduled' || status === 'resulted'} tone="mint" label={STATUS_NAMES[status]} />
+        <Pill
+          solid={status === 'scheduled' || status === 'resulted'}
+          tone="mint"
+          label={STATUS_NAMES[status]}
+        />
         <Text type="smallStrong">{formatPrice(order.totalCents, order.currency)}</Text>
       </SplitRow>
       <Text type="strong">{order.items.map(({ name }) => name).join(' + ')}</Text>
-      {isUnpaid(order) && <Button label="Pay now" busy={busy} disabled={offline} onPress={act(payFor(order))} />}
-      {isUnpaid(order) && <Button kind="link" label="Cancel this order" disabled={offline} onPress={act(sendNow('POST', `/me/orders/${id}/cancel`))} />}
-      {status === 'awaiting_payment' && order.paymentRef && <Text tone="secondary">We will tell you as soon as our staff have confirmed your payment.</Text>}
-      {status === 'paid' && appointment?.status === 'missed' && <Text tone="secondary">You missed your appointment. The test is still yours.</Text>}
+      {isUnpaid(order) && (
+        <Button label="Pay now" busy={busy} disabled={offline} onPress={act(payFor(order))} />
+      )}
+      {isUnpaid(order) && (
+        <Button
+          kind="link"
+          label="Cancel this order"
+          disabled={offline}
+          onPress={act(sendNow('POST', `/me/orders/${id}/cancel`))}
+        />
+      )}
+      {status === 'awaiting_payment' && order.paymentRef && (
+        <Text tone="secondary">
+          We will tell you as soon as our staff have confirmed your payment.
+        </Text>
+      )}
+      {status === 'paid' && appointment?.status === 'missed' && (
+        <Text tone="secondary">You missed your appointment. The test is still yours.</Text>
+      )}
       {status === 'paid' && <Button label="Book appointment" disabled={offline} onPress={book} />}
       {booked && (
         <>
           <Text>{describeAppointment(booked)}</Text>
-          <Text type="small" tone="secondary">{`${booked.location.address}, ${booked.location.postcode} ${booked.location.town}`}</Text>
+          <Text
+            type="small"
+            tone="secondary"
+          >{`${booked.location.address}, ${booked.location.postcode} ${booked.location.town}`}</Text>
           <Notice kind="attention" title="Come fasting" text={FASTING} />
           <FastingReminders appointment={booked} />
           {mayCancel(new Date(booked.startsAt), new Date()) ? (
             <SplitRow>
               <Button kind="secondary" compact label="Change" disabled={offline} onPress={book} />
-              <Button kind="danger" compact label="Cancel appointment" busy={busy} disabled={offline} onPress={() => setAsking(true)} />
+              <Button
+                kind="danger"
+                compact
+                label="Cancel appointment"
+                busy={busy}
+                disabled={offline}
+                onPress={() => setAsking(true)}
+              />
             </SplitRow>
           ) : (
-            <Text type="small" tone="secondary">{`It can no longer be changed, as that closes ${CANCEL_HOURS} hours before.`}</Text>
+            <Text
+              type="small"
+              tone="secondary"
+            >{`It can no longer be changed, as that closes ${CANCEL_HOURS} hours before.`}</Text>
           )}
         </>
       )}
-      {status === 'drawn' && <Text tone="secondary">Your blood has been drawn. Results usually arrive within 24 hours.</Text>}
-      {testId && <Button kind="secondary" label="See the results" onPress={() => navigate('Test', { id: testId })} />}
+      {status === 'drawn' && (
+        <Text tone="secondary">
+          Your blood has been drawn. Results usually arrive within 24 hours.
+        </Text>
+      )}
+      {testId && (
+        <Button
+          kind="secondary"
+          label="See the results"
+          onPress={() => navigate('Test', { id: testId })}
+        />
+      )}
       <Notice kind="danger" text={problem} />
-      {asking && <Confirm title="Cancel this appointment?" text="Your test stays paid for, and you can book another time." action="Yes, cancel it" onConfirm={act(sendNow('DELETE', `/me/orders/${id}/appointment`))} onClose={() => setAsking(false)} />}
+      {asking && (
+        <Confirm
+          title="Cancel this appointment?"
+          text="Your test stays paid for, and you can book another time."
+          action="Yes, cancel it"
+          onConfirm={act(sendNow('DELETE', `/me/orders/${id}/appointment`))}
+          onClose={() => setAsking(false)}
+        />
+      )}
     </Card>
   );
 }
@@ -74,7 +149,17 @@ export function OrdersScreen(): ReactNode {
   return (
     <Screen title="Orders" onRefresh={orders.refresh} refreshing={orders.loading}>
       <Loaded state={orders}>
-        {({ items }) => (items.length ? items.map(order => <OrderCard key={order.id} order={order} />) : <EmptyState icon="receipt-outline" title="No orders yet" text="Buy a test, then book its appointment here." />)}
+        {({ items }) =>
+          items.length ? (
+            items.map(order => <OrderCard key={order.id} order={order} />)
+          ) : (
+            <EmptyState
+              icon="receipt-outline"
+              title="No orders yet"
+              text="Buy a test, then book its appointment here."
+            />
+          )
+        }
       </Loaded>
       <Button kind="secondary" label="Go to the Shop" onPress={() => navigate('Shop')} />
     </Screen>

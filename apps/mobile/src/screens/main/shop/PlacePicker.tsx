@@ -1,12 +1,12 @@
 import { getDistance } from 'geolib';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 
-import type { Location } from '@vena/core/shop';
 import { Loaded } from '@/components/app/Loaded';
 import { Button, Input, ListRow, Notice, Text } from '@/components/common';
 import { useResource, useTask } from '@/hooks';
 import { findPosition, type Position } from '@/services/device/position';
 import { locationsResource } from '@/services/shop';
+import type { Location } from '@vena/core/shop';
 
 import { PlacesMap } from './PlacesMap';
 

@@ -2,12 +2,12 @@ import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactNode } from 'react';
 import { Platform, Share } from 'react-native';
 
-import { formatCode, formatPrice, REFERRAL_CREDIT_CENTS } from '@vena/core/shop';
 import { Loaded } from '@/components/app/Loaded';
 import { Button, Card, Screen, Section, SplitRow, Text } from '@/components/common';
 import { SERVER_URL } from '@/config';
 import { useResource } from '@/hooks';
 import { WALLET } from '@/services/shop';
+import { formatCode, formatPrice, REFERRAL_CREDIT_CENTS } from '@vena/core/shop';
 
 import { FriendCodeForm } from './CodeForm';
 
@@ -24,9 +24,22 @@ export function ReferralScreen(): ReactNode {
             <>
               <Card feature>
                 <Text tone="secondary">{`When a friend who used your code gets their first lab results, you get ${formatPrice(REFERRAL_CREDIT_CENTS)} towards your next test.`}</Text>
-                <Text type="value" centred selectable testID="referral-code">{code}</Text>
-                {Platform.OS !== 'web' && <Button icon="share-outline" label="Share" onPress={() => Share.share({ message })} />}
-                <Button kind="secondary" icon={copied ? 'checkmark' : 'copy-outline'} label={copied ? 'Copied' : 'Copy an invitation'} onPress={() => setStringAsync(message).then(setCopied)} />
+                <Text type="value" centred selectable testID="referral-code">
+                  {code}
+                </Text>
+                {Platform.OS !== 'web' && (
+                  <Button
+                    icon="share-outline"
+                    label="Share"
+                    onPress={() => Share.share({ message })}
+                  />
+                )}
+                <Button
+                  kind="secondary"
+                  icon={copied ? 'checkmark' : 'copy-outline'}
+                  label={copied ? 'Copied' : 'Copy an invitation'}
+                  onPress={() => setStringAsync(message).then(setCopied)}
+                />
               </Card>
               <Card>
                 <SplitRow>
@@ -34,7 +47,11 @@ export function ReferralScreen(): ReactNode {
                   <Text type="value">{formatPrice(creditsCents)}</Text>
                 </SplitRow>
               </Card>
-              {mayBeReferred && <Section title="Were you invited?"><FriendCodeForm /></Section>}
+              {mayBeReferred && (
+                <Section title="Were you invited?">
+                  <FriendCodeForm />
+                </Section>
+              )}
             </>
           );
         }}

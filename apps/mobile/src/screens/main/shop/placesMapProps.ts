@@ -1,5 +1,5 @@
-import type { Location } from '@vena/core/shop';
 import type { Position } from '@/services/device/position';
+import type { Location } from '@vena/core/shop';
 
 export interface PlacesMapProps {
   places: Location[];
@@ -12,7 +12,13 @@ const LEAST_SPAN = 0.02;
 const MARGIN = 1.3;
 
 /** A region that holds every point, in the shape that react-native-maps takes. */
-export function frame({ places, here }: Omit<PlacesMapProps, 'onPick'>): Record<'latitude' | 'longitude' | 'latitudeDelta' | 'longitudeDelta', number> {
+export function frame({
+  places,
+  here,
+}: Omit<PlacesMapProps, 'onPick'>): Record<
+  'latitude' | 'longitude' | 'latitudeDelta' | 'longitudeDelta',
+  number
+> {
   const along = (axis: keyof Position): [number, number] => {
     const values = [...places, ...(here ? [here] : [])].map(point => point[axis]);
     const [low, high] = [Math.min(...values), Math.max(...values)];
