@@ -50,8 +50,9 @@ export function formatClock(seconds: number): string {
   return `${hours ? `${hours}:${pad(minutes)}` : minutes}:${pad(whole % 60)}`;
 }
 
+/** Rounded down, so that a kilometre never shows before its cue. */
 export function formatDistance(metres: number): string {
-  return `${(metres / 1000).toFixed(2)} km`;
+  return `${(Math.floor(metres / 10) / 100).toFixed(2)} km`;
 }
 
 const LEAST_FOR_PACE_M = 50;

@@ -22,7 +22,7 @@ export function Figures({ type, seconds, metres, rate, rateLabel }: FiguresProps
     <Card feature>
       <Row flexWrap="wrap" alignItems="flex-start" rowGap="md">
         {Object.entries(figures).map(([label, value]) => (
-          <Column key={label} flexGrow={1} minWidth="45%" maxWidth="100%">
+          <Column key={label} minWidth="48%" maxWidth="100%">
             <Text type="small" tone="muted">
               {label}
             </Text>

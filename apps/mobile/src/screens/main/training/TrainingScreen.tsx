@@ -64,13 +64,19 @@ export function TrainingScreen(): ReactNode {
                   ? `${active.filter(({ done }) => done).length} of ${active.length} done`
                   : 'Nothing planned. Generate a plan, or add sessions yourself.'}
               </Text>
+              {offset >= 0 && (
+                <Button
+                  kind="secondary"
+                  compact
+                  label="Generate plan"
+                  onPress={() => setPlanning(true)}
+                />
+              )}
               <WeekGrid monday={monday} sessions={shown} onEdit={setEditing} />
               {plan?.weekOf === monday && (
                 <Notice title="Why this plan" text={plan.reasons.join(' ')} />
               )}
-              {offset >= 0 && (
-                <Button kind="secondary" label="Generate plan" onPress={() => setPlanning(true)} />
-              )}
+
               {planning && (
                 <PlanSheet weekOf={monday} last={plan} onClose={() => setPlanning(false)} />
               )}

@@ -14,7 +14,13 @@ import {
 import { useEdit, useTask, useToday } from '@/hooks';
 import { saveSession } from '@/services/training';
 import type { Day } from '@vena/core/dates';
-import { describeSession, listWeek, nameWeekday, type PlanSession } from '@vena/core/training';
+import {
+  describeSession,
+  listWeek,
+  nameWeekday,
+  SESSION_NAMES,
+  type PlanSession,
+} from '@vena/core/training';
 
 import type { SessionDraft } from './SessionSheet';
 
@@ -27,7 +33,7 @@ interface WeekGridProps {
 export function WeekGrid({ monday, sessions, onEdit }: WeekGridProps): ReactNode {
   const [today, edit, ticking] = [useToday(), useEdit(), useTask()];
   const renderSession = (session: PlanSession): ReactNode => {
-    const { id, date, type, done } = session;
+    const { id, date, type, targetMin, done } = session;
     const name = `${nameWeekday(date)}: ${describeSession(session)}`;
     return (
       <Row key={id} gap={0}>
@@ -47,7 +53,10 @@ export function WeekGrid({ monday, sessions, onEdit }: WeekGridProps): ReactNode
         )}
         <Column flex={1}>
           <Touchable aria-label={`Change ${name}`} onPress={() => onEdit(session)}>
-            <Text type="label">{describeSession(session)}</Text>
+            <Row flexWrap="wrap" rowGap={0}>
+              <Text type="label">{SESSION_NAMES[type]}</Text>
+              {type !== 'rest' && <Text type="small" tone="secondary">{`${targetMin} min`}</Text>}
+            </Row>
           </Touchable>
         </Column>
       </Row>
