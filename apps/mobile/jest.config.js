@@ -1,7 +1,17 @@
 /** Packages that ship only as untranspiled modules. */
 const TRANSPILED = [
-  '(jest-)?react-native', '@react-native', 'expo', '@expo', '@react-navigation', '@tamagui', '@shopify', '@gorhom',
-  '@reduxjs', 'react-redux', 'immer', 'standard-navigation',
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@tamagui',
+  '@shopify',
+  '@gorhom',
+  '@reduxjs',
+  'react-redux',
+  'immer',
+  'standard-navigation',
 ];
 
 module.exports = {
@@ -11,7 +21,9 @@ module.exports = {
     testMatch: ['<rootDir>/src/**/__tests__/*.test.{ts,tsx}'],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/jest.setup.js'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
-    transform: { '\\.m?[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }] },
+    transform: {
+      '\\.m?[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
+    },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED.join('|')})`],
   })),
   reporters: ['default', ['jest-junit', { outputDirectory: '../../test-results' }]],

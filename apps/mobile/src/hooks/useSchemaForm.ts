@@ -1,5 +1,12 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useForm, type DefaultValues, type FieldPath, type FieldValues, type Resolver, type UseFormReturn } from 'react-hook-form';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+  type Resolver,
+  type UseFormReturn,
+} from 'react-hook-form';
 import type { AnyObjectSchema, InferType } from 'yup';
 
 import { ApiError, messageOf } from '@/services/apiError';
@@ -29,7 +36,8 @@ export function useSchemaForm<Shape extends AnyObjectSchema, Values extends Fiel
   function show(error: unknown): void {
     const fields = Object.entries((error instanceof ApiError && error.body.fields) || {});
     const placed = fields.filter(([path]) => (path.split(/[.[]/)[0] ?? '') in defaultValues);
-    for (const [path, message] of placed) form.setError(path.replace(/\[(\d+)\]/g, '.$1') as FieldPath<Values>, { message });
+    for (const [path, message] of placed)
+      form.setError(path.replace(/\[(\d+)\]/g, '.$1') as FieldPath<Values>, { message });
     if (!placed.length) form.setError('root', { message: messageOf(error) });
   }
 

@@ -19,7 +19,10 @@ export function useSync(): void {
 
   useEffect(() => {
     const stopWatching = watchNetwork(connected => dispatch(connectionChanged(connected)));
-    const foreground = AppState.addEventListener('change', state => state === 'active' && dispatch(outdated()));
+    const foreground = AppState.addEventListener(
+      'change',
+      state => state === 'active' && dispatch(outdated())
+    );
     return () => {
       stopWatching();
       foreground.remove();
@@ -32,7 +35,10 @@ export function useSync(): void {
 
   useEffect(() => {
     if (online) return undefined;
-    const probe = setInterval(() => void callOpen({ url: '/health' }).catch(() => undefined), PROBE_EVERY_MS);
+    const probe = setInterval(
+      () => void callOpen({ url: '/health' }).catch(() => undefined),
+      PROBE_EVERY_MS
+    );
     return () => clearInterval(probe);
   }, [online]);
 }

@@ -19,7 +19,9 @@ function Shell(): ReactNode {
   return (
     <>
       <TabNavigator />
-      {FEATURES.map(({ background: Background }, index) => Background && <Background key={index} />)}
+      {FEATURES.map(
+        ({ background: Background }, index) => Background && <Background key={index} />
+      )}
     </>
   );
 }
@@ -35,7 +37,12 @@ export function MemberNavigator(): ReactNode {
       <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.card }}>
         <Stack.Screen name="Tabs" component={Shell} />
         {SCREENS.map(({ name, Component, modal }) => (
-          <Stack.Screen key={name} name={name} component={Component} options={modal ? MODAL : undefined} />
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={Component}
+            options={modal ? MODAL : undefined}
+          />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

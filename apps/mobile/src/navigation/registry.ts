@@ -5,17 +5,25 @@ import { FEATURES } from './features';
 import { lazyScreen } from './lazyScreen';
 import type { StackParams } from './types';
 
-function collect<Entry extends { load: () => Promise<unknown> }>(tables: (Record<string, Entry> | undefined)[]) {
+function collect<Entry extends { load: () => Promise<unknown> }>(
+  tables: (Record<string, Entry> | undefined)[]
+) {
   return tables
     .flatMap(table => Object.entries(table ?? {}))
-    .map(([name, entry]) => ({ name, ...entry, ...lazyScreen(entry.load as () => Promise<ComponentType>) }));
+    .map(([name, entry]) => ({
+      name,
+      ...entry,
+      ...lazyScreen(entry.load as () => Promise<ComponentType>),
+    }));
 }
 
 type Values<Table> = NonNullable<NonNullable<Table>[keyof NonNullable<Table>]>;
 type Feature = (typeof FEATURES)[number];
 
 export const TABS = collect<Values<Feature['tabs']>>(FEATURES.map(feature => feature.tabs));
-export const SCREENS = collect<Values<Feature['screens']>>(FEATURES.map(feature => feature.screens));
+export const SCREENS = collect<Values<Feature['screens']>>(
+  FEATURES.map(feature => feature.screens)
+);
 
 /** Loads every screen's code ahead, so that each opens at once and also offline. */
 export async function preloadScreens(): Promise<void> {
@@ -28,5 +36,8 @@ function pathsOf(entries: { name: string; path: string }[]): Record<string, stri
 
 export const LINKING: LinkingOptions<StackParams> = {
   prefixes: ['vena://'],
-  config: { initialRouteName: 'Tabs', screens: { Tabs: { screens: pathsOf(TABS) }, ...pathsOf(SCREENS) } },
+  config: {
+    initialRouteName: 'Tabs',
+    screens: { Tabs: { screens: pathsOf(TABS) }, ...pathsOf(SCREENS) },
+  },
 };

@@ -16,8 +16,14 @@ export class ApiError extends Error {
   }
 }
 
-export const UNREACHABLE: ErrorBody = { code: 'unreachable', message: 'Vena cannot be reached. Check your connection and try again.' };
-export const FAULT: ErrorBody = { code: 'fault', message: 'Something went wrong. Please try again.' };
+export const UNREACHABLE: ErrorBody = {
+  code: 'unreachable',
+  message: 'Vena cannot be reached. Check your connection and try again.',
+};
+export const FAULT: ErrorBody = {
+  code: 'fault',
+  message: 'Something went wrong. Please try again.',
+};
 
 export function messageOf(error: unknown): string {
   return error instanceof ApiError ? error.message : FAULT.message;

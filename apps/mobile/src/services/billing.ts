@@ -15,7 +15,10 @@ export interface Receipt {
 /** A payment service. The server has set the order's price before `purchase` is called. */
 export interface Billing {
   getProducts: () => Promise<Product[]>;
-  purchase: (productId: string, order: { id: string; totalCents: number }) => Promise<Receipt | { status: 'cancelled' | 'failed'; paymentRef: null }>;
+  purchase: (
+    productId: string,
+    order: { id: string; totalCents: number }
+  ) => Promise<Receipt | { status: 'cancelled' | 'failed'; paymentRef: null }>;
   /** The latest payments, so that one whose receipt never reached the server is not lost. */
   restore: () => Promise<Receipt[]>;
 }
@@ -31,8 +34,15 @@ async function restore(): Promise<Receipt[]> {
 export const billing: Billing = {
   getProducts: async () => (await call<List<Product>>({ url: '/products' })).items,
   async purchase(_productId, order) {
-    const receipt: Receipt = { status: 'paid', paymentRef: `local-${randomUUID()}`, orderId: order.id };
-    await writeSealed(RECEIPTS, JSON.stringify([...(await restore()), receipt].slice(-KEPT_RECEIPTS)));
+    const receipt: Receipt = {
+      status: 'paid',
+      paymentRef: `local-${randomUUID()}`,
+      orderId: order.id,
+    };
+    await writeSealed(
+      RECEIPTS,
+      JSON.stringify([...(await restore()), receipt].slice(-KEPT_RECEIPTS))
+    );
     return receipt;
   },
   restore,

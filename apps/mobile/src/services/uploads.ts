@@ -12,7 +12,11 @@ interface SendOptions {
   onProgress?: (share: number) => void;
 }
 
-export async function sendFiles<Answer = Upload>(url: string, files: PickedFile[], { password, signal, onProgress }: SendOptions = {}): Promise<Answer> {
+export async function sendFiles<Answer = Upload>(
+  url: string,
+  files: PickedFile[],
+  { password, signal, onProgress }: SendOptions = {}
+): Promise<Answer> {
   const data = new FormData();
   if (password) data.append('password', password);
   for (const file of files) data.append('file', await toFilePart(file));

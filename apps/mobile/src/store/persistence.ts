@@ -36,7 +36,10 @@ export function keepWhatFits(entries: CacheEntries): CacheEntries {
   const depth = (path: string) => path.split(/[/?]/).length;
   let room = MAX_ENTRY_LENGTH;
   const kept = Object.entries(entries)
-    .sort(([pathA, a], [pathB, b]) => depth(pathA) - depth(pathB) || (b?.fetchedAt ?? 0) - (a?.fetchedAt ?? 0))
+    .sort(
+      ([pathA, a], [pathB, b]) =>
+        depth(pathA) - depth(pathB) || (b?.fetchedAt ?? 0) - (a?.fetchedAt ?? 0)
+    )
     .filter(pair => {
       const { length } = JSON.stringify(pair);
       if (length > room) return false;
@@ -46,4 +49,6 @@ export function keepWhatFits(entries: CacheEntries): CacheEntries {
   return Object.fromEntries(kept);
 }
 
-export const cacheCap = createTransform<CacheEntries, CacheEntries>(keepWhatFits, null, { whitelist: ['entries'] });
+export const cacheCap = createTransform<CacheEntries, CacheEntries>(keepWhatFits, null, {
+  whitelist: ['entries'],
+});

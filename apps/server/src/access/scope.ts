@@ -21,7 +21,10 @@ import { deriveKey, openBytes, openValue, sealBytes, sealValue, type Sealed } fr
 import type { Services } from '../services';
 import type { MemberEvents } from './events';
 
-export type UserRow = Pick<Selectable<Tables['users']>, 'id' | 'email' | 'role' | 'sample' | 'wrappedKey' | 'details'>;
+export type UserRow = Pick<
+  Selectable<Tables['users']>,
+  'id' | 'email' | 'role' | 'sample' | 'wrappedKey' | 'details'
+>;
 export type OwnRow<Name extends OwnedTable> = Omit<Insertable<Tables[Name]>, 'userId'>;
 export type Task = () => void | Promise<void>;
 

@@ -17,8 +17,11 @@ export function holdSocket(services: Services, { signInId }: Caller, socket: Web
 export async function closeEndedSockets(services: Services): Promise<void> {
   const sockets = [...(held.get(services) ?? [])];
   if (sockets.length === 0) return;
-  const rows = await services.unrestricted.selectFrom('signIns').select('id')
-    .where(eb => eb('id', '=', eb.fn.any(eb.val(sockets.map(([, id]) => id))))).execute();
+  const rows = await services.unrestricted
+    .selectFrom('signIns')
+    .select('id')
+    .where(eb => eb('id', '=', eb.fn.any(eb.val(sockets.map(([, id]) => id)))))
+    .execute();
   const standing = new Set(rows.map(row => row.id));
   for (const [socket, id] of sockets) if (!standing.has(id)) socket.close(POLICY_VIOLATION);
 }

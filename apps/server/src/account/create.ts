@@ -80,7 +80,8 @@ export async function findByPassword(
   const user = await unrestricted
     .selectFrom('users')
     .select(['id', 'role', 'passwordHash'])
-    .where('email', '=', email).where('disabled', '=', false)
+    .where('email', '=', email)
+    .where('disabled', '=', false)
     .executeTakeFirst();
   if (user?.passwordHash)
     return (await verify(user.passwordHash, password.normalize('NFKC'))) ? user : null;

@@ -18,5 +18,11 @@ export async function deleteAccount(me: Scope): Promise<void> {
 }
 
 export async function wasDeleted({ unrestricted }: Services, id: string): Promise<boolean> {
-return Boolean(await unrestricted.selectFrom('deletedUsers').select('id').where('id', '=', id).executeTakeFirst());
+  return Boolean(
+    await unrestricted
+      .selectFrom('deletedUsers')
+      .select('id')
+      .where('id', '=', id)
+      .executeTakeFirst()
+  );
 }

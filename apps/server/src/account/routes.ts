@@ -1,13 +1,9 @@
-
-
 import { consentsSchema, deletionSchema, profileSchema } from '@vena/core/account';
 
 import { ANY_ROLE, route } from '../http';
 import { changeConsents, listConsentChanges } from './consents';
 import { deleteAccount } from './deletion';
 import { changeProfile, describeAccount } from './profile';
-
-
 
 export const routes = [
   route({

@@ -23,11 +23,15 @@ export const auth: Subject = {
     },
   },
   setUp(app, services) {
-    const check = (): void => void closeEndedSockets(services).catch((err: unknown) => services.log.error({ err }, 'sockets could not be checked'));
+    const check = (): void =>
+      void closeEndedSockets(services).catch((err: unknown) =>
+        services.log.error({ err }, 'sockets could not be checked')
+      );
     const timer = setInterval(check, CHECK_SOCKETS_MS).unref();
     app.addHook('onClose', () => clearInterval(timer));
   },
   async sweep(services) {
-    for (const forget of [removeExpiredSignIns, forgetOldGuesses, forgetOldNonces]) await forget(services);
+    for (const forget of [removeExpiredSignIns, forgetOldGuesses, forgetOldNonces])
+      await forget(services);
   },
 };

@@ -71,22 +71,31 @@ export const routes = [
     perMinute: 20,
     async handle(input) {
       const target = `password ${input.body.email}` as const;
-await countGuess(input.services, target);
-const user = await findByPassword(input.services, input.body);
+      await countGuess(input.services, target);
+      const user = await findByPassword(input.services, input.body);
       if (!user)
         throw new Refusal(401, {
           code: 'wrong_sign_in',
           message: 'The email address or the password is wrong.',
         });
-await checkAuthenticator(input.services, user, input.body.code);
-await forgiveGuesses(input.services, target);
+      await checkAuthenticator(input.services, user, input.body.code);
+      await forgiveGuesses(input.services, target);
       return deliver(input, await startSignIn(input.services, user));
     },
   }),
   publicRoute({
-method: 'POST', url: '/auth/apple', summary: 'Sign in, or with consent register, by Apple’s identity token', body: appleSignInSchema, perMinute: 20,
-handle: async input => deliver(input, await startSignIn(input.services, await signInWithApple(input.services, input.body))) }),
-publicRoute({
+    method: 'POST',
+    url: '/auth/apple',
+    summary: 'Sign in, or with consent register, by Apple’s identity token',
+    body: appleSignInSchema,
+    perMinute: 20,
+    handle: async input =>
+      deliver(
+        input,
+        await startSignIn(input.services, await signInWithApple(input.services, input.body))
+      ),
+  }),
+  publicRoute({
     method: 'POST',
     url: '/auth/refresh',
     summary: 'Exchange a refresh token for new tokens',
@@ -119,6 +128,9 @@ publicRoute({
     method: 'GET',
     url: '/auth/options',
     summary: 'Which ways of signing in this server offers',
-    handle: ({ services }) => ({ sample: allowsStandIns(services.settings), apple: services.settings.apple !== null }),
+    handle: ({ services }) => ({
+      sample: allowsStandIns(services.settings),
+      apple: services.settings.apple !== null,
+    }),
   }),
 ];

@@ -34,23 +34,15 @@ function expiryFor({ clock }: Services, role: Role): Date {
 }
 
 function writeRefreshToken({ keys }: Services, { id, generation, userId }: TokenName): string {
-const name = `${id}.${generation}.${userId}`;
+  const name = `${id}.${generation}.${userId}`;
   return `${name}.${deriveKey(keys.refreshTokens, name).toString('base64url')}`;
 }
 
-function readRefreshToken(
-  services: Services,
-  token: string
-): TokenName | null {
+function readRefreshToken(services: Services, token: string): TokenName | null {
   const [id = '', generation, userId = ''] = token.split('.');
-const name = { id, generation: Number(generation), userId };
-  const [given, genuine] = [
-    Buffer.from(token),
-    Buffer.from(writeRefreshToken(services, name)),
-  ];
-  return given.length === genuine.length && timingSafeEqual(given, genuine)
-    ? name
-    : null;
+  const name = { id, generation: Number(generation), userId };
+  const [given, genuine] = [Buffer.from(token), Buffer.from(writeRefreshToken(services, name))];
+  return given.length === genuine.length && timingSafeEqual(given, genuine) ? name : null;
 }
 
 async function issueTokens(
@@ -102,16 +94,17 @@ export async function refreshSignIn(services: Services, token: string): Promise<
   });
   if (tokens) return tokens;
   // Tells the account's other devices to wipe what they hold.
-if (await wasDeleted(services, shown.userId)) throw new Refusal(401, { code: 'account_deleted', message: 'This account was deleted.' });
-await endSignIn(services, token);
+  if (await wasDeleted(services, shown.userId))
+    throw new Refusal(401, { code: 'account_deleted', message: 'This account was deleted.' });
+  await endSignIn(services, token);
   throw signedOut();
 }
 
 export async function endSignIn(services: Services, refreshToken: string): Promise<void> {
   const shown = readRefreshToken(services, refreshToken);
   if (!shown) return;
-await services.unrestricted.deleteFrom('signIns').where('id', '=', shown.id).execute();
-await closeEndedSockets(services);
+  await services.unrestricted.deleteFrom('signIns').where('id', '=', shown.id).execute();
+  await closeEndedSockets(services);
 }
 
 export async function removeExpiredSignIns({ unrestricted, clock }: Services): Promise<void> {

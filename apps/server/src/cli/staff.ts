@@ -33,21 +33,25 @@ export async function addStaff({ role, ...given }: StaffOptions): Promise<void> 
   });
   const { name } = profileSchema.pick(['name']).validateSync(given);
   await withServices(async services => {
-await createAccount(services, { email, password, role, name: name ?? undefined });
-process.stdout.write(`Added ${email} as ${role}. Sign in at /console.\n`);
-if (services.settings.mode === 'production') await printEnrolment(services, email);
-});
+    await createAccount(services, { email, password, role, name: name ?? undefined });
+    process.stdout.write(`Added ${email} as ${role}. Sign in at /console.\n`);
+    if (services.settings.mode === 'production') await printEnrolment(services, email);
+  });
 }
 
 async function printEnrolment(services: Services, email: string): Promise<void> {
-process.stdout.write(`Give this to ${email} alone, for their authenticator app:\n${await enrolAuthenticator(services, email)}\n`);
+  process.stdout.write(
+    `Give this to ${email} alone, for their authenticator app:\n${await enrolAuthenticator(services, email)}\n`
+  );
 }
 
 export function enrolStaff(email: string): Promise<void> {
-return withServices(services => printEnrolment(services, email.toLowerCase()));
+  return withServices(services => printEnrolment(services, email.toLowerCase()));
 }
 
 export async function switchStaff(email: string, disabled: boolean): Promise<void> {
-await withServices(services => setStaffDisabled(services, email.toLowerCase(), disabled));
-process.stdout.write(disabled ? `Disabled ${email}, and signed them out.\n` : `Enabled ${email}.\n`);
+  await withServices(services => setStaffDisabled(services, email.toLowerCase(), disabled));
+  process.stdout.write(
+    disabled ? `Disabled ${email}, and signed them out.\n` : `Enabled ${email}.\n`
+  );
 }

@@ -79,7 +79,7 @@ function converse(
       const caller = await identify(services, token);
       await openScope(services, caller);
       request.caller = caller;
-holdSocket(services, caller, socket);
+      holdSocket(services, caller, socket);
       return send({ type: 'ready' });
     }
     if (frame.type !== 'ask')
@@ -100,7 +100,7 @@ holdSocket(services, caller, socket);
 
   // The screen's patterns compile on first use, which is better spent while the member is typing.
   screenEmergency('hello');
-if (request.caller) holdSocket(services, request.caller, socket);
+  if (request.caller) holdSocket(services, request.caller, socket);
   socket.on('message', (data: Buffer) => void receive(data).catch(refuse));
   socket.on('close', () => {
     clearTimeout(deadline);

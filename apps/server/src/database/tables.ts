@@ -21,13 +21,13 @@ export interface Tables {
     wrappedKey: Buffer;
     details: Sealed<AccountDetails>;
     sample: boolean;
-emailVerified: Generated<boolean>;
-appleId: string | null;
-disabled: Generated<boolean>;
-/** Staff only, under the wrapping key. */
-totpSecret: Sealed<string> | null;
-/** The time step of the last code accepted. */
-totpStep: Generated<number>;
+    emailVerified: Generated<boolean>;
+    appleId: string | null;
+    disabled: Generated<boolean>;
+    /** Staff only, under the wrapping key. */
+    totpSecret: Sealed<string> | null;
+    /** The time step of the last code accepted. */
+    totpStep: Generated<number>;
     createdAt: Date;
   };
 }

@@ -12,7 +12,8 @@ export async function openStaff(scope: Scope, role?: 'doctor'): Promise<Scope[]>
   const rows = await scope.unrestricted
     .selectFrom('users')
     .select(['id', 'email', 'role', 'sample', 'wrappedKey', 'details'])
-    .where('role', 'in', role ? [role] : ['doctor', 'admin']).$if(role !== undefined, doctors => doctors.where('disabled', '=', false))
+    .where('role', 'in', role ? [role] : ['doctor', 'admin'])
+    .$if(role !== undefined, doctors => doctors.where('disabled', '=', false))
     .execute();
   return rows.map(row => new Scope(scope.services, scope.unit, row));
 }
@@ -22,7 +23,8 @@ export async function hasDoctors(scope: Scope): Promise<boolean> {
     await scope.unrestricted
       .selectFrom('users')
       .select('id')
-      .where('role', '=', 'doctor').where('disabled', '=', false)
+      .where('role', '=', 'doctor')
+      .where('disabled', '=', false)
       .limit(1)
       .executeTakeFirst()
   );

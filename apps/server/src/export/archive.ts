@@ -10,14 +10,19 @@ import { collectRows } from './rows';
 
 type Entry = [name: string, content: string | Uint8Array];
 
-const LOINC_NOTICE = 'results.fhir.json contains content from LOINC (https://loinc.org), copyright Regenstrief Institute, Inc. and the LOINC Committee, available at no cost under https://loinc.org/license.';
+const LOINC_NOTICE =
+  'results.fhir.json contains content from LOINC (https://loinc.org), copyright Regenstrief Institute, Inc. and the LOINC Committee, available at no cost under https://loinc.org/license.';
 
 const toJson = (value: unknown): string => JSON.stringify(value, null, 2);
 
 /** Everything but the original files is gathered first, so that a fault is an error and not a cut-off download. */
 export async function listEntries(me: Scope): Promise<AsyncIterable<Entry>> {
   const tests = await loadTests(me);
-  const uploads = await me.selectFrom('uploads').select('id').where('removed', '=', false).execute();
+  const uploads = await me
+    .selectFrom('uploads')
+    .select('id')
+    .where('removed', '=', false)
+    .execute();
   const texts: Entry[] = [
     ['record.html', (await writePage(me, tests)).markup],
     ['data.json', toJson({ exportedAt: me.now, tables: await collectRows(me) })],

@@ -27,10 +27,19 @@ export async function collectRows(me: Scope): Promise<Record<string, Rows>> {
   const tables: Record<string, Rows> = {};
   for (const name of ['users', ...owned.map(table => table.name)]) {
     const owner = sql.id(name === 'users' ? 'id' : 'user_id');
-    const { rows } = await sql<Rows[number]>`select * from ${sql.id(name)} where ${owner} = ${me.id}`.execute(db);
-    tables[name] = rows.map(row => Object.fromEntries(
-      Object.entries(row).filter(([column]) => !WITHHELD.has(`${name}.${column}`))
-        .map(([column, value]) => [column, Buffer.isBuffer(value) ? me.open(value as Sealed<unknown>) : value])));
+    const { rows } = await sql<
+      Rows[number]
+    >`select * from ${sql.id(name)} where ${owner} = ${me.id}`.execute(db);
+    tables[name] = rows.map(row =>
+      Object.fromEntries(
+        Object.entries(row)
+          .filter(([column]) => !WITHHELD.has(`${name}.${column}`))
+          .map(([column, value]) => [
+            column,
+            Buffer.isBuffer(value) ? me.open(value as Sealed<unknown>) : value,
+          ])
+      )
+    );
   }
   return tables;
 }

@@ -25,8 +25,12 @@ export async function answerOnce(
   write: () => unknown
 ): Promise<unknown> {
   // An earlier answer may hold what is now being deleted. Its key stays, so its write is not redone.
-if (request.method === 'DELETE') await me.updateTable('idempotentAnswers').set({ answer: me.seal<{ value: unknown }>({ value: undefined }) }).execute();
-const header = request.headers['idempotency-key'];
+  if (request.method === 'DELETE')
+    await me
+      .updateTable('idempotentAnswers')
+      .set({ answer: me.seal<{ value: unknown }>({ value: undefined }) })
+      .execute();
+  const header = request.headers['idempotency-key'];
   if (!header) return write();
   const key = me.blind(`${request.method} ${request.url} ${String(header)}`);
   const earlier = await me

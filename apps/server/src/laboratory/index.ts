@@ -80,16 +80,30 @@ const steps = [
 export const laboratory: Subject = {
   routes: [
     ...steps,
-    route({ method: 'POST', url: '/admin/orders/:id/patient', summary: 'Check a name and birth date against the member of an order', role: 'admin', body: patientSchema,
-      handle: async ({ me, params, body }) => checkPatient((await openOrderOwner(me, params.id, 'identity_checked')).profile, body) }),
-    route({ method: 'GET', url: '/admin/orders/:id/uploads/:fileId/pages/:index', summary: 'A page of the report that is being entered, as a JPEG', role: 'admin', perMinute: 120,
+    route({
+      method: 'POST',
+      url: '/admin/orders/:id/patient',
+      summary: 'Check a name and birth date against the member of an order',
+      role: 'admin',
+      body: patientSchema,
+      handle: async ({ me, params, body }) =>
+        checkPatient((await openOrderOwner(me, params.id, 'identity_checked')).profile, body),
+    }),
+    route({
+      method: 'GET',
+      url: '/admin/orders/:id/uploads/:fileId/pages/:index',
+      summary: 'A page of the report that is being entered, as a JPEG',
+      role: 'admin',
+      perMinute: 120,
       async handle({ me, params, reply, services }) {
         const member = await openOrderOwner(me, params.id, 'results_entered');
         await requireOrder(member, params.id, 'drawn');
         // A report that belongs to a saved test is the member's and the doctor's alone.
-        if ((await listTests(member)).some(test => test.fileId === params.fileId.toLowerCase())) throw notFound();
+        if ((await listTests(member)).some(test => test.fileId === params.fileId.toLowerCase()))
+          throw notFound();
         return sendPage(services, reply, await loadReport(member, params.fileId), params.index);
-      } }),
+      },
+    }),
     route({
       method: 'GET',
       url: '/admin/orders',

@@ -33,8 +33,8 @@ export function serveSignals(app: FastifyInstance, services: Services): void {
 
     async function subscribe(token: string): Promise<void> {
       const caller = await verifyAccessToken(services, token);
-const me = await openScope(services, caller);
-holdSocket(services, caller, socket);
+      const me = await openScope(services, caller);
+      holdSocket(services, caller, socket);
       if (socket.readyState !== socket.OPEN) return;
       const audience = me.role === 'member' ? me.id : me.role;
       clearTimeout(timer);

@@ -12,13 +12,14 @@ const email = textField(254)
 
 export const CODE_DIGITS = 8;
 
-const withoutSpaces = (text: unknown): unknown => typeof text === 'string' ? text.replace(/\s/g, '') : text;
+const withoutSpaces = (text: unknown): unknown =>
+  typeof text === 'string' ? text.replace(/\s/g, '') : text;
 
 export const signInSchema = object({
   email,
   password: string().required('Enter your password').max(1024),
-/** From a member of staff's authenticator app. */
-code: string().transform(withoutSpaces).max(20),
+  /** From a member of staff's authenticator app. */
+  code: string().transform(withoutSpaces).max(20),
 });
 
 export const newPasswordField = string()
@@ -33,17 +34,30 @@ export const registerSchema = object({
   healthDataConsent: boolean().isTrue('Vena cannot read your results without this consent'),
 });
 
-export const emailCodeSchema = object({ code: string().transform(withoutSpaces).required('Enter the code from the mail').length(CODE_DIGITS, `The code has ${CODE_DIGITS} digits`) });
+export const emailCodeSchema = object({
+  code: string()
+    .transform(withoutSpaces)
+    .required('Enter the code from the mail')
+    .length(CODE_DIGITS, `The code has ${CODE_DIGITS} digits`),
+});
 export const forgottenSchema = object({ email });
 export const resetSchema = emailCodeSchema.shape({ email, password: newPasswordField });
-export const changePasswordSchema = object({ current: string().required('Enter your current password').max(1024), password: newPasswordField });
+export const changePasswordSchema = object({
+  current: string().required('Enter your current password').max(1024),
+  password: newPasswordField,
+});
 
-export const appleSignInSchema = object({ identityToken: string().required().max(8192), nonce: string().required().max(200),
-/** Needed only where this sign-in would create the account. */
-healthDataConsent: boolean() });
+export const appleSignInSchema = object({
+  identityToken: string().required().max(8192),
+  nonce: string().required().max(200),
+  /** Needed only where this sign-in would create the account. */
+  healthDataConsent: boolean(),
+});
 
 const TYPE_DELETE = 'Type DELETE, in capitals, to confirm';
-export const deletionSchema = object({ confirm: string().trim().required(TYPE_DELETE).oneOf(['DELETE'], TYPE_DELETE) });
+export const deletionSchema = object({
+  confirm: string().trim().required(TYPE_DELETE).oneOf(['DELETE'], TYPE_DELETE),
+});
 
 export const consentsSchema = object({
   analytics: boolean(),

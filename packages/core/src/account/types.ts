@@ -74,8 +74,22 @@ export interface Tokens {
   refreshToken: string;
 }
 
-export interface SignInStatus { emailVerified: boolean; password: boolean; apple: boolean }
+export interface SignInStatus {
+  emailVerified: boolean;
+  password: boolean;
+  apple: boolean;
+}
 
-export interface ConsentChange { purpose: ConsentPurpose | 'health_data'; granted: boolean; changedAt: string }
+export interface ConsentChange {
+  purpose: ConsentPurpose | 'health_data';
+  granted: boolean;
+  changedAt: string;
+}
 
-export const CONSENT_NAMES: Record<ConsentChange['purpose'], string> = { health_data: 'Health data', analytics: 'Analytics', marketing: 'Marketing', research: 'Research', wearables: 'Wearables' };
+export const CONSENT_NAMES: Record<ConsentChange['purpose'], string> = {
+  health_data: 'Health data',
+  analytics: 'Analytics',
+  marketing: 'Marketing',
+  research: 'Research',
+  wearables: 'Wearables',
+};

@@ -13,10 +13,17 @@ export function SyncBanner(): ReactNode {
   if (refusal) {
     return (
       <Notice kind="danger" title={`${refusal.label} could not be saved`} text={refusal.message}>
-        <Button kind="link" label="Dismiss" onPress={() => dispatch(refusalDismissed(refusal.id))} />
+        <Button
+          kind="link"
+          label="Dismiss"
+          onPress={() => dispatch(refusalDismissed(refusal.id))}
+        />
       </Notice>
     );
   }
-  const parts = [!online && 'You are offline.', waiting > 0 && `${waiting} ${waiting === 1 ? 'change is' : 'changes are'} waiting to be sent.`];
+  const parts = [
+    !online && 'You are offline.',
+    waiting > 0 && `${waiting} ${waiting === 1 ? 'change is' : 'changes are'} waiting to be sent.`,
+  ];
   return <Notice icon="cloud-offline-outline" text={parts.filter(Boolean).join(' ')} />;
 }

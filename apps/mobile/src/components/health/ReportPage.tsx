@@ -39,7 +39,8 @@ export function ReportPage({ url, line, enlarged = Boolean(line) }: ReportPagePr
   if (!enlarged)
     return (
       <Image
-        accessible aria-label={label}
+        accessible
+        aria-label={label}
         source={source}
         style={[styles.frame, { width: '100%', height: 'auto', aspectRatio: picture.ratio }]}
       />

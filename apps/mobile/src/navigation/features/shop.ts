@@ -14,10 +14,22 @@ declare module '../types' {
 
 export const shop: Feature = {
   screens: {
-    Shop: { path: 'shop', load: async () => (await import('@/screens/main/shop/ShopScreen')).ShopScreen },
-    Orders: { path: 'orders', load: async () => (await import('@/screens/main/shop/OrdersScreen')).OrdersScreen },
-    Booking: { path: 'orders/:orderId/booking', load: async () => (await import('@/screens/main/shop/BookingScreen')).BookingScreen },
-    Referral: { path: 'profile/invite', load: async () => (await import('@/screens/main/shop/ReferralScreen')).ReferralScreen },
+    Shop: {
+      path: 'shop',
+      load: async () => (await import('@/screens/main/shop/ShopScreen')).ShopScreen,
+    },
+    Orders: {
+      path: 'orders',
+      load: async () => (await import('@/screens/main/shop/OrdersScreen')).OrdersScreen,
+    },
+    Booking: {
+      path: 'orders/:orderId/booking',
+      load: async () => (await import('@/screens/main/shop/BookingScreen')).BookingScreen,
+    },
+    Referral: {
+      path: 'profile/invite',
+      load: async () => (await import('@/screens/main/shop/ReferralScreen')).ReferralScreen,
+    },
   },
   background: OrderKeeper,
 };

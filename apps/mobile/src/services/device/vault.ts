@@ -17,14 +17,20 @@ async function findOrCreateKey(): Promise<AESEncryptionKey> {
 
 /** Keeps text on the device under AES-256-GCM, with the key in the secure store. */
 export async function writeSealed(name: string, text: string): Promise<void> {
-  const sealed = await aesEncryptAsync(new TextEncoder().encode(text), await (key ??= findOrCreateKey()));
+  const sealed = await aesEncryptAsync(
+    new TextEncoder().encode(text),
+    await (key ??= findOrCreateKey())
+  );
   await AsyncStorage.setItem(name, await sealed.combined('base64'));
 }
 
 export async function readSealed(name: string): Promise<string | null> {
   const stored = await AsyncStorage.getItem(name);
   if (stored === null) return null;
-  const plain = await aesDecryptAsync(AESSealedData.fromCombined(stored), await (key ??= findOrCreateKey()));
+  const plain = await aesDecryptAsync(
+    AESSealedData.fromCombined(stored),
+    await (key ??= findOrCreateKey())
+  );
   return new TextDecoder().decode(plain);
 }
 

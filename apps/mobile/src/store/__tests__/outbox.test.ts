@@ -9,7 +9,8 @@ import { fetchResource } from '../api/resources';
 import { signIn, signOut } from '../api/session';
 import { keepWhatFits, MAX_ENTRY_LENGTH } from '../persistence';
 
-const note = (body, rest) => sendEdit({ method: 'POST', path: '/me/notes', body, label: 'Your note', ...rest });
+const note = (body, rest) =>
+  sendEdit({ method: 'POST', path: '/me/notes', body, label: 'Your note', ...rest });
 const REFUSAL = [422, { code: 'invalid', message: 'Wrong.', fields: { text: 'Too long' } }];
 
 async function signedIn(id = 'maya') {
@@ -60,20 +61,27 @@ it('retries a 5xx by itself, waiting longer each time', async () => {
 it('hands a 422 to the form, or to the banner if the edit had waited, and goes on', async () => {
   const server = fakeServer(() => REFUSAL);
   const app = await signedIn();
-  await expect(app.dispatch(note({}))).rejects.toMatchObject({ body: { fields: { text: 'Too long' } } });
+  await expect(app.dispatch(note({}))).rejects.toMatchObject({
+    body: { fields: { text: 'Too long' } },
+  });
   server.answer = () => null;
   await app.dispatch(note({ bad: true }));
   await app.dispatch(note({}));
   server.answer = ({ body }) => (body.bad ? REFUSAL : [200, {}]);
   await app.dispatch(deliverEdits());
-  expect(app.getState().outbox).toMatchObject({ edits: [], refusals: [{ label: 'Your note', message: 'Too long' }] });
+  expect(app.getState().outbox).toMatchObject({
+    edits: [],
+    refusals: [{ label: 'Your note', message: 'Too long' }],
+  });
 });
 
 it('shows a waiting edit in the cache, and lets no fetch undo it', async () => {
   fakeServer(({ method }) => (method === 'get' ? [200, ['old']] : [503]));
   const app = await signedIn();
   await app.dispatch(fetchResource('/me/notes'));
-  await app.dispatch(note({}, { previews: [preview(resource('/me/notes'), notes => [...notes, 'new'])] }));
+  await app.dispatch(
+    note({}, { previews: [preview(resource('/me/notes'), notes => [...notes, 'new'])] })
+  );
   await app.dispatch(fetchResource('/me/notes', true));
   expect(app.getState().cache.entries['/me/notes'].data).toEqual(['old', 'new']);
 });
@@ -93,7 +101,10 @@ it('refreshes once for calls refused together, signs out if that is refused, and
   expect(app.getState().session.account).toBeNull();
 });
 
-it.each([['maya', ['maya']], ['ada', []]])('after an expired sign-in, %s signing in replays %j', async (next, expected) => {
+it.each([
+  ['maya', ['maya']],
+  ['ada', []],
+])('after an expired sign-in, %s signing in replays %j', async (next, expected) => {
   const senders = [];
   const server = fakeServer(({ owner }) => senders.push(owner) && [200, {}]);
   const app = await signedIn();
@@ -121,6 +132,10 @@ it('keeps cache and queue sealed on the device, and wipes both at sign-out', asy
 
 it('caps the cache, keeping dashboards before details', () => {
   const entry = fetchedAt => ({ fetchedAt, data: 'x'.repeat(MAX_ENTRY_LENGTH * 0.4) });
-  const kept = keepWhatFits({ '/me/tests/1': entry(2), '/me/tests/2': entry(3), '/me/body': entry(1) });
+  const kept = keepWhatFits({
+    '/me/tests/1': entry(2),
+    '/me/tests/2': entry(3),
+    '/me/body': entry(1),
+  });
   expect(Object.keys(kept)).toEqual(['/me/body', '/me/tests/2']);
 });

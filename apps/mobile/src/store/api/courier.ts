@@ -30,15 +30,31 @@ export function createCourier(): Courier {
   let retry: ReturnType<typeof setTimeout> | undefined;
   let failures = 0;
 
-  async function attempt({ id, method, path, body }: QueuedEdit): Promise<{ answer: unknown } | ApiError | null> {
+  async function attempt({
+    id,
+    method,
+    path,
+    body,
+  }: QueuedEdit): Promise<{ answer: unknown } | ApiError | null> {
     try {
-      return { answer: await call({ method, url: path, data: body ?? {}, headers: { 'Idempotency-Key': id } }) };
+      return {
+        answer: await call({
+          method,
+          url: path,
+          data: body ?? {},
+          headers: { 'Idempotency-Key': id },
+        }),
+      };
     } catch (error) {
       return error instanceof ApiError && !error.passing ? error : null;
     }
   }
 
-  function settle(dispatch: AppDispatch, { id, label, draftKey }: QueuedEdit, outcome: { answer: unknown } | ApiError): void {
+  function settle(
+    dispatch: AppDispatch,
+    { id, label, draftKey }: QueuedEdit,
+    outcome: { answer: unknown } | ApiError
+  ): void {
     const waiter = waiters.get(id);
     waiters.delete(id);
     if (outcome instanceof ApiError) {
@@ -76,5 +92,8 @@ export function createCourier(): Courier {
   const deliver: Courier['deliver'] = (dispatch, getState) =>
     (running ??= Promise.resolve().then(() => drain(dispatch, getState)));
 
-  return { deliver, waitFor: id => new Promise((resolve, reject) => waiters.set(id, { resolve, reject })) };
+  return {
+    deliver,
+    waitFor: id => new Promise((resolve, reject) => waiters.set(id, { resolve, reject })),
+  };
 }

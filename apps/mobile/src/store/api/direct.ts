@@ -7,6 +7,13 @@ import type { Thunk } from '..';
 import { outdated } from '../slices/requests';
 
 /** A write that must not wait in the queue, such as taking a slot. */
-export function sendNow<Answer = unknown>(method: Edit['method'], url: string, data: unknown = {}): Thunk<Promise<Answer>> {
-  return dispatch => call<Answer>({ method, url, data, headers: { 'Idempotency-Key': randomUUID() } }).finally(() => dispatch(outdated()));
+export function sendNow<Answer = unknown>(
+  method: Edit['method'],
+  url: string,
+  data: unknown = {}
+): Thunk<Promise<Answer>> {
+  return dispatch =>
+    call<Answer>({ method, url, data, headers: { 'Idempotency-Key': randomUUID() } }).finally(() =>
+      dispatch(outdated())
+    );
 }

@@ -13,7 +13,11 @@ export function fetchResource(path: string, force = false): Thunk {
     const { generation, byPath } = getState().requests;
     const last = byPath[path];
     const at = Date.now();
-    if (last?.generation === generation && (last.loading || (!force && at - last.at < FRESH_FOR_MS))) return;
+    if (
+      last?.generation === generation &&
+      (last.loading || (!force && at - last.at < FRESH_FOR_MS))
+    )
+      return;
     const account = getState().session.account?.id;
     dispatch(requestChanged({ path, loading: true, error: null, generation, at }));
 
@@ -25,7 +29,8 @@ export function fetchResource(path: string, force = false): Thunk {
     const superseded = state.requests.byPath[path]?.generation !== generation;
     if (superseded || state.session.account?.id !== account) return;
     if ('data' in outcome) {
-      const previewed = state.cache.entries[path] && state.outbox.edits.some(edit => edit.holds.includes(path));
+      const previewed =
+        state.cache.entries[path] && state.outbox.edits.some(edit => edit.holds.includes(path));
       if (!previewed) dispatch(cached({ path, data: outcome.data, fetchedAt: at }));
     } else if (outcome.error instanceof ApiError && !outcome.error.passing) {
       dispatch(evicted(path));

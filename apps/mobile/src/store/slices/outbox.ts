@@ -19,10 +19,10 @@ export interface LateRefusal {
 }
 
 interface OutboxState {
- edits: QueuedEdit[];
- /** The last attempt failed, so the edits are waiting and not merely on their way. */
- stalled: boolean;
- refusals: LateRefusal[];
+  edits: QueuedEdit[];
+  /** The last attempt failed, so the edits are waiting and not merely on their way. */
+  stalled: boolean;
+  refusals: LateRefusal[];
 }
 
 const initialState: OutboxState = { edits: [], stalled: false, refusals: [] };
@@ -40,8 +40,8 @@ export const outbox = createSlice({
       if (payload.refusal) state.refusals.push(payload.refusal);
     },
     deliveryStalled(state) {
- state.stalled = true;
- },
+      state.stalled = true;
+    },
     refusalDismissed(state, { payload: id }: PayloadAction<string>) {
       state.refusals = state.refusals.filter(refusal => refusal.id !== id);
     },

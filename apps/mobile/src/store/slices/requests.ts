@@ -23,7 +23,10 @@ export const requests = createSlice({
   name: 'requests',
   initialState,
   reducers: {
-    requestChanged(state, { payload: { path, ...request } }: PayloadAction<RequestState & { path: string }>) {
+    requestChanged(
+      state,
+      { payload: { path, ...request } }: PayloadAction<RequestState & { path: string }>
+    ) {
       state.byPath[path] = request;
     },
     connectionChanged(state, { payload: online }: PayloadAction<boolean>) {
@@ -35,7 +38,11 @@ export const requests = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addMatcher(isAnyOf(wiped, expired), state => ({ ...state, generation: state.generation + 1, byPath: {} })),
+    builder.addMatcher(isAnyOf(wiped, expired), state => ({
+      ...state,
+      generation: state.generation + 1,
+      byPath: {},
+    })),
 });
 
 export const { requestChanged, connectionChanged, outdated } = requests.actions;

@@ -11,9 +11,20 @@ export function PlacesMap({ places, here, onPick }: PlacesMapProps): ReactNode {
   // Without a key, Android's map ends the app.
   if (Platform.OS === 'android' && !Constants.expoConfig?.extra?.hasMapsKey) return null;
   return (
-    <MapView style={styles.map} region={frame({ places, here })} showsUserLocation={here !== null} userInterfaceStyle="dark">
+    <MapView
+      style={styles.map}
+      region={frame({ places, here })}
+      showsUserLocation={here !== null}
+      userInterfaceStyle="dark"
+    >
       {places.map(place => (
-        <Marker key={place.id} coordinate={{ latitude: place.lat, longitude: place.lng }} title={place.name} description="Choose a time" onCalloutPress={() => onPick(place)} />
+        <Marker
+          key={place.id}
+          coordinate={{ latitude: place.lat, longitude: place.lng }}
+          title={place.name}
+          description="Choose a time"
+          onCalloutPress={() => onPick(place)}
+        />
       ))}
     </MapView>
   );
