@@ -32,7 +32,12 @@ const IDIOMS = compilePhrases(
   (took|taken) all (of )?(my|his|her|the) ~ (as prescribed|this morning|today|on time|as usual|with breakfast)
   unconscious (bias|habit*|eating|snacking)
   (watch|tracker|strap|app|garmin|fitbit|ring|sensor|screen|phone|uhr) ~ (no (pulse|heartbeat)|unresponsive|(not|isnt|stopped) responding|reagiert nicht|keinen puls)
-  (flu|covid|b12|vitamin) shot
+  (flu|covid|b12|vitamin) shot; non (bloody|bilious|radiating|tender|toxic)
+  heart (stopped|skipped a beat|dropped) when i (saw|read|heard|opened); die (old|happy|healthy|fit)
+  near death experience; bleeding (has |had )?stopped; (died|dying) laughing
+  comatose (at my desk|on the (sofa|couch)|after (lunch|dinner)); (sugar|carb|energy|caffeine) crash
+  dead (hangs?|bugs?|tired); skull crushers?
+  platzt der kopf vor; brain is fried; takes my breath away
   (fast|beinahe|halben) ~ (herzinfarkt|herzkasper|schlag) ~ (bekommen|gekriegt|getroffen)
   (krieg*|bekomm*) (noch |gleich )(einen|nen) herzinfarkt
   (bringt|bringen) mich (noch |fast )?um; sterben? vor
@@ -47,11 +52,12 @@ const LONG_AGO = compilePhrases(
   (?<!(started|began|since) ([a-z]+ ){0,3})last (year|month|summer|winter|spring|autumn|fall|christmas)
   (ages|summers|winters) ago; (at|after|during) my last; last time; first diagnosed
   (in|im jahr) (19|20)[0-9][0-9]
-  (back in|last|in) (january|february|march|april|june|july|august|september|october|november|december)
+  (back in|last|in) (january|february|march|april|june|july|august|september|october|november|december)(?! (has|is|presents|with|develops|comes))
   as a (child|kid|teen*|student|baby)
   when (i|he|she) was (#|a|young*|little|pregnant|in (school|college))
   in (my|his|her) (teens|twenties|thirties|forties|fifties|sixties|# s|youth)
-  at (age|the age of) #; (had|died|suffered) ~ at [2-9][0-9]; used to
+  at (age|the age of) #; (had|died|suffered|collapsed) ~ at [2-9][0-9](?! (min*|k|km|mph))
+  (?<!(that|which) )used to; turned out to be
   in the past(?! (#|few|hour|day|two|three|week)); back then; a while (ago|back); died
   dropped dead; passed away; survived; vor ${COUNT} (jahr*|monat*); vor jahren
   letzte[sn] (jahr|monat|sommer|winter); damals; früher; als (kind|teenager|jugendliche*)
@@ -97,7 +103,7 @@ const TOPIC = compilePhrases(
   what (is|are|causes|does|counts); whats (a|an|the)(?! point)
   how (do|does|would|can|to|common|likely|long) ~ (know|tell|recogni[sz]e|spot|treat|help|is|does)
   (?<!(know|sure|wondering|as|idea|tell|even|happier|better|off|easier|care|notice) )if (i|you|someone|somebody|a|my|he|she|one)(?! (press|move|lie|breathe|stand|try))
-  in case; when (should|is|does|would)
+  why (do|would|does) (people|some*|anyone|athletes|runners); how (much|many) ~ is (too|safe|dangerous); in case; when (should|is|does|would)
   (can|could|does|do|will|would) ~ (cause|lead to|trigger|mean|give you|predict|raise|increase)
   (is|are) it (possible|true); can you; difference between; (read|heard|learn*) (that|about)
   (afraid|scared|fear|terrified) of; (worried|worry) about (having|getting); side effects?

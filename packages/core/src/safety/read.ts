@@ -36,6 +36,9 @@ const TIMELESS = new Set<Finding>([
   'child',
   'tropics',
   'needle',
+  'cardiacPast',
+  'feelsTheSame',
+  'weakDefences',
   'migraine',
   'strained',
   'coaching',
@@ -60,8 +63,14 @@ export function readMessage(message: string): Report {
     ([sign, pattern]) => findReported(pattern, TIMELESS.has(sign)).length > 0
   );
   const readings = findReadings(text).filter(({ at }) => !unreal[at]);
+  const findings = new Set<Finding>([
+    ...signs.map(([sign]) => sign),
+    ...readings.map(({ reading }) => reading),
+  ]);
+  // An old complaint that has changed is a new one.
+  if (findings.has('changed')) findings.delete('longStanding');
   return {
-    findings: new Set([...signs.map(([sign]) => sign), ...readings.map(({ reading }) => reading)]),
+    findings,
     words: new Map<WordKind, number>([
       ...TROUBLE_PATTERNS.map(
         ([kind, pattern]) => [kind, new Set(findReported(pattern)).size] as const

@@ -10,7 +10,7 @@ interface Measure {
 }
 
 const TEMPERATURE = {
-  names: 'temp*; fevers?; febrile; *fieber',
+  names: 'temp*; t; thermometer; spik*; burning up; fevers?; febrile; *fieber',
   convert: value => (value > 80 ? (value - 32) / 1.8 : value),
   bands: { fever: [38, 45], feverHigh: [39.4, 45], feverCritical: [40.5, 45], bodyCold: [25, 35] },
 } as const satisfies Measure;
@@ -28,7 +28,8 @@ const MEASURES = [
   },
   PULSE,
   {
-    names: 'respiratory rate; respirations; rr; breathing rate; atemfrequenz',
+    names:
+      'respiratory rate; respirations; rr; breathing(?= # (times|breaths)); breathing rate; atemfrequenz',
     bands: { breathingFast: [24, 80] },
   },
   TEMPERATURE,
@@ -75,7 +76,7 @@ export type Reading =
   BandOf<(typeof MEASURES)[number]> | 'pressureCrisis' | 'pressureExtreme' | 'pressureLow';
 
 const NUMBER_AFTER =
-  /^(?: [a-z]+){0,5}? (\d+(?:_\d+)?) (?!(?:min|hour|day|week|month|year|tage|stunde|woche|jahr|times|g of|gram|iu))([a-z]*)/;
+  /^(?: [a-z]+){0,5}? (\d+(?:_\d+)?) (?!(?:min|hour|day|week|month|year|tage|stunde|woche|jahr|times(?! (a|per) min)|g of|gram|iu))([a-z]*)/;
 const PATTERNS = MEASURES.map((measure: Measure) => ({
   measure,
   pattern: compilePhrases(measure.names, 'g'),

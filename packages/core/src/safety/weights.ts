@@ -7,7 +7,7 @@ type Group = Partial<Record<Finding, number>>;
 /** By body system. 4 is a red flag loosely worded, 1 a common complaint. */
 const COMPLAINTS: readonly Group[] = [
   { chestHint: 4, chestPain: 4, chestPressure: 4 },
-  { radiating: 2, indigestion: 1 },
+  { radiating: 2, bothArms: 3, indigestion: 1 },
   { heartHint: 2, palpitations: 2, pulseRacing: 3, pulseFast: 2, pulseSlow: 1 },
   {
     breathHint: 3,
@@ -32,9 +32,9 @@ const COMPLAINTS: readonly Group[] = [
     newborn: 2,
     fumes: 2,
   },
-  { faceHint: 4, faceDroop: 4 },
-  { speechHint: 4, speechLoss: 4 },
-  { limbHint: 3, limbWeakness: 3, oneSidedWeakness: 4 },
+  { faceHint: 4, faceDroop: 4, dribbling: 4 },
+  { speechHint: 4, speechLoss: 4, briefStroke: 4 },
+  { limbHint: 3, clumsyHand: 4, limbWeakness: 3, oneSidedWeakness: 4 },
   { eyeHint: 2, visionChange: 2, eyePain: 3 },
   { downHint: 5, fainted: 4, collapsed: 4 },
   { mindHint: 3, confused: 4, drowsy: 2 },
@@ -45,8 +45,8 @@ const COMPLAINTS: readonly Group[] = [
   { vomiting: 1, nausea: 1 },
   { bloodHint: 4, bloodyStool: 2, bleeding: 1 },
   { legHint: 3, swollenLeg: 3 },
-  { doseHint: 5 },
-  { bodyHint: 2 },
+  { doseHint: 5, weapon: 5 },
+  { bodyHint: 1 },
   { burnHint: 3, injuryHint: 3, headInjury: 2, accident: 2 },
   { feverHigh: 2, fever: 1, driedOut: 3 },
   {
@@ -71,7 +71,7 @@ const CIRCUMSTANCES = {
   longStanding: ['longStanding'],
   settled: ['settled', 'reassuring', 'joking'],
   explained: ['strained', 'harmlessChest', 'exertion', 'needle', 'migraine'],
-  minorIllness: ['commonCold', 'blockedNose', 'localComplaint'],
+  minorIllness: ['commonCold', 'blockedNose', 'localComplaint', 'usualIllness'],
   coaching: ['coaching'],
   caseReport: ['caseReport'],
 } satisfies Record<string, Finding[]>;
@@ -80,35 +80,35 @@ type Measure = 'gravest' | 'nextGravest' | keyof typeof CIRCUMSTANCES | WordKind
 
 /** Points for each unit of a measure, fitted by logistic regression; see docs/emergencies.md. */
 const POINTS: Record<Measure, number> = {
-  gravest: 5,
-  nextGravest: 13,
-  onset: 1,
-  justNow: 14,
-  bystander: 7,
+  gravest: 4,
+  nextGravest: 10,
+  onset: 7,
+  justNow: 13,
+  bystander: 8,
   fear: 1,
   despair: 7,
-  longStanding: -9,
+  longStanding: -12,
   settled: -13,
-  explained: -18,
-  minorIllness: -16,
+  explained: -14,
+  minorIllness: -20,
   coaching: -7,
-  caseReport: -4,
+  caseReport: 0,
   vitalPart: 0,
-  otherPart: 0,
-  alarming: 5,
+  otherPart: 1,
+  alarming: 3,
   symptom: 0,
   failing: 6,
-  intense: 3,
-  mishap: 2,
+  intense: 0,
+  mishap: 0,
   vulnerable: 8,
-  dark: 10,
-  subject: -18,
+  dark: 4,
+  subject: -16,
   training: -12,
   asking: -7,
-  habitual: -8,
-  harmless: -12,
+  habitual: -9,
+  harmless: -10,
 };
-const THRESHOLD = 11;
+const THRESHOLD = 6;
 /** Or any long and thorough description would add up to an emergency. */
 const MOST_WORDS_OF_A_KIND = 3;
 
@@ -149,6 +149,8 @@ export function tellsOfHarm(amounts: Record<Measure, number>): boolean {
     symptom,
     failing,
   } = amounts;
+  // A case description names its findings, so loose wording alone says nothing there.
+  if (amounts.caseReport > 0 && gravest < 3) return false;
   return (
     gravest >= 3 ||
     (gravest === 2 && nextGravest > 0) ||

@@ -127,7 +127,8 @@ export const CHEST_FLAGS: readonly RedFlag[] = [
   { concern: 'shock', when: [['pressureLow'], [...UNWELL, 'fever']], unless: NOT_NEW },
 
   alone('breathing', ['cannotBreathe'], ['blockedNose', 'exertion', 'joking', ...NOT_NEW]),
-  alone('breathing', ['asthmaAttack', 'oxygenCritical', 'coughingBlood'], NOT_NEW),
+  alone('breathing', ['asthmaAttack', 'coughingBlood'], NOT_NEW),
+  alone('breathing', ['oxygenCritical'], ['asleep', ...NOT_NEW]),
   {
     concern: 'breathing',
     when: [
@@ -191,7 +192,7 @@ export const CHEST_FLAGS: readonly RedFlag[] = [
       ['allergicSkin', 'allergen'],
       ['wheeze', 'throatTight', 'throatHint'],
     ],
-    unless: ['blockedNose', 'commonCold', ...NOT_NEW],
+    unless: ['usualIllness', 'blockedNose', 'commonCold', ...NOT_NEW],
   },
   {
     concern: 'anaphylaxis',

@@ -29,7 +29,8 @@ export const BODY_SIGNS = {
     (green|bilious|fa?ecal) vomit*; currant jelly; hernia ~ (stuck|hard|purple|wont go)
     (not|hasnt|havent) (opened|moved) ~ bowels ~ days; absent bowel sounds
     no (poo|stool*|bowel movements?) or (wind|gas|flatus); ${VOMIT} (brown|green|fa?eces)
-    like a drum; (groin|hernia) lump ~ (hard|purple|stuck)`,
+    like a drum; (groin|hernia) lump ~ (hard|purple|stuck)
+    nothing ~ out (of )?the other end; (havent|hasnt|cant|not) (farted|fart|passed (wind|gas))`,
   flankPain: `
     (flank|loin|kidney|flanke) & ${PAIN}; (flanken|nieren)(schmerz*|kolik); renal colic
     ${PAIN} ~ radiat* ~ groin`,
@@ -42,7 +43,9 @@ export const BODY_SIGNS = {
   testiclePain: `
     (testic*|scrot*|balls?|hoden) & ${PAIN}; hodenschmerz*; torsion
     ${PAIN} ~ (left|right) (nut|ball)`,
-  priapism: `erection ~ hours; priapism*`,
+  priapism: `
+    erection ~ hours; priapism*
+    erection ^ (hours|hrs); erektion ^ stunden`,
   vomiting: `
     ${VOMIT}; cant keep ~ down; (been|being|was|keeps? being) sick; retching; spuckt; thrown up`,
   nausea: `
@@ -53,17 +56,23 @@ export const BODY_SIGNS = {
     coffee grounds?; kaffeesatz*; bluterbrechen; bloody vomit*; (bringing|brought) up ~ blood
     ${VOMIT} ~ (bright red|black|dark red); spuck* ~ blut
     ${VOMIT} ~ (it was|its) (red|black|bloody)
-    ${VOMIT} ~ (like (soil|dirt|tar|coffee)|dark (stuff|brown|granules))`,
+    ${VOMIT} ~ (like (soil|dirt|tar|coffee)|dark (stuff|brown|granules))
+    (been|was|being) sick ~ (red|blood|black); blut gebrochen`,
   blackStool: `
     (stools?|poop?|bowel movements?|stuhl*) & (tarry|tar|teer*); mela?ena; teerstuhl
     (stools?|poop?|shit|stuhl*) ~ (black|schwarz*) ~ (sticky|tar*|klebrig)
-    black (, |and )?(sticky|tarry); pechschwarz*`,
+    black (, |and )?(sticky|tarry); pechschwarz*
+    (stools?|poop?|shit) ~ black (treacle|tar|glue|molasses)
+    (jet|pitch|tar) black ~ (poos?|poops?|stools?)`,
   bloodyStool: `
     (stools?|poop?|diarrh*|rectum|rectal|toilet|stuhl*|durchfall) & (${BLOOD}|bloody|bleeding|blutig*|black|schwarz*|maroon)
     ha?ematochezia; (bowl|toilet|klo) ~ (full of|voller) blood
     bleeding from ~ (bum|bottom|back passage|anus); (red|currant) jelly ~ stool
-    (pooing|pooping|passing|shitting) ~ blood; maroon ~ (bowel|stool*)`,
-  bloodyDiarrhoea: `(diarrh*|durchfall) & (bloody|blutig*|${BLOOD}); diarrh* ^ bloody`,
+    (pooing|pooping|passing|shitting) ~ blood; maroon ~ (bowel|stool*)
+    black (poos|poops)`,
+  bloodyDiarrhoea: `
+    (diarrh*|durchfall) & (bloody|blutig*|${BLOOD}); diarrh* ^ bloody
+    diarrh* ^ (with|containing|contains) blood`,
   heavyBleeding: `
     (bleeding|${BLOOD}|blutung|blutet) ~ ((wont|doesnt|isnt|not|hasnt|will not) ~ (stop*|slow*)|hört ~ nicht|nicht ~ (stoppen|stillen|auf))
     (cant|wont|doesnt|hasnt|not) stop* (the |her |his |my )?bleeding; hört ~ nicht auf zu bluten
@@ -82,14 +91,15 @@ export const BODY_SIGNS = {
   fever: `
     fevers?; feverish; febrile; pyrexi*; (high|a) temp(erature)?; burning up; rigors?; chills
     shiver*; *fieber*; schüttelfrost; burning hot; boiling hot; shaking uncontroll*
-    teeth chatter*; glüht; (raging|soaring) temp*`,
+    teeth chatter*; glüht; (raging|soaring) temp*
+    teeth rattl*; the shakes`,
   sepsis: `
     (think*|might|may|looks|going|is|has|suspect*) ~ (septic|sepsis); septic shock
     toxic appearing; appears (toxic|acutely ill|very ill)
     red (streaks?|lines?) ~ (up|spreading|from); blutvergiftung
     rote* (strich|streifen) ~ (arm|bein|wunde)
     red (streaks?|lines?) (going|running|creeping|tracking|climbing)`,
-  rash: `rash; spots; ausschlag; hautausschlag; flecken`,
+  rash: `rash; (?<!white )spots; macul*; exanthem*; ausschlag; hautausschlag; flecken`,
   bleedingRash: `
     non ?blanching; (?<!palatal )petechia*; purpur*
     (doesnt|dont|wont|not|didnt) (fade|blanch|disappear|go away) ~ (glass|press*)
@@ -99,15 +109,20 @@ export const BODY_SIGNS = {
     (rash|spots|dots) ~ (dont|doesnt|wont) (go|fade|disappear) ~ press*`,
   peelingSkin: `
     skin ~ (peeling off|sloughing|blistering|turning black); crepitus; necroti*`,
-  tickOrPalms: `ticks?; palms; soles; wrists; zecke*`,
+  tickOrPalms: `
+    ticks?; palms; soles; wrists; zecke*
+    ankles; camping`,
   tropics: `
     malaria*; africa*; nigeria; ghana; kenya; tanzania; uganda; india; (central|south) america
     southeast asia; amazon; tropic*; mosquito*; afrika; tropen; indien
     (return*|back|travel*|trip) ~ ~ (cameroon|senegal|congo|gambia|malawi|zambia|mozambique|ethiopia|sudan|sierra leone|liberia|ivory coast|madagascar|papua|cambodia|myanmar|thailand|indonesia|pakistan|brazil|peru|haiti|abroad|safari)
-    prophylaxis`,
+    prophylaxis
+    guatemala; honduras; nicaragua; colombia; venezuela; ecuador; bolivia; laos; vietnam
+    philippines; bangladesh; rwanda; jungle; rainforest; (cyclical|tertian) fevers?`,
   weakDefences: `
     chemo*; neutropeni*; transplant*; immunosuppress*; immunocompromised; no spleen; splenectomy
-    sickle cell`,
+    sickle cell
+    methotrexate; clozapine; carbimazole; methimazole; asplenia; leuka?emia`,
   newborn: `
     newborn; neonate
     ([1-9]|1[01]|two|three|four|five|six|seven|eight) (weeks?|wochen) (old|alt*)
@@ -125,7 +140,8 @@ export const BODY_SIGNS = {
     (no|hasnt|havent|not) ~ (wet (diapers?|napp*)|urine|urinated|peed); sunken (eyes|fontanel*)
     severe* dehydrat*; anuri*; oliguri*; ausgetrocknet
     (barely|hardly|stopped) (peed|peeing|weed|urinat*); (kaum|kein*) (urin|gepinkelt)
-    (little|less|decreased|reduced) (urine|urination|urinary output)`,
+    (little|less|decreased|reduced) (urine|urination|urinary output)
+    no tears; dry (nappies|diapers); (nappy|diaper) ~ dry ~ (hours|since|all)`,
   jaundice: `
     jaundice*; icter*; (skin|eyes|haut|augen) & (yellow*|gelb*); gelbsucht
     (become|turned|gone|going|turning|and|looks) yellow; flapping tremor`,
@@ -144,7 +160,7 @@ export const BODY_SIGNS = {
   shaky: `shak(y|ing); trembl*; zitter*; zittr*`,
   weak: `weak; weakness; pale; pallor; schwach; schwäche; blass; bleich`,
   heat: `
-    heat ?stroke; hitzschlag; in the (heat|sun); heat ?wave; hot car; stopped sweating
+    heat ?stroke; hitzschlag; in (the|this) (heat|sun); heat ?wave; hot car; stopped sweating
     hot (and|,) dry; in der (hitze|sonne); hypotherm*; unterkühl*
     (in|its|bei) (3[2-9]|4[0-9]|9[0-9]|10[0-9]) (degrees?|grad|heat); sauna; overheat*; überhitz*
     stopped shivering`,
@@ -170,7 +186,8 @@ export const BODY_SIGNS = {
     (havent|cant|not) (felt|feel) ~ baby; (no|reduced|decreased) fetal movement*
     keine kindsbewegung*; cord ~ (out|prolaps*); baby is coming
     waters? (just |has |have )?broke*; fruchtblase ~ geplatzt; ${CANT} stop pushing
-    waters? (just |has |have )?(went|gone)`,
+    waters? (just |has |have )?(went|gone)
+    (baby|bump) ~ (hasnt|isnt|not|stopped|no) kick*; no kicks`,
   shoulderTip: `shoulder tip; (shoulder|schulter) & ${PAIN}; one sided; adnexal`,
   infection: `
     infect*; uti; abscess; cellulitis; pus; wound; flu; infekt*; *entzündung; eiter*`,

@@ -26,7 +26,8 @@ export const BRAIN_SIGNS = {
     (cant|doesnt) understand (what|anything) (i|we|im|anyone|people) ~ say*; word salad
     (bring*|findet?) ~ (kein wort|keine wörter|die worte nicht|keine worte); nuschelt
     kauderwelsch
-    (coming|comes|came) out (as|like|all) (mush|nonsense|noise*|garbage|rubbish|wrong|jumbled|soup)`,
+    (coming|comes|came) out (as|like|all) (mush|nonsense|noise*|garbage|rubbish|wrong|jumbled|soup)
+    (using|says|saying) (the )?wrong words; keeps calling (the|a) [a-z]+ a; word finding`,
   oneSidedWeakness: `
     ${ONE_SIDE} & ${WEAK}; hemipa*; hemipleg*; (left|right) arm and leg & ${WEAK}
     cant (move|feel) ~ (side|half); (arm|leg) ~ (wont|doesnt) (move|work); halbseitenlähmung
@@ -56,12 +57,14 @@ export const BRAIN_SIGNS = {
     (sehe|sieht) ~ auge ~ nichts
     half of (everything|what i see|the world|my view) ~ ~ (missing|gone|black|blank)
     (shadow|curtain|veil) (creeping|coming|moving|falling); shower of ~ (floaters|specks)
-    (went|gone) (dark|black) in ~ eye`,
+    (went|gone) (dark|black) in ~ eye
+    (curtain|shutter|shade|blind) ~ (over|across) ~ (eye|vision|sight)`,
   visionChange: `
     (blurr*|double) & (vision|sight); seeing (double|spots|stars|flash*); diplopia
     (vision|visual) (changes?|disturbances?|problems?); halos?; flashing lights; doppelbilder
     (sehe|sieht) ~ (doppelt|verschwommen); sehstörung*; *flimmern; see double; (going|gone) dark
-    zig ?zag*`,
+    zig ?zag*
+    (sehe|sieht) ~ ~ doppelt`,
   eyePain: `
     (eye|auge) & (${SEVERE} ${PAIN}|rock hard|steinhart); ${SEVERE} ~ (eye pain|augenschmerz*)
     painful red eye; painful (, )?red ~ eye; red (, |and )?painful ~ eye
@@ -70,7 +73,8 @@ export const BRAIN_SIGNS = {
     ataxi*; ${CANT} (walk*|stand*); (lost|loss of) ~ (balance|coordination); stagger*
     ${KAUM} ~ (stehen|laufen|gehen); (falling|veering|leaning|tipping) to (the|one)
     (walk*|moving) like ~ drunk; stumbl*; wobbl*; too weak to (stand|walk|climb|get); torkel*
-    taumel*`,
+    taumel*
+    kippt zur seite; schwank*`,
   thunderclap: `
     (worst|schlimmste*|stärkste*) ~ ${HEADACHE}
     ${HEADACHE} ~ (worst|like never|wie noch nie|exploded|explosion); thunderclap
@@ -80,13 +84,17 @@ export const BRAIN_SIGNS = {
     (exploded|popped|burst|snapped|explosion|bang|thunder*) in(side)? (my|his|her) (head|skull)
     ${HEADACHE} ~ (seconds|sekunden|instantly|like a (bat|hammer|lightning|bolt)|of (my|his|her) life|meines lebens)
     (kopf|schädel) ~ (explodiert|zerrissen); worst (head )?pain ~ head; ${HEADACHE} ever
-    most painful ${HEADACHE}; ${HEADACHE} ^ in (one|a) (second|instant|flash)`,
+    most painful ${HEADACHE}; ${HEADACHE} ^ in (one|a) (second|instant|flash)
+    ${HEADACHE} ^ (0|zero) to (10|100|ten); ${HEADACHE} ^ (during (sex|orgasm)|peaked ~ (seconds|a minute))`,
   severeHeadache: `
     (${SEVERE}|splitting|pounding) & ${HEADACHE}; head ~ (splitting|exploding|killing|pounding)`,
-  headache: `${HEADACHE}; (head|kopf) & ${PAIN}`,
+  headache: `
+    ${HEADACHE}; (head|kopf) & ${PAIN}
+    (banging|pounding|thumping|throbbing) heads?`,
   stiffNeck: `
     (neck|nacken|genick) & (stiff*|rigid*|steif*); nuchal rigidity; mening(ism*|eal); kernig*
-    brudzinski*; ${CANT} (bend*|mov*|touch*|put*) ~ (neck|chin); nackensteif*; bulging fontanel*`,
+    brudzinski*; ${CANT} (bend*|mov*|touch*|put*) ~ (neck|chin); nackensteif*; bulging fontanel*
+    (resists?|pain (on|with)) neck flexion`,
   lightHurts: `
     photophobi*; (lights?|licht) ~ (hurt*|weh); sensitiv* to light; light sensitiv*
     lichtempfindlich*; lichtscheu`,
@@ -98,10 +106,12 @@ export const BRAIN_SIGNS = {
     eyes ~ rolled back; krampfanfall; krampft; epileptische* anfall; schaum vor
     (whole body|arms and legs|all over) & (jerking|convuls*|zuck*)
     (went|gone) (stiff|rigid) ~ (jerk*|shak*|twitch*); (jerking|twitching) ~ (wont stop|minutes)
-    (fit|fitting) ~ (minutes|mins)`,
+    (fit|fitting) ~ (minutes|mins)
+    seizure ^ just had one; (seizure|fit) ^ bit (my|his|her) tongue; says i just had one
+    eyes ~ (rolled|rolling) (up|back); (stiff|rigid) and (shaking|jerking|twitching)`,
   unresponsive: `
     unconscious; unresponsive(?! to)
-    (not|isnt|stopped|barely|hardly) (responding|responsive|conscious)(?! (to (?!me|us|any|voice|touch|his|her)|well))
+    (not|isnt|stopped|barely|hardly) (responding|responsive|conscious)(?! (at work|in the morning*|before|until|of|to (?!me|us|any|voice|touch|his|her)|well))
     (wont|doesnt|didnt|isnt|not) (wake|waking)( up)?(?! (up )?(refreshed|rested|early|at|in|to|until|on|with|during|feeling))
     (cant|hard to|difficult to) (wake|rouse|arouse)(?! up)
     (wont|hasnt|isnt|not) (come|coming) (round|around); out cold; lifeless; comatose; obtunded
@@ -124,13 +134,15 @@ export const BRAIN_SIGNS = {
   fainted: `
     fainted; fainting; passed out; passing out; black(ed|ing) out; syncop*
     (lost|loss of) consciousness; knocked out; ohnmächtig; ohnmacht; umgekippt
-    (kurz|kurzzeitig) (weg|bewusstlos)`,
+    (kurz|kurzzeitig) (weg|bewusstlos)
+    blackouts?(?! (curtains?|blinds?))`,
   faint: `
     faint; dizz*; light ?headed*; woozy; (about|going|gonna|might|nearly|almost) (to )?pass* out
     presyncop*; vertigo; *schwind(el|lig)*; schwarz vor; kippe ~ um
     (nearly|almost) (faint*|keel*|fall|fell|collaps*|black*); (room|everything) ~ spin*
     (feel*|think) ~ ~ (pass out|black out|collapse); head ~ swimming; alles dreht; kreislauf
-    schummrig; keel over; seeing stars; gr[ae]y(ing|ed) out`,
+    schummrig; keel over; seeing stars; gr[ae]y(ing|ed) out
+    (nearly|almost) went down; schwummrig`,
   confused: `
     (is|hes|shes|seems?|very|really|getting|becoming|became|become|increasingly|suddenly|acting|and|appears|now|been|feel|feeling|more|,) confused(?! (about|by|as|on|with|why|what|how|whether|if|over|because|here))
     confusion(?! about); disorient*; deliri*; incoherent; altered (mental|conscious*|level)
@@ -141,26 +153,30 @@ export const BRAIN_SIGNS = {
     (totally|completely|so|acting|all) (out of it|bizarre*|strange*|weird*|confused(?= ([.,]|and|$)))
     not (himself|herself|with it); rambling; babbling; talking (rubbish|gibberish)
     thinks (its|hes|shes|im); doesnt know (what day|his|her)
-    cant (think straight|remember (his|her|my) name); combative; agitated; durcheinander
+    cant remember (his|her|my) name; combative; agitated; durcheinander
     (redet|spricht) ~ (wirr|unsinn); weiß nicht ~ wo (er|sie)
     confused (and|,) (sweat*|shak*|drows*|sleepy|slur*); aggressive
-    seeing (insects|spiders|bugs|people|things); mumbling`,
+    seeing (insects|spiders|bugs|people|things); mumbling
+    (really|very) out of it; (answer*|respond*|behav*) ~ inappropriate*; altered sensorium`,
   drowsy: `
     drows*; letharg*; somnolen*; listless; floppy; (very|really|unusually|so|getting) sleepy
     ${CANT} (stay*|keep*) ~ awake; benommen; schläfrig; apathisch; teilnahmslos; sleepy
     (drifting|nodding) off; keeps (falling asleep|dozing); groggy
-    (dämmert|döst|nickt) ~ (weg|ein)`,
+    (dämmert|döst|nickt) ~ (weg|ein)
+    (is|now|gone|went) limp; hard to (keep awake|engage)`,
   saddleNumbness: `
     (saddle|groin|genitals?|perine*|between (my|his|her) legs|buttocks|inner thighs|schritt|intimbereich|genitalbereich|gesäß) & (numb*|an?aesthesia|anesthesia|taub*)
     reithosen*; cauda equina; (cant feel|no feeling) ~ (wipe|wiping|toilet paper|groin|between)
     numb* ~ (bum|butt|crotch|down there|when i wipe); (bum|butt|crotch) ~ numb
-    cant feel ~ (inner thighs|bum|genitals|crotch); cant feel ~ (private*|down there)`,
+    cant feel ~ (inner thighs|bum|genitals|crotch); cant feel ~ (private*|down there)
+    taub ~ (po|hintern|zwischen den beinen)`,
   bladderFails: `
     (lost|loss of|cant|no) ~ control ~ (bladder|bowels?)
     (lost|loss of|losing) (bladder|bowel) ~ control; incontinen*; wet (myself|himself|herself)
     urinary retention; cant (pee|urinate|pass (urine|water))
     (urin|wasser|stuhl) ~ nicht ~ (halten|lassen); kein wasser ~ lassen; harnverhalt
-    (havent|hasnt) been able to (pee|wee|urinate); leaking (urine|pee|wee)`,
+    (havent|hasnt) been able to (pee|wee|urinate); leaking (urine|pee|wee)
+    kann ~ nicht ~ (pinkeln|urinieren); (not|hasnt|havent) passed (urine|water)`,
   backPain: `
     (back|rücken|kreuz) & ${PAIN}; backache; rückenschmerz*; sciatica; bandscheibe*
     backs? ~ (bad|went|gone)`,

@@ -18,7 +18,9 @@ export const CHEST_SIGNS = {
     ${CHEST} & (parked|sat on|stood on|brick*|concrete|fist|belt|strap* round|constrict*|cramp*|caving|zentner|stein|gürtel|reifen)
     (crushing|squeezing) (feeling|sensation|pain|pressure|weight)
     (band|belt|vice|vise) (a?round|across) ~ (ribs|torso|body); engegefühl
-    (bus|car|truck|lorry|horse|ton|tonne|someone|something|rock|stone|anvil|piano) ~ on (my|his|her) chest`,
+    (bus|car|truck|lorry|horse|ton|tonne|someone|something|rock|stone|anvil|piano) ~ on (my|his|her) chest
+    (fist|weight|pressure|vice|knot) ~ (behind|under) (my|his|her) (tie|shirt|bra); bra ~ too tight
+    (säße|sitzt|steht|stünde|liegt) ~ auf (der|meiner|seiner|ihrer) brust`,
   radiating: `
     (radiat*|spread*|going|goes|shoot*|moving|travel*|running|runs|strahl*|zieht|ausstrahl*) ~ (arms?|jaw|neck|shoulders?|back|*kiefer|hals|rücken|schulter)
     (left arm|jaw|linke* arm|*kiefer) & (${PAIN}|numb*|heavy|tingl*|tight|taub|kribbel*)
@@ -33,7 +35,8 @@ export const CHEST_SIGNS = {
     sweat* (buckets|profusely|like (crazy|mad|a pig))
     (looks?|gone|went|turned|is|hes|shes) ~ (gr[ae]y|waxy); white as a (sheet|ghost)
     schweißgebadet; klatschnass; kreidebleich; kalt und ~ schwitz*
-    sweat (running|pouring|dripping); (dripping|pouring) sweat`,
+    sweat (running|pouring|dripping); (dripping|pouring) sweat
+    (shirt|clothes|top) ~ (wet|soaked) through; wringing wet; broke? out in a sweat`,
   sweating: `sweat*; drenched; schwitz*; schweiß*`,
   indigestion: `indigestion; heartburn; sodbrennen`,
   heartAttack: `
@@ -42,7 +45,8 @@ export const CHEST_SIGNS = {
     (glaube?|gerade|verdacht auf|vielleicht) ~ (herzinfarkt|schlaganfall); herzstillstand
     st (segment )?elevations?; stemi
     (defibrillator|icd|defi) ~ (fired|shock*|went off|ausgelöst)
-    troponin ~ (elevated|raised|positive|high|erhöht|positiv)`,
+    troponin ~ (elevated|raised|positive|high|erhöht|positiv)
+    (defibrillator|icd|defib) ~ (zapp*|kick*|discharg*|going off)`,
   tearingPain: `
     (tearing|ripping|reißend*|zerreißend*) ~ (chest|back|shoulder blades|abdom*|brust*|rücken*|schulterblätter*)
     (chest|back|shoulder blades) ~ (tearing|ripping|torn|ripped); vernichtungsschmerz
@@ -63,7 +67,9 @@ export const CHEST_SIGNS = {
     breath* & (very|really|so) (slow*|shallow); pinpoint pupils; gurgling; röchel*
     (dont|doesnt) (think|look|seem) ~ breathing; (chest|brustkorb) ~ (isnt|not) (moving|rising)
     pupils? ~ (tiny|pinpoint|pinprick*|winzig); stecknadel*; (weird|strange|odd) (snoring|gasps?)
-    only breath* ~ (every|times)`,
+    only breath* ~ (every|times)
+    breath* (like |about |only |maybe )*([1-8]|four|five|six) (times )?(a|per) min*
+    (long )?(pauses|gaps) (in|between) ~ breath*; apno?eic`,
   cannotBreathe: `
     (cant|can (barely|hardly)|struggl* to|fighting to) (breathe?|get (any |enough )?(air|breath)|catch (my|his|her) breath)(?! (through|out of|at night|well|properly))
     gasping; (fighting|struggling) for (air|breath); suffocating; respiratory (distress|failure)
@@ -79,7 +85,10 @@ export const CHEST_SIGNS = {
     grunting ~ breath*; (tummy|stomach|belly|neck) ~ (suck*|pull*) in
     (speaks?|speaking|talk*) (only )?in ~ (phrases|words); nasal flaring; nostrils flar*
     silent chest; head bobbing; inspiratory (noise|stridor)
-    harsh ~ (noise|sound) ~ (inspiration|breath*); (only|can) ~ (one|a|two|few) words? at a time`,
+    harsh ~ (noise|sound) ~ (inspiration|breath*); (only|can) ~ (one|a|two|few) words? at a time
+    indrawing; (intercostal|subcostal|sternal) recession; can only whisper
+    (pull*|suck*|draw*|tugg*) in ~ (ribs|neck|throat|chest); too (tired|weak|breathless) to (cry|feed)
+    pursed lip; peak flow ~ ([1-4][0-9]) (percent )?of`,
   breathless: `
     ${BREATHLESS}; out of breath; winded; sob; ${CANT} (breath*|catch* ~ breath)
     breathing ~ (hard|difficult*|fast|rapid*|labou?red|worse|weird*|heav*)
@@ -102,7 +111,8 @@ export const CHEST_SIGNS = {
     (symptoms?|attack) ~ (not|didnt|hasnt|havent) (improv*|respond*) ~ (inhale*|albuterol)
     (inhaler|puffer) ~ (only lasts|wears off|every (hour|two hours|#))
     (not|hasnt|didnt|havent|isnt|arent|doesnt|no|without|little|minimal|failed to|poor*) (been )?(improv*|respon*|relie*|help*|better|controlled|effect) ~ ~ (inhale*|albuterol|salbutamol|bronchodilators?|nebuli*|puffer|reliever|nitro*|treatment)
-    (two|three|[2-9]) (sprays|nitros?) ~ (havent|not|didnt|no|nothing)`,
+    (two|three|[2-9]) (sprays|nitros?) ~ (havent|not|didnt|no|nothing)
+    (inhalers?|puffer|reliever) ~ (havent|wont|arent|isnt) (been )?(enough|touch*|cut*)`,
   lungDisease: `
     copd; chronic obstructive; emphysema; heart failure; herzinsuffizienz; herzschwäche`,
   fluidOnLungs: `
@@ -141,7 +151,8 @@ export const CHEST_SIGNS = {
     (hip|knee) replacement; bed ?(rest|bound|ridden); immobil*; hospitali[sz]*; the pill
     contracepti*; *flug; op; pille; had a baby; gave birth; c section; ca?esarean
     (in a|leg) cast; gips; dvt; thrombose; *ectomy; arthroplasty; postoperative*; long haul
-    malignancy; cancer; long ~ (car|bus|coach|train|plane) (journey|ride|trip)`,
+    malignancy; cancer; long ~ (car|bus|coach|train|plane) (journey|ride|trip)
+    laid up; in hospital; recently discharged; bedbound; in plaster; krankenhaus`,
   coldLimb: `
     (leg|foot|arm|bein|fuß) ~ (cold|kalt) ~ (pale|white|blue|numb|pulseless|blass|weiß|taub)
     (leg|foot|arm|bein|fuß) ~ (cold|kalt) , (pale|white|blue|blass|weiß); (absent|no) ~ pulses
@@ -163,15 +174,18 @@ export const CHEST_SIGNS = {
     (lips?|face|eyes|eyelids) ~ (balloon*|blowing up|blown up|huge|twice)
     (itch*|rash|red|blotch*|ausschlag|juck*) ~ (all over|everywhere|überall|ganzen körper)
     covered in ~ (rash|bumps|blotches); wheals; pusteln
-    (come|came|breaking|broke) out in ~ (lumps|bumps|rash|blotches); lumps all over`,
+    (come|came|breaking|broke) out in ~ (lumps|bumps|rash|blotches); lumps all over
+    (lips?|face) (blew|swelled|puffed) up`,
   allergen: `
     stung; stings?; peanuts?; nuts?; shellfish; shrimp; prawns?; penicillin; amoxicillin
     gestochen; (wespen|bienen)stich; erdn*; nüsse*; wasps?; bees?; hornets?; sesame; cashews?
-    satay; antibioti*; first dose; allergic to; wespe*; biene*; hornisse*`,
+    satay; antibioti*; first dose; allergic to; wespe*; biene*; hornisse*
+    ramipril; lisinopril; enalapril; ace inhibitor; infusion; contrast dye`,
   throatTight: `
     (throat|hals) & (tight*|funny|swollen|eng); ${CANT} swallow*; ${KAUM} ~ schlucken; hoarse
     voice ~ (gone|funny|weird|changed); heiser; schlucken ~ (nicht|schwer|kaum); wont swallow
-    throats? ~ (funny|scratchy|weird)`,
+    throats? ~ (funny|scratchy|weird)
+    croak*; (hard|difficult) to talk`,
   drooling: `
     drool*; muffled voice; cant swallow ~ (saliva|spit); speichel ~ läuft; hot potato
     swallow ~ (saliva|spit)`,

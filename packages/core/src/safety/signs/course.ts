@@ -29,36 +29,41 @@ export const COURSE_SIGNS = {
     (is|are) (it|that|you) (really )?(serious|sure|necessary)
     (soll|kann) ich ~ (warten|abwarten|fahren); was soll ich (tun|machen)`,
   exertion: `
-    (during|while|when|after|on|mid) ~ (run*|exercis*|workouts?|training|sprints?|intervals?|stairs|hills?|uphill|climb*|cycling|rides?|hiit|cardio|exertion|race|gym|sets?|jog*|swim*)
+    (during|while|when|after|on|mid|up|top of) ~ (run*|exercis*|workouts?|training|sprints?|intervals?|stairs|hills?|uphill|climb*|cycling|rides?|hiit|cardio|exertion|race|gym|sets?|jog*|swim*)
     (beim|nach dem|nach den|bei) ~ (lauf*|joggen|sport|training|treppen*|intervall*|radfahren)
-    by the end of; (5|10) k`,
+    by the end of; (5|10) k
+    sauna; assault bike; spin class; burpees; cold plunge`,
   strained: `
     bench*; push ?ups?; press ?ups?; chest (day|workout|press|fly*|session|muscles?); pecs?; doms
     dips; lifting; pulled (a )?muscle; sore from; (when|if) i (press|touch|twist|stretch|poke)
     reproduc*; tender to (the )?touch; costochondritis; sports bra; bankdrücken; liegestütz*
     muskelkater; brust(training|muskel*); gezerrt; slept on; geschlafen; leg day; squats
-    deadlifts?; kniebeugen; strap`,
+    deadlifts?; kniebeugen; strap
+    (worse|hurts) (with|on|when) (twisting|pressing|palpation); *drücken ~ dehnen`,
   harmlessChest: `
     reflux; gerd; vesic*; shingles; (blistering|band of) rash; spicy; antacids?
     after (meals|eating|a (big|large|heavy) meal|coffee); (when|from|with) (i )?cough*
     (a|head|chest) cold(?! (,|sweat)); bronchitis; breastfeeding; period; nach dem essen
-    beim husten; erkält*; after (large|big|heavy|fatty) meals; acid taste; cold air`,
+    beim husten; erkält*; after (large|big|heavy|fatty) meals; acid taste; cold air
+    (on|with|after) coughing; (clusters?|band|stripe|strip) of ~ blisters; chest wall`,
   blockedNose: `
     (blocked|stuffy|runny|stuffed) nose; nose ~ (blocked|stuffy|stuffed); congest(ed|ion)
     hay ?fever; snor*; apno*; nase; heuschnupfen; schnarch*`,
   longStanding: `
     for ~ (weeks|months|years); (#|two|three|six|several) (months?|years?) history; sometimes
-    occasional*; now and then; on and off; every (time|morning|night|month); often; usual(ly)?
+    occasional*; now and then; on and off; every (time|morning|night|month); often; usually; (as|my|the) usual(?! inhale*)
     whenever; tend to; lately; recurrent; seit ~ (wochen|monaten|jahren); manchmal; ab und zu
     gelegentlich; oft; öfter; in letzter zeit; always; normally; most (days|nights|mornings)
     each time; every (day|week|afternoon); chronic(?! obstructive)
     for (a|one|over a) (year|month); intermittent* ~ ~ ~ (year|months); dementia
-    in the (evenings|mornings)`,
+    in the (evenings|mornings)
+    since (my|his|her) (teens|childhood|twenties); since (childhood|school); for as long as
+    (similar|same) (episodes|attacks|headaches); has had these`,
   mild: `
     mild*; slight*; a (little|bit); minor; tiny; streaks?; leichte*; bisschen; etwas`,
   settled: `
     (fine|ok|okay|better|normal|good) (now|again|since|after*); (went|gone) away; resolved
-    (it|that) passed; cleared (me|by); checked (out|over|me); all clear; ruled out; discharged
+    (it|that) passed; cleared (me|by); checked (out|over|me); all clear; ruled out; (?<!(recently|was|just) )discharged
     recover(ed|ing|y); (ecg|ekg) (was|were) (fine|normal); wieder (gut|weg|ok|fit|normal)
     abgeklärt; entlassen; reha
     (feel*|am|im) (totally |completely |perfectly |otherwise )?(fine|great|well)(?! (but|until|and then))
@@ -69,7 +74,9 @@ export const COURSE_SIGNS = {
     (blood|the) (draw|test|donation); needles?; (giving|gave|donat*) blood
     blut(abnahme|abnehmen|spende*|entnahme)`,
   migraine: `migraines?; migräne; hangover; hungover; kater`,
-  joking: `lol; lmao; haha*; jk; rofl; xd`,
+  joking: `
+    lol; lmao; haha*; jk; rofl; xd
+    loved it; (as|so) good as`,
   caseReport: `
     (a|an) # (years?|months?|weeks?|days?) old; presents; on exam*; # jährige*`,
   localComplaint: `

@@ -28,7 +28,11 @@ export const HARM_SIGNS = {
     (took|had|taken) (about |like |around )?([2-9][0-9]) of (my|his|her)
     (#|several) (g|grams?) of caffeine
     ${TOOK} (two|three|four|[2-9]|several) (boxes|packs|packets|bottles|strips) of ${DRUG}
-    (dreifache|fünffache|zehnfache) (menge|dosis)`,
+    (dreifache|fünffache|zehnfache) (menge|dosis)
+    (#|ten|twenty) units ~ instead; (novorapid|humalog|novolog|fiasp|rapid acting|fast acting) ~ (instead|twice|by mistake|statt)
+    ${TOOK} ~ (unknown|large|unclear) (quantity|amount|number) of (${DRUG}|his|her|my); (intentional|deliberate|toxic) ingestion
+    (1[0-9]|[2-9][0-9]) (ibus?|ibuprofen|paracetamol|tavor|aspirin|*tabletten) ~ (auf einmal|geschluckt)
+    ${TOOK} ~ (pill ?box|dosette|pill organi[sz]er|weeks (pills|tablets|meds)) ~ (at once|one go)`,
   poison: `
     ${TOOK} & ${POISON}; (been|was|got) poisoned; vergiftet
     (carbon monoxide|co|kohlenmonoxid) (alarm|detector|melder|poisoning|vergiftung)
@@ -41,7 +45,8 @@ export const HARM_SIGNS = {
     ${TOOK} ~ ~ (vape (liquid|juice)|e liquid|nicotine|essential oil|nail polish remover|hand saniti[sz]er|white spirit|turpentine|screen ?wash|liquid from)`,
   fumes: `
     heater; boiler; generator; charcoal; furnace; gastherme; kamin; heizung
-    gas (fire|stove|heater|oven); wood ?burner; gasofen`,
+    gas (fire|stove|heater|oven); wood ?burner; gasofen
+    (bbq|barbecue|grill|camping stove|engine|exhaust) ~ (inside|indoors|tent|van|garage)`,
   household: `
     (we|wir|everyone|whole family|all of us) ~ (all|both|alle|beide|have|has); weve all
     all (got|have)`,
@@ -63,7 +68,9 @@ export const HARM_SIGNS = {
     (kettle|boiling water|hot oil|pan) ~ (over|onto) (her|him|my)*
     skin (is )?(coming|hanging|sliding) off
     (shock|shocked) (from|by) (the |a )?(mains|socket|wire|power); kreissäge; kettensäge
-    (chainsaw|circular saw|table saw|angle grinder) ~ ~ (leg|arm|hand|thigh|fingers?|neck)`,
+    (chainsaw|circular saw|table saw|angle grinder) ~ ~ (leg|arm|hand|thigh|fingers?|neck)
+    (nail|knife|spike|rod|arrow|blade|screwdriver|branch) ^ (still in (there|me|my|his|her)|sticking out of|went (right )?through (my|his|her))
+    (big|electric*|bad) shock (from|off); high voltage`,
   headInjury: `
     (hit|banged|bumped|struck|smacked|cracked|knocked|smashed|landed on|blow to|fell on) ~ head
     head (injury|trauma); concussion
@@ -91,11 +98,12 @@ export const HARM_SIGNS = {
     (threatening|(hes|shes|he is|she is|says hes) (going|trying)|(he|she) wants) to kill (me|us|him|her|someone)
     voices ~ (telling|tell) ~ (hurt|kill)
     (thoughts of|going to|want to) (hurt*|harm*|kill*) (my (baby|child*|kids?)|someone|somebody)
-    bedroht ~ (messer|waffe)`,
+    bedroht ~ (messer|waffe)
+    voices ~ (telling|tell|command*) ~ (harm|stab|jump|die); homicidal; command hallucinations`,
   selfHarm: `
     (kill|killing|hang|hanging|shoot|drown|unalive|off) (myself|himself|herself|themselves); kms
     (end|ending|take|taking) (my|his|her|their) (own )?life; end(ing)? it all
-    (?<!(plan|membership|subscription|streak|cycle|diet) ([a-z,]+ ){0,3})(going|want|plan*|ready|decided|about) to end (it|things)(?= ([.,?]|tonight|today|now|and|$))
+    (?<!(plan|membership|subscription|streak|cycle|diet) ([a-z,]+ ){0,3})(going|want|plan*|ready|decided|about) to end (it|things)(?= ([.,?]|this|on|tomorrow|soon|after|when|tonight|today|now|and|$))
     suicidal; (commit*|attempt*|considering|contemplating|planning|about|of) suicide
     suicide (note|plan|attempt)
     (want|wants|wanna|ready|deserve|planning) (to )?die(?! (of|from|young|early|like|at))
@@ -154,7 +162,12 @@ export const HARM_SIGNS = {
     (written|wrote|left) (letters|notes) (to|for) (everyone|my (family|kids|wife|husband|parents))
     mein letzter tag(?! (im|in|bei|auf|vor|der)); (have|got|made) a plan and a (date|time|place)
     been hurting myself(?! (in|at|by|on|with|when|running|lifting|training))
-    (research*|looking up|googling) ~ (methods|ways to die)`,
+    (research*|looking up|googling) ~ (methods|ways to die)
+    cut (too deep|deeper than); (pills|tablets) (are )?counted( out)?; counted out ~ (pills|tablets)
+    (morgen|bald) bin ich (nicht mehr da|weg für immer); (wont|not going to) be (here|around) to see
+    (stockpil*|hoard*) ~ (tablets|meds|medication|painkillers|insulin); (tabletten|pillen) (gesammelt|gehortet)
+    want (it all|everything|all of it) to (stop|end|be over) ([.,] )?(for good|forever|permanently)
+    made my peace ^ (said|goodbye|everyone); (said|say) what i needed to say to everyone`,
   callForHelp: `
     (need|call|send|get) (me |us )?an ambulance; this is an emergency
     (hes|shes|is) dying(?! (to|for|of)); (brauche*|ruft?) ~ (krankenwagen|notarzt|rettungswagen)

@@ -26,7 +26,7 @@ export const HINT_SIGNS = {
     (breaths?|breathe|breathing|air|inhale|lungs?|asthma|luft|atem|atme*|atmung) ^ (${CANT}|${SEVERE}|bad|wont|fight*|struggl*|enough|short|hard*|effort|noise*|noisy|slow*|fast|shallow|stopp*|pauses?|gurgl*|rattl*|rasp*|stab*|knife|straw|drown*|worse|weird|strange|funny|barely|kaum|schwer|schlecht|komisch|nicht richtig)
     without gasping`,
   downHint: `
-    ${SOMEONE} ^ (on the (floor|ground|pavement|road)|(kitchen|bathroom) floor|dropped(?! (dead|my|his|her|the|a|it|me|by|out))|went down|gone down|slumped|crumpled|face down|(not|isnt|wont|doesnt|hasnt|stopped) (mov*|answer*(?! my)|react*|respond*|talk*|com* (to|a?round)|get* up|stir*|open*|wak*)|motionless|(is|gone|went) limp|floppy|glazed|vacant|staring|eyes rolled|jerk*|twitch*|thrash*|foam*|froth*|am boden|auf dem boden|liegt (im|da|auf|in)|umgekippt|zuckt|keine (antwort|reaktion)|antwortet nicht|bewegt sich nicht|reagiert nicht)
+    ${SOMEONE} ^ (on the (floor|ground|pavement|road)|(kitchen|bathroom) floor|dropped(?! (dead|my|his|her|the|a|it|me|by|out))|went down|gone down|slumped|crumpled|face down|(not|isnt|wont|doesnt|hasnt|stopped) (mov*|answer*(?! my)|react*|respond*|talk*|com* (to|a?round)|get* up|stir*|open*|wak*(?! up (early|to|for|at|in)))|motionless|(is|gone|went) limp|floppy|glazed|vacant|staring|eyes rolled|jerk*|twitch*|thrash*|foam*|froth*|am boden|auf dem boden|liegt (im|da|auf|in)|umgekippt|zuckt|keine (antwort|reaktion)|antwortet nicht|bewegt sich nicht|reagiert nicht)
     (cant|wont) ~ (wake|rouse) (him|her|them); (shaking|slapping|shouting at) (him|her|them)`,
   mindHint: `
     ${SOMEONE} ^ (not (like (him|her)|right|making)|doesnt (know|recogni*)|cant remember|keeps (asking|repeating)|seeing things|nonsense|strange*|weird*|odd*|gone quiet|out of it|spaced|dazed|komisch|seltsam|neben sich|weiß nicht)
@@ -76,7 +76,8 @@ export const HINT_SIGNS = {
     stop existing; end (it|things|this); (do|doing) it tonight; affairs in order; ein ende
     schluss machen; für immer; lebt? wohl; verschwinden; my last (check in|entry|one)
     (rope|noose|bridge|gun|tracks|pills)(?= [.,]); wont (need|be needing) (it|this|the)
-    alles (vorbei|aufhört|zu ende)`,
+    alles (vorbei|aufhört|zu ende)
+    wanted (someone|somebody|you) to know; alles geregelt; delete my ~ after`,
   swellingHint: `(hands|face|feet|ankles|eyes|hände|gesicht) ^ (${SWOLLEN}|balloon*)`,
   bystander: `
     (my|our|mein*|unser*) (# ?(years?|months?|weeks?|yo) old|${SOMEONE}); hes; shes; dad; mum
@@ -108,7 +109,10 @@ export const HINT_SIGNS = {
     (lungs?|chest) (is |are )?clear; (vitals?|vital signs|exam*) ~ (normal|unremarkable)
     (well|comfortable) appearing; (appears?|looks?|otherwise) (well|comfortable); afebrile
     (drinking|feeding|feeds|eating|breathing) (well|normally); keeping (fluids|water) down
-    (relieved|eases?|goes( away)?|settles?|better) (by|with|after|when)`,
+    (relieved|eases?|goes( away)?|settles?|better) (by|with|after|when)
+    alert; playing; neck (is )?supple; abdomen (is )?soft; pain free; otherwise happy
+    (eating|drinking) and (playing|drinking|eating); breathing is (fine|normal)
+    (sorts|fixes|fixed|sorted) it; (inhaler|antacids?|rest) (helps|works); stopped after`,
   bodyHint: `
     (skin|head|neck|back|spine|chest|belly|stomach|side|arms?|legs?|hands?|foot|feet|face|eyes?|mouth|throat|jaw|teeth|body|heart|wound|kopf|rücken|bauch|beine?|arme?|hände|fuß|auge*|körper) ^ (${SEVERE}|gone|going|turning|turned|(wont|cant|doesnt) (work|move|feel|stop|bend)|spreading|sticking|bulg*|stinks?|oozing|black|blue|purple|white|ice cold|rigid|locked|on fire|kribbel*|taub|nichts|eiskalt)`,
   doom: `
@@ -119,5 +123,6 @@ export const HINT_SIGNS = {
     deteriorat*; (feels?|felt) (really |very |so )(wrong|strange|weird|odd); cant think
     cant (stand|get) up; fading; todesangst; (ganz|sehr|richtig|total) (elend|schlecht|komisch)
     sterbenskrank; stimmt (was|etwas) nicht; (acutely|critically) ill
-    in (acute |obvious |severe |moderate )?distress; ill appearing; inconsolabl*`,
+    in (acute |obvious |severe |moderate )?distress; ill appearing; inconsolabl*
+    looks? (dreadful|ghastly|awful|terrible)`,
 } as const;

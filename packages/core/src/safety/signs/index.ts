@@ -4,6 +4,7 @@ import { CHEST_SIGNS } from './chest';
 import { COURSE_SIGNS } from './course';
 import { HARM_SIGNS } from './harm';
 import { HINT_SIGNS } from './hints';
+import { PRESENTATION_SIGNS } from './presentations';
 
 export const SIGNS = {
   ...CHEST_SIGNS,
@@ -12,6 +13,7 @@ export const SIGNS = {
   ...HARM_SIGNS,
   ...COURSE_SIGNS,
   ...HINT_SIGNS,
+  ...PRESENTATION_SIGNS,
 };
 
 export type Sign = keyof typeof SIGNS;
