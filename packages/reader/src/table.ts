@@ -1,3 +1,4 @@
+import { addDays } from '@vena/core/dates';
 import { parse } from 'csv-parse/sync';
 
 import type { Page, Word } from './page';
@@ -74,9 +75,27 @@ function putNamesFirst(rows: string[][]): string[][] {
     : rows;
 }
 
+/** Spreadsheets count days from here. These counts span the years 1982 to 2064. */
+const DAY_ZERO = '1899-12-30';
+const DAY_COUNT = /^[345]\d{4}(?:[.,]\d+)?$/;
+const DATE_HEADING = /(?:^|[\W_])(?:dat[ea]|fecha|collected|drawn)(?:$|[\W_])|datum/i;
+
+/** A date that lost its format is saved as a count of days: under a heading for dates, or as a heading itself. */
+function restoreDates(rows: string[][]): string[][] {
+  const [headings = []] = rows;
+  const isHeaded = headings.every(cell => DAY_COUNT.test(cell) || !/\d|\//.test(cell));
+  return rows.map((cells, row) =>
+    cells.map((cell, column) =>
+      DAY_COUNT.test(cell) && (row ? DATE_HEADING.test(headings[column] ?? '') : isHeaded)
+        ? addDays(DAY_ZERO, Number.parseInt(cell, 10))
+        : cell
+    )
+  );
+}
+
 /** Lays a CSV file out as a page with one word for each cell. */
 export function loadTable(bytes: Uint8Array): Page {
-  const rows = putNamesFirst(readCells(bytes));
+  const rows = putNamesFirst(restoreDates(readCells(bytes)));
   const words = rows.flatMap((cells, row) =>
     cells.flatMap((content, column): Word[] => {
       const [left, top] = [column * CELL.pitch, row * CELL.linePitch];

@@ -38,15 +38,15 @@ export const BLOOD_SPECIMENS =
 export const RELATIVES = [
   'ratio|quotient|rapport|cociente|relacion|relacao|rapporto|razao|verhouding|risk|risiko|riesgo|homa|fai|fti',
   'vldl|idl|very low|muy baja|remnant|particl|small|dense|sd|sdldl|oxidized|oxidised|oxidiert|ox|size|large|medium|peak|pattern|ldl p|hdl p|hdl 2|hdl 3|apo a 2|apo e|apolipoprotein e|pla 2',
-  'average|eag|abg|mbg|post|postprandial|prandial|pp|ppbs|ogtt|gtt|toleran|tolerance|load|belastung|sobrecarga|charge|carico|dehydrogenas|pos prandial',
+  'after meal|after food|after lunch|after breakfast|average|eag|abg|mbg|post|postprandial|prandial|pp|ppbs|ogtt|gtt|toleran|tolerance|load|belastung|sobrecarga|charge|carico|dehydrogenas|pos prandial',
   'ionized|ionised|ionisiert|ionise|ionic|ionizad|ionizzat|geioniseerd|ica|calcitriol|calcitonin|procalcitonin|1 25|dihydroxy|di oh|oh 2|24 25|ergocalciferol',
   'indirect|indirett|unconjugated|unkonjugiert|ongeconjugeerd|neonatal|delta|urobilinogen',
-  'unsaturated|uibc|latent|soluble|loslich|solubil|receptor|recepteur|deficient|cdt',
+  'unsaturated|unbound|uibc|latent|soluble|loslich|solubil|receptor|recepteur|deficient|cdt',
   'mb|isoenzym|bone|knochen|osseu|pancreatic|pancreas|pancreatiqu|acid phosphatas|creatin|lactat|clearance|clairance|aclaramiento|depuracion|klaring',
   'prealbumin|microalbumin|globulin|electrophores|elektrophores|alpha 1|alpha 2|fraction|myoglobin|methemoglobin|carboxy|oxyhemoglobin|haptoglobin|a 2|a 0|a 1 a|a 1 b|hb f|hb a|hb s|fetal|foetal',
   'reticulocyt|retic|ret|nucleated|nrbc|erythroblast|normoblast|immature|unreif|inmadur|band|bands|stab|stabkernig|staaf|staafkernig|cayad|baston|bastonet|atypical|atypisch|atipic|reactive|reaktiv|variant|blast|giant|pdw|plateletcrit|thrombocrit|lcr|cd 3|cd 4|cd 8|cd 19|esteras|morpholog|hypochrom',
   'antibod|antibody|antibodies|antikorper|anticorp|anticuerp|ab|ak|anti|igg|igm|iga|ige|tpo|thyroglobulin|reverse|revers|rt 3|uptake|captacion|tbg',
-  'bioavailable|bioverfugbar|biodisponib|biodisponibl|biodisponivel|dihydrotestosteron|dht|17 oh|17 hydroxy|17 alpha|hydroxyprogesteron|estron|estriol|macroprolactin|proinsulin|growth|like|igf|peptid|resistan|cortison|fpsa',
+  'dexamethason|dexametason|synacthen|suppression|weakly|bioavailable|bioverfugbar|biodisponib|biodisponibl|biodisponivel|dihydrotestosteron|dht|17 oh|17 hydroxy|17 alpha|hydroxyprogesteron|estron|estriol|macroprolactin|proinsulin|growth|like|igf|peptid|resistan|cortison|fpsa',
   'pco 2|po 2|partial|oxygen|o 2|anion|excretion|ausscheidung|intracellular|intraerythrocytair|125|19 9|15 3',
   'target|goal|zielwert|ziel|objectif|objetivo|meta|streefwaarde|desirable|optimal|borderline|previous|vorwert|anterior|anterieur|precedent|dose|tablet|tablets',
 ].join('|');

@@ -38,9 +38,11 @@ const NO_RESULTS = {
 /** Headings this few lines apart, with no result between them, belong to one table. */
 const HEADING_LINES = 6;
 
-/** Ten words in a row, and no sign of a unit, a label or a date. Most lines of a long report are such. */
+/** Ten words in a row, not a title in capitals, and no sign of a unit, a label or a date. Most lines of a long report are such. */
 const isSentence = ({ text }: Line): boolean =>
-  /^(?:[^\t ]+ ){9}/.test(text) && !/[\t/%:]|\d\D*\d|\d ?(?:f[lL]|pg|mm)/.test(text);
+  /^(?:[^\t ]+ ){9}/.test(text) &&
+  /\p{Ll}|[.,]/u.test(text) &&
+  !/[\t/%:]|\d\D*\d|\d ?(?:f[lL]|pg|mm)/.test(text);
 
 function collectFindings(lines: TokenLine[], order: DayOrder, drawDays: Day[]): Finding[] {
   const list = new FindingList();

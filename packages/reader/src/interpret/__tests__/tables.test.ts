@@ -34,6 +34,16 @@ test.each([
     BARE,
   ],
   [
+    'dates as counts of days',
+    'Date,Test,Value,Unit\n45659,Glucose,6.1,mmol/L\n46095.35,Glucose,5.4,mmol/L\n46095,Vitamin B12,410,pg/mL',
+    BARE,
+  ],
+  [
+    'counts of days as headings',
+    'Test,Unit,45659,46095\nGlucose,mmol/L,6.1,5.4\nVitamin B12,pg/mL,380,410',
+    BARE,
+  ],
+  [
     'our own codes',
     'drawn_at,marker_code,value,unit\n2026-03-14,GLUCOSE,5.4,mmol/L\n2026-03-14,VIT_B12,410,pg/mL',
     BARE,

@@ -15,6 +15,7 @@ import { pickTokens } from '../text/tokens';
 /** In lines below the name: a labelled result may come after method and specimen lines. */
 export const REACH = { bare: 4, labelled: 9 };
 const HEADS_RANGES = /^\W*(?:ref|valor|valeur|norm|interv)/i;
+const GOAL = /^(?:goal|target|optimal|ziel(?:wert)?|objectif|objetivo|meta)$/i;
 
 const hasPlainNumber = ({ rest }: Entry): boolean =>
   pickTokens(rest, 'number').some(({ comparator }) => !comparator);
@@ -86,6 +87,12 @@ export function attach(owner: Finding, entry: Entry, name: PrintedName): boolean
     return true;
   }
   const isWaiting = !owner.values.length;
+  if (isWaiting && owner.identity && GOAL.test(label)) {
+    const start = entry.rest.findIndex(({ kind, text }) => kind === 'text' && isResultLabel(text));
+    const result = { ...entry, rest: entry.rest.slice(start + 1) };
+    if (start >= 0 && hasNumber(result)) giveValue(owner, result);
+    return true;
+  }
   const isOnMethodLine = isMethod(label)
     ? isWaiting || hasKind([entry], 'unit')
     : isWaiting && isDetailLabel(label);

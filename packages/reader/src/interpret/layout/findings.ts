@@ -8,6 +8,7 @@ import { identify, isFragment, isMethod, mentions, type PrintedName } from '../m
 import { pickTokens } from '../text/tokens';
 
 const MAX_HEADING_WORDS = 8;
+const MAX_CAPITAL_WORDS = 12;
 /** How many findings back a list of ranges can refer. */
 const MAX_LIST = 100;
 
@@ -132,7 +133,7 @@ export class FindingList {
   private noteSpecimen({ name, rest }: Entry): void {
     const text = [...name, ...pickTokens(rest, 'text')].map(token => token.text).join(' ');
     const isSentence =
-      text.split(' ').length > MAX_HEADING_WORDS ||
+      text.split(' ').length > (/\p{Ll}/u.test(text) ? MAX_HEADING_WORDS : MAX_CAPITAL_WORDS) ||
       /^\p{Ll}|\p{L}{3}\.$|\b(?:not|please|suggest)\b/u.test(text);
     if (isSentence || rest.some(({ kind }) => kind === 'unit')) return;
     const [fluid, blood] = [mentions(text, 'fluid'), mentions(text, 'blood')];

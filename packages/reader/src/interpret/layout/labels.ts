@@ -10,9 +10,9 @@ export const WORDS = {
   low: '(?:ref(?:erence)?[ _.]*|range[ _])?(?:low(?:er)?(?: limit)?|min(?:imum)?)|untergrenze|ondergrens',
   high: '(?:ref(?:erence)?[ _.]*|range[ _])?(?:high|upper(?: limit)?|max(?:imum)?)|obergrenze|bovengrens',
   range:
-    '(?:bio(?:logical)?\\.? ?)?(?:ref(?:erence)?|normal|standard|expected)\\.? ?(?:ranges?|intervals?|values?|limits?)|(?:valeurs?|valor(?:es|i)?|intervall?[eoi]s?|rangos?|limites?|range|faixa|val\\.?|v\\.) ?(?:de |di )?(?:ref\\w*|rif\\w*|norma\\w*|usuelles)|referen[czt]\\w*(?: ?(?:bereich|waarden?))?|ref\\.?[ -]?(?:bereich|werte?|waarden?)|riferimento|norm(?:al)?(?:bereich|werte?)|normaalwaarden?|richtwerte?|normales|normes?|norm|ranges?|interval|limits|ref|v\\.?r|v\\.?n',
+    '(?:bio(?:logical)?\\.? ?)?(?:ref(?:erence)?|normal|standard|expected)\\.? ?(?:ranges?|intervals?|values?|limits?)|(?:valeurs?|valor(?:es|i)?|intervall?[eoi]s?|rangos?|limites?|range|faixa|val\\.?|v\\.) ?(?:de |di )?(?:ref\\w*|rif\\w*|norma\\w*|usuelles)|referen[czt]\\w*(?: ?(?:bereich|waarden?))?|ref\\.?[ -]?(?:bereich|werte?|waarden?)|riferimento|norm(?:al)?(?:bereich|werte?)|normaalwaarden?|richtwerte?|grenzwerte?|normales|normes?|norm|ranges?|interval|limits|ref|v\\.?r|v\\.?n',
   result:
-    '(?:in|out of|within|outside|above|below) range|(?:current|latest|your|observed|patient|test) (?:results?|values?)|results?|values?|you|follow-? ?up|observation|current|abnormal|ergebnis(?:se)?|resultate?s?|resultaa?t(?:en)?|messwerte?|wert|befund|aktuell|valeurs?|resultados?|valor(?:es|e)?|actual|atual|risultat[oi]|esito|uitslag(?:en)?|waarde',
+    '(?:in|out of|within|outside|above|below) range|(?:current|latest|your|observed|patient|test) (?:results?|values?)|results?|values?|yours|you|ihr wert|follow-? ?up|observation|current|abnormal|ergebnis(?:se)?|resultate?s?|resultaa?t(?:en)?|messwerte?|wert|befund|aktuell|valeurs?|resultados?|valor(?:es|e)?|actual|atual|risultat[oi]|esito|uitslag(?:en)?|waarde',
   unit: 'units?(?: of measure)?|uom|einheit(?:en)?|dimension|unites?|unidad(?:es?)?|unita(?: di misura)?|u\\.? ?m|eenhe(?:id|den)',
   date: '(?:collection |test |sample )?date|collected|datum|fecha|data',
   other:

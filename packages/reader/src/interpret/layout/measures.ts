@@ -2,9 +2,15 @@ import { findColumn, type Column } from './columns';
 import type { Entry } from './entries';
 import type { Finding } from './finding';
 import { saysBand, saysHealthy } from './labels';
-import { chooseValues, findNeighbour, findUnitAfter, type NumberToken, type Votes } from './values';
+import {
+  chooseValues,
+  findNeighbour,
+  findUnitAfter,
+  listUnitsNear,
+  type NumberToken,
+  type Votes,
+} from './values';
 import type { Limits } from '../text/limits';
-import { measureGap } from '../text/lines';
 import { pickTokens, type PrintedFlag, type Token } from '../text/tokens';
 
 export interface PrintedRange extends Limits {
@@ -136,9 +142,7 @@ export function listMeasures(finding: Finding, votes: Votes): Measure[] {
           token.left < end && (value === inOrder[0] || token.left > value.left);
         const own = findUnitAfter(entry, value);
         const heading = findColumn(columns, value, entry.line)?.unit;
-        const near = pickTokens(entry.rest, 'unit').sort(
-          (a, b) => measureGap(a, value) - measureGap(b, value)
-        );
+        const near = listUnitsNear(entry, value);
         const flag = pickTokens(entry.rest, 'flag').find(
           token =>
             token.flag &&

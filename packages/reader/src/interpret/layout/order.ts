@@ -41,22 +41,23 @@ export function findLateNames(lines: TokenLine[]): Map<Line, Entry> {
   );
 }
 
-/** Takes a line of units up into the line of as many numbers above it. One alone may be a chart's axis. */
+const holdsOnly = (line: TokenLine | undefined, wanted: Token['kind']): line is TokenLine =>
+  line !== undefined && line.tokens.length > 0 && line.tokens.every(({ kind }) => kind === wanted);
+const VERDICT = /^(?:high|low|normal|abnormal|[HLN])$/i;
+
+/** Takes a line of units up into the numbers above it, where those stand under names: else they are a chart's axis. */
 export function liftUnits(lines: TokenLine[]): TokenLine[] {
-  const isPair = (upper: TokenLine | undefined, lower: TokenLine | undefined): boolean =>
-    upper !== undefined &&
-    upper.tokens.length > 1 &&
-    upper.tokens.length === lower?.tokens.length &&
-    upper.tokens.every(
-      ({ kind }, index) => kind === 'number' && lower.tokens[index]?.kind === 'unit'
-    );
+  const taken = new Set<TokenLine>();
   return lines.flatMap((own, index) => {
-    const below = lines[index + 1];
-    if (isPair(lines[index - 1], own)) return [];
-    if (!isPair(own, below)) return [own];
+    if (taken.has(own)) return [];
+    if (!holdsOnly(own, 'number') || !holdsOnly(lines[index - 1], 'text')) return [own];
+    const skipped = VERDICT.test(lines[index + 1]?.line.text ?? '') ? 1 : 0;
+    const units = lines[index + 1 + skipped];
+    if (!holdsOnly(units, 'unit') || units.tokens.length !== own.tokens.length) return [own];
+    for (const line of lines.slice(index + 1, index + 2 + skipped)) taken.add(line);
     const tokens = own.tokens.flatMap((token, place) => [
       token,
-      ...(below?.tokens.slice(place, place + 1) ?? []),
+      ...units.tokens.slice(place, place + 1),
     ]);
     return [{ ...own, tokens }];
   });
@@ -77,19 +78,34 @@ const measureStep = (upper: Line | undefined, lower: Line | undefined): number =
  */
 export function liftNames(lines: TokenLine[]): TokenLine[] {
   const values = lines.flatMap((line, index) => (isBareValue(line) ? [index] : []));
-  const isName = (line: TokenLine | undefined): boolean =>
-    line !== undefined && isBareName(line) && namesMarker(line.tokens);
-  const [first = 0, last = 0] = [values[0], values.at(-1)];
+  const valued = new Set(values);
   const overWords = values.filter(index => lines.slice(index + 1, index + 2).some(isBareName));
-  const overMarkers = overWords.filter(index => isName(lines[index + 1]));
-  if (overWords.length < values.length || overMarkers.length * 2 <= values.length) return lines;
-  const isSpacedSo = values.every(index => {
-    const [above, own, below] = [-1, 0, 1].map(step => lines[index + step]?.line);
-    return 1.5 * measureStep(own, below) < measureStep(above, own);
-  });
-  const opensWithValue = !lines.slice(0, first).some(({ tokens }) => namesMarker(tokens));
-  if (!(isName(lines[last + 1]) && (isSpacedSo || opensWithValue))) return lines;
+  const overMarkers = overWords.filter(index => namesMarker(lines[index + 1]?.tokens ?? []));
+  const isAllTiles =
+    overWords.length === values.length &&
+    overMarkers.length * 2 > values.length &&
+    overMarkers.at(-1) === values.at(-1) &&
+    !lines.slice(0, values[0]).some(({ tokens }) => namesMarker(tokens));
+  const isSpacedAsTile = (index: number): boolean => {
+    const [above, own, name, next] = [-1, 0, 1, 2].map(step => lines[index + step]?.line);
+    const reach = 1.5 * measureStep(own, name);
+    // Across a page break, the name may be the last line of the page before.
+    const followsName =
+      above?.page !== own?.page &&
+      lines.slice(index - 1, index).some(isBareName) &&
+      !valued.has(index - 2);
+    return (
+      !followsName &&
+      reach < measureStep(above, own) &&
+      !(valued.has(index + 2) && measureStep(name, next) <= reach)
+    );
+  };
+  const tiles = isAllTiles
+    ? values
+    : overMarkers.filter(isSpacedAsTile).length > 1
+      ? overWords.filter(isSpacedAsTile)
+      : [];
   const lifted = [...lines];
-  for (const index of values) lifted.splice(index, 2, ...lines.slice(index, index + 2).reverse());
+  for (const index of tiles) lifted.splice(index, 2, ...lines.slice(index, index + 2).reverse());
   return lifted;
 }

@@ -23,6 +23,22 @@ export function findUnitAfter(entry: Entry, token: Token): Token | undefined {
   return next?.kind === 'unit' ? next : undefined;
 }
 
+/** The units of a line, nearest to a value first, and last those that another number carries. */
+export function listUnitsNear(entry: Entry, value: Token): Token[] {
+  const isTaken = (unit: Token): boolean => {
+    const before = findNeighbour(entry, unit, -1);
+    return (
+      before?.kind === 'number' &&
+      before !== value &&
+      !before.comparator &&
+      before.cell === unit.cell
+    );
+  };
+  return pickTokens(entry.rest, 'unit').sort(
+    (a, b) => Number(isTaken(a)) - Number(isTaken(b)) || measureGap(a, value) - measureGap(b, value)
+  );
+}
+
 /** Where the rows around print their values (+1), and their ranges and other numbers (−1). */
 export type Votes = { span: Span; weight: number }[];
 
@@ -168,7 +184,7 @@ export function chooseValues(
   if (!value) return { values: [], hasRival };
   const findOwnUnit = (token: Token): Token | undefined =>
     findUnitAfter(entry, token) ?? findColumn(columns, token, entry.line)?.unit;
-  const units = new Set([findOwnUnit(value)?.text ?? pickTokens(entry.rest, 'unit')[0]?.text]);
+  const units = new Set([findOwnUnit(value)?.text ?? listUnitsNear(entry, value)[0]?.text]);
   const inOtherUnits = numbers.filter(token => {
     const unit = findOwnUnit(token)?.text;
     const isNew =

@@ -55,6 +55,16 @@ const LOWEST_UREA_LIMIT = 4.5;
 const mayBeNitrogen = ({ unit, range, conversion }: Result): boolean =>
   unit.endsWith('urea') && (range.refHigh ?? Infinity) * conversion.factor < LOWEST_UREA_LIMIT;
 
+/** Laboratories agree closely on these ranges, so a small difference gives away urine or an ionised share. */
+const RANGE_LEEWAY: Partial<Record<MarkerCode, number>> = {
+  SODIUM: 1.3,
+  CHLORIDE: 1.3,
+  CALCIUM: 1.4,
+  POTASSIUM: 1.5,
+  MAGNESIUM: 1.8,
+  GLUCOSE: 3,
+};
+
 type Check = (result: Result) => string | false;
 
 const CHECKS: Check[] = [
@@ -73,8 +83,8 @@ const CHECKS: Check[] = [
   ({ identity, code }) =>
     (identity.strangers > 0 || identity.slips > 1) &&
     `We took the printed name to mean ${MARKERS[code].name}.`,
-  ({ range, conversion }) =>
-    measureRangeOddness(range, conversion) > FOREIGN_RANGE &&
+  ({ code, range, conversion }) =>
+    measureRangeOddness(range, conversion) > (RANGE_LEEWAY[code] ?? FOREIGN_RANGE) &&
     'The printed range is unusual for this marker and unit.',
   result =>
     mayBeNitrogen(result) && 'The range looks like that of urea nitrogen (BUN). Check the unit.',

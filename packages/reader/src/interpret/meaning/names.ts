@@ -60,7 +60,8 @@ function workOut(main: string, asides: string[]): Identity | null {
   const whole = [main, ...asides].join(' ');
   if (main.length > LONGEST_NAME || [main, ...asides].some(part => URINE_CODE.test(part)))
     return null;
-  if (LIPID_RATIO.test(whole) || LETTERED_RELATIVES.test(main)) return null;
+  if (LIPID_RATIO.test(whole) || [main, ...asides].some(part => LETTERED_RELATIVES.test(part)))
+    return null;
   const words = main.replace(FOLLOW_UP, '');
   // Guessing at misspellings is slow, and cannot rescue a sentence.
   if (findExactPhrases(words).filter(isStranger).length > MAX_STRANGERS + 1) return null;
@@ -72,7 +73,7 @@ function workOut(main: string, asides: string[]): Identity | null {
     code = combine(phrases);
   const strangers = phrases.filter(isStranger).length;
   if (!code || strangers > MAX_STRANGERS) return null;
-  if ((code === 'GLUCOSE' || code === 'INSULIN') && AFTER_A_LOAD.test(whole)) return null;
+  if (['GLUCOSE', 'INSULIN', 'CORTISOL'].includes(code) && AFTER_A_LOAD.test(whole)) return null;
   if (MARKERS[code].category === 'hormones' && /\b(?:index|[ií]ndice)\b/i.test(whole)) return null;
   if (code === 'BILI_DIRECT' && listMeanings(all).includes('total')) return null;
   if (['MAGNESIUM', 'ZINC', 'SELENIUM'].includes(code) && WHOLE_BLOOD.test(whole)) return null;
