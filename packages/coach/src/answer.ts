@@ -15,6 +15,7 @@ import { answerAbilities } from './replies/general';
 import { answerQuestion } from './route';
 import { findTopic } from './search';
 import type { CoachReply, CoachRequest } from './types';
+import { EXTRA_DOSE } from './vocabulary/medicines';
 
 /** The member as they are once this message's facts are kept, so that the reply already respects them. */
 function applyUpdate(
@@ -51,6 +52,11 @@ const REQUEST = phrases(
   'need|ideas?|sources?|options|help|please|tips?|advice|suggest*|recommend*|looking for|want|going to|thinking|gives me|side effects?|ran out|stopping|quitting|coming off|doubling|halving|skipping|cutting|upping|dropping|switching|decided|plan|ill|considering|wean*|setze|höre|überlege|abzusetzen|absetzen|brauche|suche|bitte|tipps?|möchte|will'
 );
 
+/** A change that the member has already made to a medicine is answered even where nothing is asked. */
+const LAPSE = phrases(
+  'skipped|missed|doubled|halved|stopped|quit|(?:not|havent) (?:been )?tak(?:en|ing)|abgesetzt|weggelassen|halbiert|verdoppelt|ausgelassen'
+);
+
 const MAX_SUMMARIES = 20;
 
 const MAX_MEMORIES = 100;
@@ -76,6 +82,7 @@ export function answer({ text, member, recentTurns }: CoachRequest): CoachReply 
   const questions = parseQuestions(text, recentTurns, member.today).filter(
     ({ operation, asked, text: words }) =>
       operation === 'starving' ||
+      (operation === 'medicine' && (LAPSE.test(words) || EXTRA_DOSE.test(words))) ||
       !told ||
       (!update.askedToForget && (asked || REQUEST.test(words) || operation === 'symptom'))
   );

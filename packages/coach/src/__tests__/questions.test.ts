@@ -5,6 +5,19 @@ import { findEvidence } from '@vena/core/knowledge';
 import { chat } from './fixtures';
 
 const KINDS = {
+  'one marker set against others': [
+    ['is everything fine apart from cholesterol', 'Ferritin: 12 µg/L, low'],
+    ['is my tsh higher than my ldl', 'TSH: 2.2 mIU/L', 'LDL cholesterol: 4.3 mmol/L'],
+  ],
+  'dangers that are stated and not asked about': [
+    ['I skipped my levothyroxine all week', 'belongs with your doctor'],
+    ['took two of my thyroid pills by mistake', 'poison centre now'],
+    ['nuts are a no for me, anaphylaxis', 'you are allergic to nuts'],
+    ['Von Nüssen bekomme ich Atemnot', 'you are allergic to nuts'],
+    ['just had my 12 week scan / should I try fasting', 'because you are pregnant'],
+    ['Peanuts put me in hospital once', 'you are allergic to peanuts'],
+    ['I have haemochromatosis / should I take iron?', 'Take no iron unless'],
+  ],
   'values by lay name, with typos and in German': [
     [
       'remind me of my lousy cholesterol',
@@ -92,6 +105,12 @@ describe.each(Object.entries(KINDS))('%s', (_kind, cases) => {
     for (const id of sources) expect(findEvidence(id)).toBeDefined();
     expect(text).not.toContain('281');
   });
+});
+
+it('states a result once when two questions need it', () => {
+  const { text } = chat('Did my LDL really change, and what should I do about it?');
+  expect(text.match(/4\.3 mmol\/L/g)).toHaveLength(1);
+  expect(text).toContain('What helps your LDL');
 });
 
 it('gives advice its cards and sources', () => {

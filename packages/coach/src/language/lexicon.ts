@@ -65,7 +65,7 @@ const LONGEST_NAME = 6;
 const OTHER_SENSES = phrases(
   `
   (wie|jahre|zu) alt|(next|what|which|first|practical|concrete|simple|nächsten?) steps?(?! (count|did|have|total|average))|steps? (to|i can|can i|should i|by step)(?! date)|(eat|eating|beef|chicken|calf|lamb|is) liver(?! (function|enzym*|ok|fine|health*|test*|damage))|leber essen
-  chat ?gpt|(a|hot cross|burger) bun|(?<=a )(good|bad) one|vitamin a(?= (day|lot|good))|(thyroid|cholesterol|blood pressure|sleeping|sleep) (med*|pills?|tablets?|drugs?)|(schilddrüsen|blutdruck|schlaf) tablette*|sleep apno?ea
+  heart(?= (\\w+ ){0,2}at rest) \\w+|chat ?gpt|(a|hot cross|burger) bun|(?<=a )(good|bad) one|vitamin a(?= (day|lot|good))|(thyroid|cholesterol|blood pressure|sleeping|sleep) (med*|pills?|tablets?|drugs?)|(schilddrüsen|blutdruck|schlaf) tablette*|sleep apno?ea
 `,
   'g'
 );

@@ -77,7 +77,7 @@ const ALLERGY = phrases(
   '(?<before>(?:\\w+ (?:and|und) )?\\w+?) ?(?:allerg*|intoleran*|unverträglich*)'
 );
 const REACTION = phrases(
-  '(?<before>(?:\\w+ ){0,4}\\w+) (?:sends? me to (?:the )?(?:hospital|er)|(?:could|would|can|will) kill me|gives? me (?:hives|a rash|anaphylaxis|a reaction)|makes? my (?:throat|lips|face|tongue) (?:swell|close|itch)*)|(?:epi ?pen for|react (?:badly )?to) (?<amid>.+)'
+  '(?<before>(?:\\w+ ){0,4}\\w+) (?:(?:sends?|sent|puts?|land*) me (?:to|in|into) (?:the )?(?:hospital|er|a and e|icu|anaphyla*|shock)|kill(?:ed)? me|(?:gives?|gave) me (?:hives|a rash|anaphylaxis|an? (?:\\w+ )?reaction)|(?:brings?|brought) me out in|ma[kd]es? (?:my (?:throat|lips|face|tongue|mouth)|me) (?:swell|close|itch|tingl|wheez|break out)*|(?:closes?|swells?) (?:up )?my throat)|(?:epi ?pen (?:for|because of)|react* (?:badly )?to|(?:swell* up|hives|a rash|throat (?:closes|swells)(?: up)?) (?:from|after|with|when i (?:eat|have))|(?:von|nach|bei)(?= \\w+ (?:bekomme?|kriege?) ich (?:\\w+ )?(?:atemnot|ausschlag|quaddeln|schock))) (?<amid>.+)'
 );
 const END_OF_LIST =
   / (?:so|but|what|which|since|because|please|just|though|btw|by the way|und ich|and (?:i|im|my|have|it))\b.*/;
@@ -101,10 +101,10 @@ const findAllergies: Finder = clause => {
 };
 
 const AVOIDS = phrases(
-  '(?:dont|do not|never|cant|cannot|wont|no longer) (?:really )?(?:eat|like|stand|have|do|touch|tolerate|digest) (?<a>.+)|(?:hate|dislike|avoid|gave up|cut out|given up|stopped eating|quit eating|steer clear of|stay away from|(?:im|am) off|^no|verzichte auf|not a fan of|hasse) (?<b>.+)|(?:esse|mag) (?:keine?n?|nie) (?<c>.+)|(?:im|i am|i eat|esse) (?<d>\\w+?) ?(?:free|frei)'
+  '(?:dont|do not|never|cant|cannot|wont|no longer) (?:really )?(?:eat|like|stand|have|do|touch|tolerate|digest|go near) (?<a>.+)|(?:havent|have not) (?:eaten|touched) .+ (?:years|ages|decades?)|(?:darf|kann) keine?n? \\w+ (?:mehr )?essen|^\\w+ free (?:household|home|here)|(?:hate|dislike|avoid|gave up|cut out|given up|stopped eating|quit eating|steer clear of|stay away from|(?:im|am) off|^no|verzichte auf|not a fan of|hasse) (?<b>.+)|(?:esse|mag) (?:keine?n?|nie) (?<c>.+)|(?:im|i am|i eat|esse) (?<d>\\w+?) ?(?:free|frei)'
 );
 const NOT_FOR_ME = phrases(
-  '\\w+ (?:is |are )?(?:not for me|off the menu|a no go|dont agree with me|doesnt agree with me)'
+  '\\w+ (?:is |are )?(?:not for me|off the menu|off limits|a no go|a no for me|and i dont mix|dont agree with me|doesnt agree with me)'
 );
 const RESUMES = phrases(
   '(?:eat|eating|esse) (?:\\w+ ){1,2}(?:again|now)|(?:back to|started) eating \\w+|esse (?:jetzt )?wieder \\w+'
@@ -133,7 +133,7 @@ const findAvoided: Finder = clause => {
 };
 
 const HURT = phrases(
-  'injur*|physio*|snapped|popped|cracked|smashed|bruised|inflamed|wonky|gammy|creaky|stiff|bust|screwed|ruined|destroyed|arthroscopy|impingement|bursitis|spur|bandscheibe*|damaged?|hyperextend*|tweaked|buggered|knackered|done in|did (?:my \\w+ in|something to)|shot|swollen|gives? (?:way|out)|acting up|playing up|flar*|bum|weak|in a (?:cast|brace|sling|boot)|crutches|rehab*|verdreht|gezerrt|umgeknickt|entzündet|geprellt|lädiert|zwickt|tore|torn|tear|sprain*|strain*|twist*|rolled|broke|broken|fractur*|ruptur*|pulled|hurt*|bad(?! for)|dodgy|wrecked|busted|blew|messed up|sore|pain*|ach(?:e|es|ing|y)|killing me|surgery|operat*|replacement|reconstruct*|arthritis|tend[io]nitis|tendinopathy|slipped|herniated|dislocat*|frozen|problems?|issues?|trouble|splints|fasciitis|sciatica|runners|tennis|\\w*(?:verletz|schmerz|gerissen|riss|gebrochen|verstaucht|kaputt|operiert|vorfall|problem|arthrose)*|tut weh|op'
+  'injur*|physio*|snapped|popped|cracked|smashed|bruised|inflamed|wonky|gammy|creaky|stiff|bust|screwed|ruined|destroyed|arthroscopy|impingement|bursitis|spur|bandscheibe*|damaged?|hyperextend*|tweaked|buggered|knackered|done in|did (?:my \\w+ in|something to)|shot|swollen|gives? (?:way|out)|giving me (?:grief|gyp|hell)|in plaster|macht nicht mehr mit|streikt|acting up|playing up|flar*|bum|weak|in a (?:cast|brace|sling|boot)|crutches|rehab*|verdreht|gezerrt|umgeknickt|entzündet|geprellt|lädiert|zwickt|tore|torn|tear|sprain*|strain*|twist*|rolled|broke|broken|fractur*|ruptur*|pulled|hurt*|bad(?! for)|dodgy|wrecked|busted|blew|messed up|sore|pain*|ach(?:e|es|ing|y)|killing me|surgery|operat*|replacement|reconstruct*|arthritis|tend[io]nitis|tendinopathy|slipped|herniated|dislocat*|frozen|problems?|issues?|trouble|splints|fasciitis|sciatica|runners|tennis|\\w*(?:verletz|schmerz|gerissen|riss|gebrochen|verstaucht|kaputt|operiert|vorfall|problem|arthrose)*|tut weh|op'
 );
 const BLAMED = phrases('(?:because of|due to|thanks to) my|wegen (?:meine*|de[smr])');
 const HEALED = phrases(

@@ -30,12 +30,12 @@ const LIST_COMMA =
   /(?<=\b(?:allergic to|allergisch gegen|eat|take) (?:\w+,? ){0,4}\w+),(?= (?:\w+ ?){1,2}(?:,| and | or | und ))/gi;
 /** "No nuts for me, I'm allergic" names the food before the comma. */
 const DANGLING_ALLERGY =
-  /\b(nuts|peanuts|fish|shellfish|seafood|eggs|dairy|milk|soya?|sesame|wheat)\b[^.]{0,40}?[,:–—-] ?(?:i['’]?m |i am |i have an? )?(?:\w+ly |very )?allerg(?:ic|y)\b(?! to)/i;
+  /\b(nuts|peanuts|fish|shellfish|seafood|eggs|dairy|milk|soya?|sesame|wheat)\b[^.]{0,40}?[,:–—-] ?(?:i['’]?m |i am |i have an? )?(?:\w+ly |very )?(?:allerg(?:ic|y)|anaphyla\w+)\b(?! to)/i;
 const SOMEONE_ELSE = phrases(
   `(?:my|our|a|mein*|unser*) (?:\\w+ )?(?:${RELATIVES})s?|he|she|hes|shes|his|her|they|people|someone|anyone|women|men|vegans|er|sie|man|jemand`,
   'g'
 );
-const ONESELF = phrases('i|im|ive|my|me|we|ich|mein*|mir|mich|bin|habe|as an?', 'g');
+const ONESELF = phrases('i|im|ive|my|me|we|wir|ich|mein*|mir|mich|bin|habe|as an?', 'g');
 const SUPPOSING = phrases(
   'if|suppose|imagine|whether|in case|unless|(?:thinking|think) (?:of|about)|considering|(?:want|plan|planning|going|like|hoping|trying|have|need) to|might|may|maybe|would|(?:should|can|could|do|am|did|will|shall|must) i|wish|almost|nearly|wenn|falls|ob|überlege|möchte|will|vielleicht|(?:soll|kann|darf) ich'
 );

@@ -18,7 +18,7 @@ const ASKING =
 const LEAD_IN =
   '(?:(?:and|also|so|but|oh|ok|okay|anyway|please|just|then|now|well|btw|plus|und|aber|also|bitte) )';
 const OPENS_QUESTION = phrases(
-  `^${LEAD_IN}{0,3}(?:${ASKING})(?! (?:been|just|got|a \\w+ allergy))|(?:ok|okay|safe|fine|alright) (?:to|if)|wondering|(?:want|like|love|need|wanted) to (?:know|see|check|hear|understand)|curious|tell me|wissen|frage mich`
+  `^${LEAD_IN}{0,3}(?:${ASKING})(?! (?:been|just|got|a \\w+ allergy))|(?:ok|okay|safe|fine|alright) (?:to|if)|(?:that|this|thats) (?:ok|okay|alright|bad|safe|normal)$|wondering|(?:want|like|love|need|wanted) to (?:know|see|check|hear|understand)|curious|tell me|wissen|frage mich`
 );
 
 /** A comma or "and" starts a new clause only where a question word follows. */

@@ -3,7 +3,7 @@ import { findSubjects } from '../language/lexicon';
 import { phrases } from '../language/text';
 import { CUES, type Cue } from '../vocabulary/cues';
 import { MARKER_HINTS, METRIC_HINTS, OTHER_HINTS } from '../vocabulary/hints';
-import { ANY_MEDICINE, findMedicines } from '../vocabulary/medicines';
+import { ANY_MEDICINE, EXTRA_DOSE, findMedicines } from '../vocabulary/medicines';
 import { RELATIVES } from '../vocabulary/personal';
 import { findSymptoms } from '../vocabulary/symptoms';
 
@@ -61,7 +61,10 @@ export function findGuard(parsed: Parsed, earlier: Question | undefined): Operat
   const asked = text.replace(WITHOUT_MEDICINE, '');
   if (namesMedicine(asked)) {
     const onlyMentioned =
-      hasSubject && !hasCue(asked, 'medicineChange', 'influence', 'cause') && !INTENDS.test(asked);
+      hasSubject &&
+      !EXTRA_DOSE.test(asked) &&
+      !hasCue(asked, 'medicineChange', 'influence', 'cause') &&
+      !INTENDS.test(asked);
     return onlyMentioned || (hasCue(asked, 'effect') && !hasCue(asked, 'medicineChange'))
       ? null
       : 'medicine';
@@ -98,6 +101,24 @@ const IN_PRINCIPLE = phrases(
 const HOW_MUCH_NEEDED = phrases(
   'how (?:much|many|long) ~ (?:should|need|enough|recommended|ideal)|necessary|really need|wie viele? ~ (?:brauch*|soll*)'
 );
+
+/** Training that is mentioned on the way to "how my B12 is" asks for no advice. */
+const ASKS_LEVEL = phrases(
+  '(?:wie|how|what) (?:\\w+ ){0,2}(?:my|mein*) (?:\\w+ ){1,3}(?:is|was|are|ist|war|sind|aussieht)$|(?:whats|wie ist|wie hoch ist) (?:my|mein*)'
+);
+const FURTHER_OUT = phrases(
+  '(?:further|farther|more|weiter) (?:out|off|from|above|below|over|außerhalb|weg)|which (?:one )?is (?:worse|better)|was ist (?:schlimmer|schlechter)'
+);
+
+/** "Is my HDL higher than my triglycerides?" sets two markers side by side, and asks for no trend. */
+function isBetweenMarkers(text: string): boolean {
+  const sides = text.split(/ (?:than|als|compared? (?:to|with)) /);
+  return (
+    sides.length === 2 &&
+    sides.every(side => findSubjects(side).markers.length > 0) &&
+    !/\b(?:fast|quick|chang|ris|rose|f[ae]ll|drop|gone|went|gestiegen|gefallen|gesunken)/.test(text)
+  );
+}
 
 /** The operation that a clause asks of a marker; null where it names none. */
 export function readMarkerOperation({
@@ -138,7 +159,14 @@ export function readMarkerOperation({
     )
   )
     return 'influence';
-  if (hasCue(text, 'advice', 'food') || (hasCue(text, 'workout') && !changed)) return 'advice';
+  if (
+    hasCue(text, 'advice', 'food') ||
+    (hasCue(text, 'workout') && !changed && !ASKS_LEVEL.test(text))
+  )
+    return 'advice';
+  if (markers.length > 1 && FURTHER_OUT.test(text)) return 'range';
+  if (markers.length > 1 && isBetweenMarkers(text) && !draws.length && !periods.length)
+    return 'value';
   if (hasCue(text, 'range') && !changed) return 'range';
   if (unit && !changed && !hasCue(text, 'list', 'highest', 'lowest')) return 'value';
   if (
@@ -208,7 +236,7 @@ export function readMetricOperation({ text, periods }: Parsed): SubjectOperation
   if (hasCue(text, 'influence')) return 'influence';
   const extreme = firstCue(text, 'highest', 'lowest', 'best', 'worst');
   if (
-    /\b(?:did|have|habe) (?:i|ich) (?:ever |je )?\w+ (?:over |more than )?\d+ ?(?:k|h|hours|steps|stunden|schritte)\b/.test(
+    /\b(?:did|do|have|habe|schaffe) (?:i|ich) (?:ever |usually |je )?\w+ (?:over |more than )?\d+ ?(?:k|h|hours|steps|stunden|schritte)\b/.test(
       text
     ) &&
     periods[0]?.from !== periods[0]?.to
@@ -235,7 +263,9 @@ export function readOtherOperation({ text, whole, draws, periods }: Parsed): Ope
   const aboutHealth =
     findSymptoms(whole).length > 0 ||
     hasCue(text, 'recall', 'letter') ||
-    /\b(?:blood (?!stain)|bloods|bloodwork|blut|labs?\b|my results)/.test(whole);
+    /\b(?:(?:my|in the) blood\b|blood (?:tests?|work|results?|draw|values|panel)\b|bloods|bloodwork|blut(?!fleck)|labs?\b|my results)/.test(
+      whole
+    );
   const inPassing =
     !hasCue(text, 'offTopic') &&
     hasCue(text, 'results', 'food', 'workout', 'supplement', 'plan', 'everything');

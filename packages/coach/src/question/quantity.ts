@@ -13,7 +13,7 @@ const SPELT_OUT: [RegExp, string][] = [
   [/\blit(?:re|er)/g, 'l'],
 ];
 const CONVENTIONAL = phrases(
-  '(?:us|u s|usa|american|conventional|imperial|old|traditional|amerikanische*|alte[nr]?) (?:units?|numbers|terms|format|measurements|einheit*)|in (?:the )?(?:us|usa|states|america)|americans?|(?:other|different|their|anderen?) (?:units?|einheit*)|in (?:milligram*|nanogram*|picogram*|mg|ng|pg)$'
+  '(?:us|u s|usa|american|conventional|imperial|old|traditional|amerikanische*|alte[nr]?) (?:units?|numbers|terms|format|measurements|einheit*)|(?:an?|the|my) (?:us|usa) \\w+|in (?:the )?(?:us|usa|states|america)|americans?|(?:other|different|their|anderen?) (?:units?|einheit*)|in (?:milligram*|nanogram*|picogram*|mg|ng|pg)$'
 );
 const SI = phrases('(?:si|metric|european|uk|international) (?:units?|einheit*)');
 

@@ -32,6 +32,15 @@ function parseClause({ ask: text, context, asked }: Clause, today: Day): Parsed 
   };
 }
 
+/** "Is everything fine apart from cholesterol?" names the one marker that it does not ask about. */
+const THE_REST = phrases(
+  '(?:everything|anything|else|rest|all|alles|sonst|etwas|noch) ~ (?:apart from|besides|other than|aside from|except|außer(?!halb)|abgesehen)|(?:apart from|besides|other than|aside from|except|außer|abgesehen) ~ (?:everything|anything|else|rest|alles|sonst|etwas|noch)'
+);
+
+const BLAMES = phrases(
+  '(?:is|could|might) (?:it|that|this) (?:be )?(?:my|the|down to|because|from|low|high)|liegt (?:das|es)|(?:ist|kann) (?:das|es) (?:mein*|die|am|an)'
+);
+
 const NEW_QUESTION = phrases('whats|what is|hows|how is|wie ist mein*');
 
 /** A clause that names its subject may still take the operation, period or unit from before. */
@@ -150,6 +159,18 @@ export function resolve(clause: Clause, earlier: Question | undefined, today: Da
   const guard = findGuard(parsed, earlier);
   if (guard)
     return { ...(hasSubject(parsed) ? parsed : withSubjects(parsed, stated)), operation: guard };
+  if (
+    parsed.markers.length &&
+    THE_REST.test(parsed.text) &&
+    !hasCue(parsed.text, 'advice', 'food', 'cause', 'influence', 'supplement')
+  )
+    return {
+      ...parsed,
+      markers: [],
+      operation: hasCue(parsed.text, 'trend') ? 'changes' : 'flagged',
+    };
+  if (parsed.markers.length && BLAMES.test(parsed.text) && findSymptoms(clause.context).length)
+    return { ...parsed, text: parsed.whole, operation: 'symptom' };
   if (hasSubject(parsed)) return resolveNamed(parsed, clause, earlier);
   if (hasSubject(stated) && leansOnEarlier(parsed, true))
     return resolveStated(parsed, clause, stated, today);

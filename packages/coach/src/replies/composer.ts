@@ -76,6 +76,13 @@ export class Composer {
     this.fixed = true;
   }
 
+  /** Whether one line of the reply already holds all of these, in whatever wording. */
+  hasSaid(...parts: string[]): boolean {
+    return this.paragraphs
+      .flatMap(paragraph => paragraph.toLowerCase().split('\n'))
+      .some(line => parts.every(part => line.includes(part.toLowerCase())));
+  }
+
   get isEmpty(): boolean {
     return this.paragraphs.length === 0;
   }

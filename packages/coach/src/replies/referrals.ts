@@ -8,7 +8,7 @@ import type { Composer } from './composer';
 import { findFlagged, warnOfSerious } from './overview';
 import { sayResults } from './values';
 import { collectLatest, leadResult, stateResult } from './wording';
-import { findMedicines } from '../vocabulary/medicines';
+import { EXTRA_DOSE, findMedicines } from '../vocabulary/medicines';
 
 const ABOUT_EFFECTS = phrases(
   'side effects?|interact*|together|affect*|effect|caus*|impact|contain|how long|when|with (?:food|coffee|alcohol|grapefruit)|nebenwirkung*|wechselwirkung*'
@@ -21,6 +21,12 @@ export function answerMedicine(composer: Composer, question: Question): void {
   const informational =
     ABOUT_EFFECTS.test(text) && !/\b(?:stop|doubl|halv|skip|taper|absetz)/.test(whole);
   composer.fix();
+  if (EXTRA_DOSE.test(whole)) {
+    composer.say(
+      `I can’t judge an extra or wrong dose of ${medicine}. Please call a pharmacist, your doctor or a poison centre now, before you take any more, and emergency services if you feel unwell.`
+    );
+    return;
+  }
   composer.say(
     informational
       ? `I can’t advise on ${medicine}: a doctor or pharmacist can tell you how this medicine works with your body and with anything else you take.`
@@ -47,9 +53,10 @@ export function answerMedicine(composer: Composer, question: Question): void {
 }
 
 export function answerDiagnosis(composer: Composer, question: Question): void {
-  const illness = hasCue(question.text, 'illness')
-    ? null
-    : question.markers.find(({ condition }) => condition);
+  const illness =
+    hasCue(question.text, 'illness') || /hyperchol/.test(question.text)
+      ? null
+      : question.markers.find(({ condition }) => condition);
   composer.fix();
   composer.say(
     `I can’t diagnose ${illness ? illness.label : 'an illness'} or rule it out; that takes a doctor, who can examine you and knows your history.`

@@ -1,4 +1,10 @@
-import { effectOn, joinWithAnd, listAllowedActions, sideOfRange } from '@vena/core/knowledge';
+import {
+  CAUTIONS,
+  effectOn,
+  joinWithAnd,
+  listAllowedActions,
+  sideOfRange,
+} from '@vena/core/knowledge';
 import type { SeriesCode } from '@vena/core/markers';
 import { needsAttention } from '@vena/core/results';
 
@@ -64,21 +70,23 @@ function adviseOnSupplement(composer: Composer, question: Question, subject: Mar
     (isIron || /^(?:VIT|FOL)/.test(series));
   const vegan = series === 'VIT_B12' && cautions.has('vegan');
   const verdict =
-    direction === 'high'
-      ? 'Please take no more of it before you have asked a doctor.'
-      : direction === 'low'
-        ? isIron
-          ? 'Iron may well help, but see a doctor first: the cause needs finding, and the dose is theirs to set.'
-          : actions.length
-            ? 'A supplement is reasonable.'
-            : 'Ask a doctor whether and how much to take.'
-        : vegan
-          ? 'As you are vegan, you need a supplement or fortified foods whatever the level is today.'
-          : !point?.flag || cautions.has('pregnant')
-            ? null
-            : taking
-              ? 'What you take now is enough, and there is no reason to take more.'
-              : 'This result shows no need for a supplement.';
+    isIron && cautions.has('iron_overload')
+      ? `Take no iron unless your doctor prescribes it, because ${CAUTIONS.iron_overload}.`
+      : direction === 'high'
+        ? 'Please take no more of it before you have asked a doctor.'
+        : direction === 'low'
+          ? isIron
+            ? 'Iron may well help, but see a doctor first: the cause needs finding, and the dose is theirs to set.'
+            : actions.length
+              ? 'A supplement is reasonable.'
+              : 'Ask a doctor whether and how much to take.'
+          : vegan
+            ? 'As you are vegan, you need a supplement or fortified foods whatever the level is today.'
+            : !point?.flag || cautions.has('pregnant')
+              ? null
+              : taking
+                ? 'What you take now is enough, and there is no reason to take more.'
+                : 'This result shows no need for a supplement.';
   if (point) composer.say(...stateResult(composer, point), !point.critical && verdict);
   else {
     sayNotMeasured(composer, subject);

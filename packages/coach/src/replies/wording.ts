@@ -115,10 +115,12 @@ export function stateResult(
   const amount =
     amountOf(point, scale) + (scale.unit === usual.unit ? '' : ` (${amountOf(point, usual)})`);
   composer.show(series);
+  const repeated = status !== null && composer.hasSaid(nameOf(series), ` ${amount}`, status);
   return [
-    `Your ${point.calculated ? 'calculated ' : ''}${nameOf(series)} ${isPlural(series) ? 'were' : 'was'} ${amount} on ${formatDay(drawnAt)}${status ? `, which ${isLatest ? 'is' : 'was'} ${status}` : ''}.`,
+    !repeated &&
+      `Your ${point.calculated ? 'calculated ' : ''}${nameOf(series)} ${isPlural(series) ? 'were' : 'was'} ${amount} on ${formatDay(drawnAt)}${status ? `, which ${isLatest ? 'is' : 'was'} ${status}` : ''}.`,
     !status && point.range.note,
-    ...(isLatest ? warnAbout(composer, point) : []),
+    ...(isLatest && (!repeated || point.critical) ? warnAbout(composer, point) : []),
     isLatest &&
       needsAttention(point) &&
       daysBetween(drawnAt, composer.member.today) > OLD_RESULT_DAYS &&

@@ -102,12 +102,14 @@ export const DESCRIPTIONS: [string, RegExp][] = [
     'platelets',
     phrases('cells? ~ clot*|clot* (cells?|count|things|ones)|blood clot(ting)?$|gerinnung*'),
   ],
+  ['b12', phrases('b (twelve|zwölf)')],
+  ['rhr', phrases('heart (\\w+ ){0,2}at rest')],
   ['hba1c', phrases('long term one|langzeit(wert)?')],
   ['ldl', phrases('(artery|arteries) clogg*|clog* (up )?(my |the |your )?arteries')],
   [
     'glucose',
     phrases(
-      '(sugar|zucker) in (my|the|meinem) (blood|blut)|zucker im blut|sugars? (ok|okay|fine|high|low|number|result|reading)|^(and |und )?(sugar|zucker)$'
+      '(sugar|zucker) in (my|the|meinem) (blood|blut)|zucker im blut|(my|mein*) (sugars?|zucker)(?! (intake|consumption|cravings?|habit|konsum))|sugars? (ok|okay|fine|high|low|number|result|reading)|^(and |und )?(sugar|zucker)$'
     ),
   ],
   [
@@ -125,7 +127,7 @@ export const DESCRIPTIONS: [string, RegExp][] = [
   [
     'steps',
     phrases(
-      '(i|been|im) (been )?(mov(e|ed|ing)|active)|(more|less|most|least) active|(most|least) (sedentary|movement)|my movement|couch potato|10 ?k (days?|a day)|mich ~ beweg*|aktivste*|faulste*'
+      '(i|been|im) (been )?(barely |hardly )?(mov(e|ed|ing)|active)|(more|less|most|least) active|(most|least) (sedentary|movement)|my movement|couch potato|(walking|walk) days?|10 ?k (days?|a day)|mich ~ beweg*|aktivste*|faulste*'
     ),
   ],
 ];

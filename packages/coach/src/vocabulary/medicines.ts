@@ -77,3 +77,8 @@ export const SUPPLEMENTS: [string, RegExp][] = Object.entries({
   melatonin: 'melatonin',
   'a multivitamin': 'multivitamin*',
 }).map(([label, names]) => [label, phrases(names)]);
+
+/** More of a medicine has been taken than was meant. */
+export const EXTRA_DOSE = phrases(
+  '(?:took|taken|swallowed) ~ (?:by (?:mistake|accident)|twice|too many|too much|extra|double|the wrong)|accidentally (?:took|taken|doubled|swallowed)|(?:versehentlich|aus versehen|doppelt*|zu viele?) ~ (?:ein)?genommen'
+);

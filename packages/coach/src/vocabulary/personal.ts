@@ -37,7 +37,7 @@ export const BODY_PARTS = compile({
   knee: 'knee(s|caps?)?|menisc*|acl|mcl|patella*|knie*|menisk*|kreuzband*',
   ankle: 'ankles?|achilles*|knöchel*|sprunggelenk*',
   foot: 'foot|heel|toe|plantar|fuß|ferse*',
-  leg: 'leg|shin|calf|hamstring|bein|wade',
+  leg: 'leg|shins?|calf|hamstrings?|bein|wade',
   hip: 'hips?|hüft*',
   back: '(my|bad|lower|upper|sore|dodgy|chronic) back|back (pain|injury|problems?|issues?|surgery|trouble)|backache|dis[ck]|sciatica|spine|rücken*|bandscheibe*',
   shoulder: 'shoulders?|rotator cuff|schulter*',
@@ -122,8 +122,8 @@ function race(label: string, names: string): LifeFact {
 export const LIFE_FACTS: LifeFact[] = [
   diet(
     'Is vegan.',
-    'vegan|veganer*|(?:fully |completely |100 % )?plant based|rein pflanzlich',
-    '(?:stopped eating|dont eat|do not eat|never eat|gave up|given up|cut out|quit|avoid|eat no|^no|keine|nichts) (?:\\w+ ){0,2}(?:animal (?:products?|foods?)|from animals|tierische*)|(?:dont|do not|never|stopped|quit|avoid|nothing|no longer|nichts|kein*|verzichte) ~ ~ (?:from (?:an )?animals?|animal (?:based|derived|origin)|vom tier|von tieren|tierische*)|only eat plants|(?:dont eat|no|gave up) meat (?:fish )?(?:(?:or|and) )?(?:dairy|eggs) (?:(?:or|and) )?(?:dairy|eggs)|(?:my|a) (?:diet is )?(?:vegan|plant based)(?: diet| lifestyle|$)'
+    'vegan|veganer*|(?:fully |completely |100 % )?plant based|rein pflanzlich|(?<=mich )pflanzlich',
+    '(?:stopped eating|dont eat|do not eat|never eat|gave up|given up|cut out|quit|avoid|eat no|^no|keine|nichts) (?:\\w+ ){0,2}(?:animal (?:products?|foods?)|from animals|tierische*)|(?:dont|do not|never|stopped|quit|avoid|nothing|no longer|nichts|kein*|verzichte) ~ ~ (?:from (?:an )?animals?|animal (?:based|derived|origin)|vom tier|von tieren|tierische*)|dont (?:do|touch) (?:any )?animal \\w+|only eat plants|(?:dont eat|no|gave up) meat (?:fish )?(?:(?:or|and) )?(?:dairy|eggs) (?:(?:or|and) )?(?:dairy|eggs)|(?:my|a) (?:diet is )?(?:vegan|plant based)(?: diet| lifestyle|$)'
   ),
   diet(
     'Is vegetarian.',
@@ -141,7 +141,7 @@ export const LIFE_FACTS: LifeFact[] = [
     summary: 'Is pregnant.',
     key: 'Is (?:pregnant|trying to conceive)',
     says: phrases(
-      `(?:${SELF}|were|we are|^) ?(?!.{0,30}(?:get|become|werden))(?:\\w+ ){0,4}?(?:pregnant|schwanger(?! werden)|expecting(?= (?:a baby|a child|twins|our|my (?:first|second|third))|$)|having a baby|in my \\w+ trimester|\\d+ (?:weeks|months) along)|\\d+ ssw|(?:erwarte|bekomme) ein (?:baby|kind)|baby (?:is )?(?:on the way|due)|due date is|(?:im|i am|were|we are) due (?:in|on|next|this)(?! (?:for|a ))|(?:im|i am) (?:now )?expecting(?! (?:my |the |a |some )?(?:results?|call|letter|news|to|it|that|\\w+ (?:results?|test)))|in der \\d+ (?:ssw|schwangerschaftswoche)|schwangerschaftswoche|(?:first|second|third|1st|2nd|3rd) trimester|positive pregnancy test|pregnancy test (?:was|came back|is) positive|(?:im|am) carrying (?:twins|a baby)|bun in the oven|my (?:baby is due|pregnancy)`
+      `(?:${SELF}|were|we are|^) ?(?!.{0,30}(?:get|become|werden))(?:\\w+ ){0,4}?(?:pregnant|preggers|preggo|with child$|schwanger(?! werden)|expecting(?= (?:a baby|a child|twins|our|my (?:first|second|third)|in (?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec|spring|summer|autumn|winter)*)|$)|having a baby|in my \\w+ trimester|\\d+ (?:weeks|months) along)|\\d+ ssw|(?:erwarte|bekomme) ein (?:baby|kind)|baby (?:is )?(?:on the way|due)|due date is|(?:im|i am|were|we are) due (?:in|on|next|this)(?! (?:for|a ))|(?:im|i am) (?:now )?expecting(?! (?:my |the |a |some )?(?:results?|call|letter|news|to|it|that|\\w+ (?:results?|test)))|in der \\d+ (?:ssw|schwangerschaftswoche)|schwangerschaftswoche|(?:first|second|third|1st|2nd|3rd) trimester|positive pregnancy test|pregnancy test (?:was|came back|is) positive|(?:im|am) carrying (?:twins|a baby)|bun in the oven|my (?:12|20) week scan|bin im \\d monat$|(?:bekommen?|erwarten?) (?:nachwuchs|ein baby|ein kind)|my (?:baby is due|pregnancy)`
     ),
     ends: phrases(
       'gave birth|had (?:my|the|our|a) (?:baby|miscarriage)|baby (?:was born|arrived|is here)|miscarried|lost the (?:baby|pregnancy)|entbunden|fehlgeburt'
