@@ -1,5 +1,6 @@
-import { addDays } from '@vena/core/dates';
 import { parse } from 'csv-parse/sync';
+
+import { addDays } from '@vena/core/dates';
 
 import type { Page, Word } from './page';
 import { PROBLEMS, UnreadableError } from './problems';
