@@ -116,8 +116,15 @@ it('gives an empty table and the reason for a broken file, and saves a typed tes
   await press(page, /^White cell count unit/);
   await press(page, '/µL', 'radio');
   await press(page, 'Done');
+  await press(page, 'Add a marker');
+  await press(page, 'Potassium');
+  await type(page, 'Value', '6.8');
+  await press(page, 'Done');
   await press(page, 'Confirm results');
   await see(page, 'Saved on this device');
+  await see(page, 'can be dangerous');
   await page.context().setOffline(false);
-  await expect.poll(() => savedTests(member)).toMatchObject([{ results: [{ siValue: 6.2 }] }]);
+  await expect
+    .poll(() => savedTests(member))
+    .toMatchObject([{ results: [{ siValue: 6.8, critical: true }, { siValue: 6.2 }] }]);
 });

@@ -1,6 +1,7 @@
 import { CameraView, PermissionStatus, useCameraPermissions } from 'expo-camera';
+import { Image } from 'expo-image';
 import { useRef, useState, type ReactNode } from 'react';
-import { Image, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button, Notice, Screen, Text, Touchable } from '@/components/common';
 import { AccessPrimer } from '@/components/permissions/AccessPrimer';
@@ -81,7 +82,7 @@ export function PageCamera({
             aria-label={`Remove page ${index + 1}`}
             onPress={() => setPages(pages.filter(other => other !== page))}
           >
-            <Image source={{ uri: page.uri }} style={styles.thumbnail} />
+            <Image cachePolicy="none" source={{ uri: page.uri }} style={styles.thumbnail} />
             <Text type="caption" tone="muted" centred>
               Remove
             </Text>

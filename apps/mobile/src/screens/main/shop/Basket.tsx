@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import Spinner from 'react-native-loading-spinner-overlay';
 
 import {
   Button,
@@ -16,6 +17,7 @@ import {
   Text,
   Touchable,
 } from '@/components/common';
+import { PALETTE } from '@/constants';
 import { useAppDispatch, useOnline, useTask } from '@/hooks';
 import { payFor } from '@/store/api/checkout';
 import { sendNow } from '@/store/api/direct';
@@ -149,6 +151,8 @@ export function Basket({
   };
   const footer = (
     <>
+      {/* Nothing may change the basket, or leave it, while a payment runs. */}
+      {busy && <Spinner visible color={PALETTE.mint} overlayColor={PALETTE.scrim} />}
       <Notice kind="danger" text={problem} />
       <Notice
         text={online ? ('refusal' in quote ? quote.refusal : null) : 'Buying needs a connection.'}
