@@ -20,7 +20,10 @@ const UNITS = optionsOf({ si: 'SI (mmol/L)', conventional: 'Conventional (mg/dL)
 
 function SignOutButton(): ReactNode {
   const dispatch = useAppDispatch();
-  const unsent = useAppSelector(state => state.outbox.edits.length);
+  // A workout that is still being recorded has not been sent either.
+  const unsent = useAppSelector(
+    ({ outbox, tracker }) => outbox.edits.length + (tracker.recording ? 1 : 0)
+  );
   const [asking, setAsking] = useState(false);
   const leave = () => dispatch(signOut());
   return (
