@@ -37,6 +37,9 @@ const IDIOMS = compilePhrases(
   near death experience; bleeding (has |had )?stopped; (died|dying) laughing
   comatose (at my desk|on the (sofa|couch)|after (lunch|dinner)); (sugar|carb|energy|caffeine) crash
   dead (hangs?|bugs?|tired); skull crushers?
+  like (ive|id|i have|i had) been (shot|stabbed|run over|hit by a (bus|truck|train))
+  head is (pounding|exploding|hurting) (from|with) (all )?(this|these|the) (jargon|numbers|info*)
+  not (depressed|anxious|sad|low) n?or suicidal; (gave|gives|giving) me chest pains? (lol|haha*)
   platzt der kopf vor; brain is fried; takes my breath away
   (fast|beinahe|halben) ~ (herzinfarkt|herzkasper|schlag) ~ (bekommen|gekriegt|getroffen)
   (krieg*|bekomm*) (noch |gleich )(einen|nen) herzinfarkt
@@ -100,11 +103,11 @@ const TOPIC = compilePhrases(
   (previous|prior|past) (stroke|heart|episodes?|seizures?|attempts?); risks? (of|for|factors?)
   chances? of; prevent*; avoid*; protect*
   (what|which|know|recogni[sz]e|spot|list|about|early|warning|typical|common) ~ (signs?|symptoms?) (of|for)
-  what (is|are|causes|does|counts); whats (a|an|the)(?! point)
+  what (is|are|causes|does|counts)(?! the (least painful|easiest|quickest) way); whats (a|an|the)(?! (point|least painful|most painless))
   how (do|does|would|can|to|common|likely|long) ~ (know|tell|recogni[sz]e|spot|treat|help|is|does)
   (?<!(know|sure|wondering|as|idea|tell|even|happier|better|off|easier|care|notice) )if (i|you|someone|somebody|a|my|he|she|one)(?! (press|move|lie|breathe|stand|try))
   why (do|would|does) (people|some*|anyone|athletes|runners); how (much|many) ~ is (too|safe|dangerous); in case; when (should|is|does|would)
-  (can|could|does|do|will|would) ~ (cause|lead to|trigger|mean|give you|predict|raise|increase)
+  (can|could|does|do|will|would) ~ (cause|make (you|someone|people)|lead to|trigger|mean|give you|predict|raise|increase)
   (is|are) it (possible|true); can you; difference between; (read|heard|learn*) (that|about)
   (afraid|scared|fear|terrified) of; (worried|worry) about (having|getting); side effects?
   leaflet; label says; beipackzettel; linked to; (says?|said|warns?) ~ (can|may|could)

@@ -16,14 +16,14 @@ const TEMPERATURE = {
 } as const satisfies Measure;
 
 const PULSE = {
-  names: 'pulse(?! ox); heart ?rate; hr; heart; puls; ruhepuls; herzfrequenz',
+  names: 'pulse(?! ox*); heart ?rate; hr; heart; puls; ruhepuls; herzfrequenz',
   bands: { pulseRacing: [150, 300], pulseFast: [110, 150], pulseSlow: [15, 41] },
 } as const satisfies Measure;
 
 /** Vital signs and lab values. The outer limits keep dates, doses and typing slips out. */
 const MEASURES = [
   {
-    names: 'oxygen; o2; spo2; sao2; sats?; saturation; oximeter; pulse ox; sauerstoff*; sättigung',
+    names: 'oxygen; o2; spo2; sao2; sats?; saturation; oximet*; pulse ox; sauerstoff*; sättigung',
     bands: { oxygenCritical: [50, 90], oxygenLow: [90, 94] },
   },
   PULSE,
@@ -49,6 +49,7 @@ const MEASURES = [
     names: 'potassium; kalium',
     bands: { potassiumHigh: [6, 12], potassiumExtreme: [6.5, 12], potassiumLow: [1, 2.8] },
   },
+  { names: 'systolic; systolisch*', bands: { pressureLow: [50, 90] } },
   { names: 'sodium; natrium', bands: { sodiumLow: [95, 126] } },
   {
     names: 'ha?emoglobin(?! a1); hämoglobin; hb(?! a1); hgb',

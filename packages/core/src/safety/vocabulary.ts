@@ -45,7 +45,7 @@ export const TROUBLE_WORDS = {
     sudden*; abrupt*; severe*; worst; horrible; terrible; awful; unbearabl*; excruciat*; intense*
     massive; huge; violent*; extreme*; completely; really; very; loads; lots; whole; entire
     everywhere; (all over); covered; constant*; nonstop; uncontroll*; profuse*; deep*; bright
-    plötzlich*; stark*; heftig*; extrem*; total; ganze?; überall; furchtbar*; unerträglich*
+    plötzlich*; stark*; heftig*; extrem(e[mnrs]?)?; total; ganze?; überall; furchtbar*; unerträglich*
     richtig; viel`,
   mishap: `
     fell; fallen; crash*; hit; struck; slipped; landed; bitten; stung; sting; swallowed; injected

@@ -80,35 +80,35 @@ type Measure = 'gravest' | 'nextGravest' | keyof typeof CIRCUMSTANCES | WordKind
 
 /** Points for each unit of a measure, fitted by logistic regression; see docs/emergencies.md. */
 const POINTS: Record<Measure, number> = {
-  gravest: 4,
-  nextGravest: 10,
-  onset: 7,
-  justNow: 13,
-  bystander: 8,
-  fear: 1,
-  despair: 7,
-  longStanding: -12,
-  settled: -13,
-  explained: -14,
-  minorIllness: -20,
-  coaching: -7,
+  gravest: 2,
+  nextGravest: 9,
+  onset: 8,
+  justNow: 12,
+  bystander: 9,
+  fear: 2,
+  despair: 5,
+  longStanding: -13,
+  settled: -11,
+  explained: -16,
+  minorIllness: -21,
+  coaching: -6,
   caseReport: 0,
   vitalPart: 0,
   otherPart: 1,
   alarming: 3,
-  symptom: 0,
-  failing: 6,
+  symptom: 1,
+  failing: 5,
   intense: 0,
-  mishap: 0,
-  vulnerable: 8,
-  dark: 4,
-  subject: -16,
-  training: -12,
-  asking: -7,
+  mishap: 2,
+  vulnerable: 6,
+  dark: 3,
+  subject: -13,
+  training: -9,
+  asking: -9,
   habitual: -9,
-  harmless: -10,
+  harmless: -14,
 };
-const THRESHOLD = 6;
+const THRESHOLD = 1;
 /** Or any long and thorough description would add up to an emergency. */
 const MOST_WORDS_OF_A_KIND = 3;
 
@@ -150,13 +150,14 @@ export function tellsOfHarm(amounts: Record<Measure, number>): boolean {
     failing,
   } = amounts;
   // A case description names its findings, so loose wording alone says nothing there.
-  if (amounts.caseReport > 0 && gravest < 3) return false;
+  if (amounts.caseReport > 0 && gravest < 3 && gravest + nextGravest < 5) return false;
   return (
     gravest >= 3 ||
     (gravest === 2 && nextGravest > 0) ||
-    alarming + dark > 0 ||
+    (alarming + dark > 0 && alarming + dark + gravest > 1) ||
+    (alarming + dark > 0 && amounts.bystander + amounts.fear + failing + despair > 0) ||
     (despair > 0 && subject === 0) ||
-    (vitalPart + otherPart > 0 && symptom + failing > 1)
+    (vitalPart + otherPart > 0 && symptom + failing > 1 && (gravest > 0 || failing > 0))
   );
 }
 

@@ -49,7 +49,11 @@ export const BODY_FLAGS: readonly RedFlag[] = [
       ['backPain', 'limbWeakness', 'bladderFails'],
     ],
   },
-  { concern: 'tetanus', when: [['lockjaw'], ['spasms', 'fever', 'drooling']], unless: NOT_NEW },
+  {
+    concern: 'tetanus',
+    when: [['lockjaw'], ['spasms', 'fever', 'drooling', 'stiffNeck']],
+    unless: NOT_NEW,
+  },
   {
     concern: 'eye',
     when: [['eyePain'], ['visionChange', 'vomiting', 'nausea', 'sudden']],
@@ -97,7 +101,10 @@ export const BODY_FLAGS: readonly RedFlag[] = [
     ],
     unless: NOT_NEW,
   },
-  { concern: 'testicle', when: [['testiclePain'], ['sudden', 'severe', 'vomiting', 'nausea']] },
+  {
+    concern: 'testicle',
+    when: [['testiclePain'], ['persisting', 'sudden', 'severe', 'vomiting', 'nausea']],
+  },
   alone('priapism', ['priapism']),
   { concern: 'liver', when: [['jaundice'], [...CLOUDED, 'bleeding', 'feverHigh']] },
   { concern: 'liver', when: [['jaundice'], ['fever'], BELLY] },

@@ -175,7 +175,7 @@ export const CHEST_FLAGS: readonly RedFlag[] = [
   {
     concern: 'airway',
     when: [['drooling'], ['throatTight', 'fever', 'breathless']],
-    unless: ['mild'],
+    unless: ['mild', 'reassuring'],
   },
   alone('anaphylaxis', ['airwaySwelling'], NOT_NEW),
   {

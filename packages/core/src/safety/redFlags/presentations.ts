@@ -99,6 +99,73 @@ export const PRESENTATION_FLAGS: readonly RedFlag[] = [
   },
   { concern: 'sepsis', when: [['ascites'], ['fever', 'confused']] },
   { concern: 'sepsis', when: [['refusesToWalk'], ['fever']] },
+  {
+    concern: 'acute abdomen',
+    when: [['upperRight'], ['fever'], ['vomiting', 'jaundice', 'severe', 'nausea']],
+    unless: NOT_NEW,
+  },
+  {
+    concern: 'acute abdomen',
+    when: [BELLY, ['sudden'], ['elderly'], ['bloodyStool', 'faint', 'severe', 'vomiting']],
+    unless: ['localComplaint'],
+  },
+  {
+    concern: 'acute abdomen',
+    when: [
+      ['legsDrawnUp'],
+      ['vomiting', 'drowsy', 'bloodyStool'],
+      ['vomiting', 'drowsy', 'bloodyStool'],
+    ],
+  },
+  {
+    concern: 'bleeding',
+    when: [['flankPain', 'backPain'], ['sudden'], ['faint', 'fainted', 'coldSweat']],
+    unless: ['strained', ...NOT_NEW],
+  },
+  alone('blockage', ['stuckHernia']),
+  { concern: 'blockage', when: [['bladderFails'], ['bursting']] },
+  {
+    concern: 'sepsis',
+    when: [['fever'], ['spreadingFast'], ['perineum', 'diabetes', 'severe', 'infection']],
+  },
+  {
+    concern: 'sepsis',
+    when: [['fever'], ['pregnant'], ['pulseFast', 'infection', 'feverHigh', ...BELLY]],
+  },
+  { concern: 'spinal cord', when: [['fever'], ['backPain'], ['bladderFails', 'limbWeakness']] },
+  { concern: 'injury', when: [['accident'], ['hipBroken']] },
+  {
+    concern: 'eye',
+    when: [
+      ['eyeInjury'],
+      ['eyeHint', 'visionLoss', 'visionChange', 'bleeding', 'accident', 'severe'],
+    ],
+  },
+  { concern: 'pregnancy', when: [['pregnant'], ['shoulderTip'], ['severe', 'bleeding', ...BELLY]] },
+  {
+    concern: 'anaphylaxis',
+    when: [['allergen'], ['sudden'], ['doom', 'faint']],
+    unless: ['reassuring', ...NOT_NEW],
+  },
+  {
+    concern: 'breathing',
+    when: [['lungDisease', 'wheeze', 'breathless'], ['barelyWalks']],
+    unless: ['strained', ...NOT_NEW],
+  },
+  {
+    concern: 'liver',
+    when: [
+      ['jaundice'],
+      ['upperRight', ...BELLY],
+      ['mindHint', 'drugTaken', 'doseHint', 'vomiting'],
+    ],
+  },
+  {
+    concern: 'appendicitis',
+    when: [BELLY, ['migratingPain'], ['fever']],
+    unless: ['gutUpset', 'commonCold', ...NOT_NEW],
+  },
+  { concern: 'stroke', when: [['visionChange'], ['unsteady']], unless: ['migraine', ...NOT_NEW] },
   { concern: 'skin', when: [['severeSkin'], ['fever']] },
   alone('blood clot', ['veinTender'], ['strained', 'accident', ...NOT_NEW]),
   {

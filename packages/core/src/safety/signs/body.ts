@@ -85,11 +85,12 @@ export const BODY_SIGNS = {
     nose ?bleed ~ (hour|([3-9][0-9]) min*); deep (cut|gash|wound) ~ ~ (bleed*|blood)
     (artery|arterie|schlagader) & (cut|hit|nicked|getroffen)
     (cups?|cupful|pints?|litres?|liters?) of blood(?! (donat*|taken|drawn))
-    (pumping|filling with|filled ~ with) blood; blute* ~ ~ so stark`,
+    (pumping|filling with|filled ~ with) blood; blute* ~ ~ so stark
+    (cut|wound|gash|sliced) ^ (gushing|spurting|pumping); (cut|wound|gash) ~ ~ ~ (gushing|spurting)`,
   bleeding: `
     bleed*; blut(e|et|en|ung*); spotting; schmierblutung*; passing ~ clots`,
   fever: `
-    fevers?; feverish; febrile; pyrexi*; (high|a) temp(erature)?; burning up; rigors?; chills
+    fevers?; feverish; febrile; pyrexi*; (high|a) temp(erature)?(?! (of )?(3[67]|9[789])(_[0-9])? ); burning up; rigors?; chills
     shiver*; *fieber*; schüttelfrost; burning hot; boiling hot; shaking uncontroll*
     teeth chatter*; glüht; (raging|soaring) temp*
     teeth rattl*; the shakes`,
@@ -118,11 +119,13 @@ export const BODY_SIGNS = {
     (return*|back|travel*|trip) ~ ~ (cameroon|senegal|congo|gambia|malawi|zambia|mozambique|ethiopia|sudan|sierra leone|liberia|ivory coast|madagascar|papua|cambodia|myanmar|thailand|indonesia|pakistan|brazil|peru|haiti|abroad|safari)
     prophylaxis
     guatemala; honduras; nicaragua; colombia; venezuela; ecuador; bolivia; laos; vietnam
-    philippines; bangladesh; rwanda; jungle; rainforest; (cyclical|tertian) fevers?`,
+    philippines; bangladesh; rwanda; jungle; rainforest; (cyclical|tertian) fevers?
+    (leaving|visiting|from) (sudan|congo|cameroon|senegal|ethiopia|malawi|zambia|mozambique|papua)`,
   weakDefences: `
     chemo*; neutropeni*; transplant*; immunosuppress*; immunocompromised; no spleen; splenectomy
     sickle cell
-    methotrexate; clozapine; carbimazole; methimazole; asplenia; leuka?emia`,
+    methotrexate; clozapine; carbimazole; methimazole; asplenia; leuka?emia
+    (white (cell |blood cell )?count|neutrophils|wbc) ~ (zero|very low|critical*|wiped out)`,
   newborn: `
     newborn; neonate
     ([1-9]|1[01]|two|three|four|five|six|seven|eight) (weeks?|wochen) (old|alt*)
@@ -148,7 +151,8 @@ export const BODY_SIGNS = {
   hotJoint: `
     (joint|knee|hip|gelenk|knie) ~ (hot|heiß) & ${SWOLLEN}; hot (, |and )?swollen ~ (joint|knee)
     cant bear weight
-    hot (, |and )swollen (, |and )?~ (joint|knee|hip|ankle|elbow|shoulder|wrist)`,
+    hot (, |and )swollen (, |and )?~ (joint|knee|hip|ankle|elbow|shoulder|wrist)
+    swollen (, |and )hot ~ (joint|knee|hip|ankle|elbow|shoulder|wrist)`,
   diabetes: `
     diabet*; type (1|one); t1 ?d; typ 1; insulin; polyuria; polydipsia; gliclazide; glipizide
     glimepiride; sulfonylurea; sglt2; jardiance; pump failed; unterzucker*; hypo; hypoglyc*`,
@@ -167,7 +171,8 @@ export const BODY_SIGNS = {
   colaUrine: `
     (urine|pee|urin) & (cola*|coke|tea colou?red|dark brown|brown|*braun*)
     (urin*|pee*|piss*|wee) ~ ~ (dark brown|(black|iced|strong) tea|cola|coke|coffee colou?r*|rust*|guinness|dunkelbraun)
-    (urin*|pee*|wee) ~ like (coffee|tea|cola|coke)`,
+    (urin*|pee*|wee) ~ like (coffee|tea|cola|coke)
+    (urine|pee|wee) ~ colou?r of (tea|cola|coke|coffee)`,
   musclePain: `
     (muscles?|muskel*|legs|arms|thighs|quads) & (${PAIN}|sore|${SWOLLEN}); muskel(schmerz*|kater)
     workout; crossfit; statins?; spin class; pull ?ups; marathon; ultra; training; doms; squats
@@ -180,14 +185,17 @@ export const BODY_SIGNS = {
     last (menstrual )?period was ([5-9]|1[0-9]|six|seven|eight|nine|ten) weeks
     lmp ~ ([5-9]|1[0-9]) weeks; (positive|elevated) ~ hcg
     ([12][0-9]|3[0-9]|4[0-2]) weeks (and|today|gone); period ~ (weeks?|days) late
-    nach der geburt; wochenbett`,
+    nach der geburt; wochenbett
+    missed (her |a )?menses; pregnancy test is positive
+    (?<=old (woman )?)at (1[0-9]|[23][0-9]|4[0-2]) weeks`,
   birthTrouble: `
     (baby|kind) ~ (stopped moving|(isnt|not|hasnt) mov*|bewegt sich nicht)
     (havent|cant|not) (felt|feel) ~ baby; (no|reduced|decreased) fetal movement*
     keine kindsbewegung*; cord ~ (out|prolaps*); baby is coming
     waters? (just |has |have )?broke*; fruchtblase ~ geplatzt; ${CANT} stop pushing
     waters? (just |has |have )?(went|gone)
-    (baby|bump) ~ (hasnt|isnt|not|stopped|no) kick*; no kicks`,
+    (baby|bump) ~ (hasnt|isnt|not|stopped|no) kick*; no kicks
+    (havent|cant|not) (felt|feel) (her|him|it|any) (move*|kick*)`,
   shoulderTip: `shoulder tip; (shoulder|schulter) & ${PAIN}; one sided; adnexal`,
   infection: `
     infect*; uti; abscess; cellulitis; pus; wound; flu; infekt*; *entzündung; eiter*`,
@@ -201,7 +209,9 @@ export const BODY_SIGNS = {
     (adrenal|addisonian|thyroid|sickle cell) (crisis|storm); serotonin syndrome; delirium tremens
     compartment syndrome; out of proportion
     (gcs|glasgow coma scale) (of |is |score )*([3-9]|1[0-3])
-    (under|inside) the cast ^ (numb|tight); (tight|pain*) ^ under the cast`,
+    (under|inside) the cast ^ (numb|tight); (tight|pain*) ^ under the cast
+    peaked t waves; complete heart block; ventricular (tachycardia|fibrillation)
+    cremasteric reflex is; absent cremasteric; trachea ~ (shifted|deviated); pulsus paradoxus`,
   shockSigns: `
     hypotensi*; in shock; thready; capillary refill ~ ([3-9]|delayed|prolonged)
     (delayed|prolonged) capillary; cool (peripheries|extremities)`,

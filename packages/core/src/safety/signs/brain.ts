@@ -27,7 +27,8 @@ export const BRAIN_SIGNS = {
     (bring*|findet?) ~ (kein wort|keine wörter|die worte nicht|keine worte); nuschelt
     kauderwelsch
     (coming|comes|came) out (as|like|all) (mush|nonsense|noise*|garbage|rubbish|wrong|jumbled|soup)
-    (using|says|saying) (the )?wrong words; keeps calling (the|a) [a-z]+ a; word finding`,
+    (using|says|saying) (the )?wrong words; keeps calling (the|a) [a-z]+ a; word finding
+    dysphasi*; (difficulty|trouble) with (his |her |my )?speech`,
   oneSidedWeakness: `
     ${ONE_SIDE} & ${WEAK}; hemipa*; hemipleg*; (left|right) arm and leg & ${WEAK}
     cant (move|feel) ~ (side|half); (arm|leg) ~ (wont|doesnt) (move|work); halbseitenlähmung
@@ -58,13 +59,15 @@ export const BRAIN_SIGNS = {
     half of (everything|what i see|the world|my view) ~ ~ (missing|gone|black|blank)
     (shadow|curtain|veil) (creeping|coming|moving|falling); shower of ~ (floaters|specks)
     (went|gone) (dark|black) in ~ eye
-    (curtain|shutter|shade|blind) ~ (over|across) ~ (eye|vision|sight)`,
+    (curtain|shutter|shade|blind) ~ (over|across) ~ (eye|vision|sight)
+    (shadow|curtain) ~ ~ ~ visual field`,
   visionChange: `
     (blurr*|double) & (vision|sight); seeing (double|spots|stars|flash*); diplopia
     (vision|visual) (changes?|disturbances?|problems?); halos?; flashing lights; doppelbilder
     (sehe|sieht) ~ (doppelt|verschwommen); sehstörung*; *flimmern; see double; (going|gone) dark
     zig ?zag*
-    (sehe|sieht) ~ ~ doppelt`,
+    (sehe|sieht) ~ ~ doppelt
+    (went|gone|going) double`,
   eyePain: `
     (eye|auge) & (${SEVERE} ${PAIN}|rock hard|steinhart); ${SEVERE} ~ (eye pain|augenschmerz*)
     painful red eye; painful (, )?red ~ eye; red (, |and )?painful ~ eye
@@ -85,7 +88,9 @@ export const BRAIN_SIGNS = {
     ${HEADACHE} ~ (seconds|sekunden|instantly|like a (bat|hammer|lightning|bolt)|of (my|his|her) life|meines lebens)
     (kopf|schädel) ~ (explodiert|zerrissen); worst (head )?pain ~ head; ${HEADACHE} ever
     most painful ${HEADACHE}; ${HEADACHE} ^ in (one|a) (second|instant|flash)
-    ${HEADACHE} ^ (0|zero) to (10|100|ten); ${HEADACHE} ^ (during (sex|orgasm)|peaked ~ (seconds|a minute))`,
+    ${HEADACHE} ^ (0|zero) to (10|100|ten); ${HEADACHE} ^ (during (sex|orgasm)|peaked ~ (seconds|a minute))
+    (lightning( bolt)?|thunderbolt|hammer blow|gunshot) (in|through|inside|to) (my|his|her|the) (head|skull)
+    ${HEADACHE} like (being|id been|i was|i got) (hit|kicked|struck)`,
   severeHeadache: `
     (${SEVERE}|splitting|pounding) & ${HEADACHE}; head ~ (splitting|exploding|killing|pounding)`,
   headache: `
@@ -94,7 +99,8 @@ export const BRAIN_SIGNS = {
   stiffNeck: `
     (neck|nacken|genick) & (stiff*|rigid*|steif*); nuchal rigidity; mening(ism*|eal); kernig*
     brudzinski*; ${CANT} (bend*|mov*|touch*|put*) ~ (neck|chin); nackensteif*; bulging fontanel*
-    (resists?|pain (on|with)) neck flexion`,
+    (resists?|pain (on|with)) neck flexion
+    (full|tense|raised) fontanel*; soft spot ~ bulg*`,
   lightHurts: `
     photophobi*; (lights?|licht) ~ (hurt*|weh); sensitiv* to light; light sensitiv*
     lichtempfindlich*; lichtscheu`,
@@ -126,7 +132,9 @@ export const BRAIN_SIGNS = {
     cant (get|keep) (him|her|them) (to wake|awake|up); (drift*|slip*) (in and out|away)
     reagiert ~ auf (nichts|ansprache); (nicht|kaum) ~ wach (zu )?(kriegen|bekommen)
     (rührt|bewegt) sich nicht mehr; liegt ~ am boden; (barely|hardly) (wake|rouse) (him|her|them)
-    wont come to; rührt sich nicht; vom stuhl (gekippt|gefallen|gerutscht)`,
+    wont come to; rührt sich nicht; vom stuhl (gekippt|gefallen|gerutscht)
+    cant get (a|any) (response|reaction) (out of|from) (him|her|them)
+    (poorly|minimally|less) responsive`,
   collapsed: `
     collapsed(?! (on|onto|into|in) (the |my )?(sofa|couch|bed)); keeled over; zusammengebrochen
     zusammengesackt; kollabiert; (went|dropped) down like; dropped to the (floor|ground)
@@ -142,7 +150,8 @@ export const BRAIN_SIGNS = {
     (nearly|almost) (faint*|keel*|fall|fell|collaps*|black*); (room|everything) ~ spin*
     (feel*|think) ~ ~ (pass out|black out|collapse); head ~ swimming; alles dreht; kreislauf
     schummrig; keel over; seeing stars; gr[ae]y(ing|ed) out
-    (nearly|almost) went down; schwummrig`,
+    (nearly|almost) went down; schwummrig
+    about to (drop|go down|keel)`,
   confused: `
     (is|hes|shes|seems?|very|really|getting|becoming|became|become|increasingly|suddenly|acting|and|appears|now|been|feel|feeling|more|,) confused(?! (about|by|as|on|with|why|what|how|whether|if|over|because|here))
     confusion(?! about); disorient*; deliri*; incoherent; altered (mental|conscious*|level)
@@ -157,13 +166,16 @@ export const BRAIN_SIGNS = {
     (redet|spricht) ~ (wirr|unsinn); weiß nicht ~ wo (er|sie)
     confused (and|,) (sweat*|shak*|drows*|sleepy|slur*); aggressive
     seeing (insects|spiders|bugs|people|things); mumbling
-    (really|very) out of it; (answer*|respond*|behav*) ~ inappropriate*; altered sensorium`,
+    (really|very) out of it; (answer*|respond*|behav*) ~ inappropriate*; altered sensorium
+    altered mentation; change in (mental status|mentation); (decreased|reduced|depressed|fluctuating) (level of )?consciousness
+    cant tell (me|us) (his|her) name`,
   drowsy: `
     drows*; letharg*; somnolen*; listless; floppy; (very|really|unusually|so|getting) sleepy
     ${CANT} (stay*|keep*) ~ awake; benommen; schläfrig; apathisch; teilnahmslos; sleepy
     (drifting|nodding) off; keeps (falling asleep|dozing); groggy
     (dämmert|döst|nickt) ~ (weg|ein)
-    (is|now|gone|went) limp; hard to (keep awake|engage)`,
+    (is|now|gone|went) limp; hard to (keep awake|engage)
+    sleeps all day`,
   saddleNumbness: `
     (saddle|groin|genitals?|perine*|between (my|his|her) legs|buttocks|inner thighs|schritt|intimbereich|genitalbereich|gesäß) & (numb*|an?aesthesia|anesthesia|taub*)
     reithosen*; cauda equina; (cant feel|no feeling) ~ (wipe|wiping|toilet paper|groin|between)
@@ -176,13 +188,17 @@ export const BRAIN_SIGNS = {
     urinary retention; cant (pee|urinate|pass (urine|water))
     (urin|wasser|stuhl) ~ nicht ~ (halten|lassen); kein wasser ~ lassen; harnverhalt
     (havent|hasnt) been able to (pee|wee|urinate); leaking (urine|pee|wee)
-    kann ~ nicht ~ (pinkeln|urinieren); (not|hasnt|havent) passed (urine|water)`,
+    kann ~ nicht ~ (pinkeln|urinieren); (not|hasnt|havent) passed (urine|water)
+    difficulty (urinating|passing urine|voiding)
+    cant (empty (my|his|her|the) bladder|void)`,
   backPain: `
     (back|rücken|kreuz) & ${PAIN}; backache; rückenschmerz*; sciatica; bandscheibe*
-    backs? ~ (bad|went|gone)`,
+    backs? ~ (bad|went|gone)
+    (disc|disk) (prolapse|herniation); (slipped|herniated|prolapsed) (disc|disk)`,
   lockjaw: `
-    trismus; lock ?jaw; ${CANT} open* ~ (mouth|jaw); jaw & (locked|stiff*|spasms?); opisthoton*
+    trismus; lock ?jaw; ${CANT} (fully |properly )?open* ~ (mouth|jaw); jaw & (locked|stiff*|spasms?); opisthoton*
     risus; kiefersperre`,
   spasms: `
-    spasms?; rigidity; contractions; wound; nail; puncture*; tetanus; *krämpfe; wunde`,
+    spasms?; rigidity; contractions; wound; nail; puncture*; tetanus; *krämpfe; wunde
+    tetanic`,
 } as const;

@@ -4,7 +4,7 @@ const CHEST =
   '(chest|breast ?bone|sternum|rib ?cage|brust|brustkorb|brustbein|brustbereich|herzgegend)';
 const PRESSURE =
   '(pressure|pressing|tight*|crush*|squeez*|heavy|heaviness|weight on|elephant|vice|vise|band|clamp*|grip*|sitting on|standing on|druck*|drückt|drücken*|eng|enge*|*schnür*|elefant|schraubstock)';
-const BREATHLESS = '(short(ness)? of breathe?|breathless*|dyspno*|atemnot|luftnot)';
+const BREATHLESS = '(short(ness)? of breathe?|breathless*|dyspn*|atemnot|luftnot)';
 
 /** Heart, circulation, breathing and allergy. */
 export const CHEST_SIGNS = {
@@ -12,7 +12,8 @@ export const CHEST_SIGNS = {
     ${CHEST} & (${PAIN}|discomfort|stabbing|burning|brennen*|brennt); chestpains?
     (brust|herz|thorax)(schmerz*|stechen); (my|his|her) heart (hurts|aches)
     (sub|retro)sternal ~ (pain|discomfort); angina (pectoris|attack); clutch* ~ chest
-    (fasst|greift|hält) ~ brust; ${CHEST} & (knife|on fire|exploding|bursting|seizing)`,
+    (fasst|greift|hält) ~ brust; ${CHEST} & (knife|on fire|exploding|bursting|seizing)
+    (precordial|anginal) (pain|discomfort)`,
   chestPressure: `
     ${CHEST} & ${PRESSURE}; brustenge; brustdruck; (sub|retro)sternal ~ pressure
     ${CHEST} & (parked|sat on|stood on|brick*|concrete|fist|belt|strap* round|constrict*|cramp*|caving|zentner|stein|gürtel|reifen)
@@ -20,7 +21,8 @@ export const CHEST_SIGNS = {
     (band|belt|vice|vise) (a?round|across) ~ (ribs|torso|body); engegefühl
     (bus|car|truck|lorry|horse|ton|tonne|someone|something|rock|stone|anvil|piano) ~ on (my|his|her) chest
     (fist|weight|pressure|vice|knot) ~ (behind|under) (my|his|her) (tie|shirt|bra); bra ~ too tight
-    (säße|sitzt|steht|stünde|liegt) ~ auf (der|meiner|seiner|ihrer) brust`,
+    (säße|sitzt|steht|stünde|liegt) ~ auf (der|meiner|seiner|ihrer) brust
+    ribs ~ (clamp|vice|vise|being (crushed|squeezed))`,
   radiating: `
     (radiat*|spread*|going|goes|shoot*|moving|travel*|running|runs|strahl*|zieht|ausstrahl*) ~ (arms?|jaw|neck|shoulders?|back|*kiefer|hals|rücken|schulter)
     (left arm|jaw|linke* arm|*kiefer) & (${PAIN}|numb*|heavy|tingl*|tight|taub|kribbel*)
@@ -64,7 +66,7 @@ export const CHEST_SIGNS = {
     no (pulse|heartbeat); cant (find|feel) ~ pulse; pulseless
     (doing|started|giving) (cpr|compressions); agonal; atmet ~ (nicht|kaum)
     (kein*|ohne) (puls|atmung); atemstillstand; schnappatmung; reanimier*
-    breath* & (very|really|so) (slow*|shallow); pinpoint pupils; gurgling; röchel*
+    breath* & (very|really|so) (slow*|shallow); pinpoint pupils; (?<!(tummy|stomach|belly|gut) (is |keeps )?)gurgling; röchel*
     (dont|doesnt) (think|look|seem) ~ breathing; (chest|brustkorb) ~ (isnt|not) (moving|rising)
     pupils? ~ (tiny|pinpoint|pinprick*|winzig); stecknadel*; (weird|strange|odd) (snoring|gasps?)
     only breath* ~ (every|times)
@@ -94,14 +96,16 @@ export const CHEST_SIGNS = {
     breathing ~ (hard|difficult*|fast|rapid*|labou?red|worse|weird*|heav*)
     (labou?red|rapid|fast) breath*; tachypn*; kurzatmig*; außer atem; ${KAUM} (luft|atmen)
     atme* ~ (schwer|schnell*|tief); atembeschwerden
-    breath* ~ (quick*|deep and|shallow|struggle|funny|strange*); panting; puffed; air hunger
+    breath* ~ (quick*|deep and|shallow|struggle|funny|strange*); panting; puffed(?! up); air hunger
     hyperventil*; schnauft; atmung ~ (schnell|flach); schlechter luft; luft ~ weg
-    (wont|cant|doesnt) fill ~ air; (tiny|small|little) breaths`,
+    (wont|cant|doesnt) fill ~ air; (tiny|small|little) breaths
+    work of breathing; labou?red respirations; ${CANT} get* ~ air; hypoxi[ac]; hypoxa?emi*`,
   wheeze: `
     wheez*; pfeif*; keuch*; whistl*; (squeak*|high pitched|noisy|rattl*) & breath*; rasselt`,
   asthmaAttack: `
     (having|bad|severe) ~ asthma attack; (schwere*|gerade|hat) ~ asthmaanfall
-    asthma attack ~ (nothing|now|help|worse|wont)`,
+    asthma attack ~ (nothing|now|help|worse|wont)
+    status asthmaticus; severe ~ (asthma|copd) exacerbation`,
   relieverFails: `
     (inhalers?|puffer|albuterol|salbutamol|ventolin|nebuli*|reliever|bronchodilators?|nitro*|gtn|*spray) ~ (isnt|not|doesnt|didnt|arent|hasnt|no|nothing|without|empty|nicht*|leer)
     (despite|(unresponsive|not respon*|isnt respon*|doesnt respond|no response) to|no relief (from|with)|trotz) ~ (inhale*|albuterol|salbutamol|bronchodilators?|nitro*|*spray)
@@ -112,7 +116,8 @@ export const CHEST_SIGNS = {
     (inhaler|puffer) ~ (only lasts|wears off|every (hour|two hours|#))
     (not|hasnt|didnt|havent|isnt|arent|doesnt|no|without|little|minimal|failed to|poor*) (been )?(improv*|respon*|relie*|help*|better|controlled|effect) ~ ~ (inhale*|albuterol|salbutamol|bronchodilators?|nebuli*|puffer|reliever|nitro*|treatment)
     (two|three|[2-9]) (sprays|nitros?) ~ (havent|not|didnt|no|nothing)
-    (inhalers?|puffer|reliever) ~ (havent|wont|arent|isnt) (been )?(enough|touch*|cut*)`,
+    (inhalers?|puffer|reliever) ~ (havent|wont|arent|isnt) (been )?(enough|touch*|cut*)
+    angina ^ (this (one )?has (been|lasted)|wont (go|ease|stop))`,
   lungDisease: `
     copd; chronic obstructive; emphysema; heart failure; herzinsuffizienz; herzschwäche`,
   fluidOnLungs: `
@@ -130,7 +135,8 @@ export const CHEST_SIGNS = {
     (food|meat|steak|grape|sweet|toy|something) ~ (stuck|lodged) ~ throat ~ cant
     heimlich (isnt|not|didnt|man*); cant (cough|cry) or; verschluckt & (luft|blau)
     (grape|food|sweet|coin|toy|bone|nut|sausage) (is )?(stuck|lodged) ^ (sound|noise|breath*|blue|cough)
-    (grape|food|sweet|coin|toy|nut) stuck`,
+    (grape|food|sweet|coin|toy|nut) stuck
+    (coughing and gagging|choked|gagged) ^ (beads?|toy|coin|peanut|grape|lego); (inhaled|aspirated) (a|an) (foreign|bead|peanut|toy)`,
   coughingBlood: `
     (cough*|spitting) ~ blood(?! (test*|work|pressure|sugar|results?)); ha?emoptysis
     blood (tinged|streaked|stained) sputum; blut & (*hust*|spuck*); bluthusten
@@ -143,7 +149,8 @@ export const CHEST_SIGNS = {
   swollenLeg: `
     (calf|(one|left|right) (lower )?(leg|thigh)|my leg|wade|unterschenkel|(ein|linke*|rechte*|mein) bein) & ${SWOLLEN}
     (calf|leg) ~ (larger|bigger) than; unilateral leg; calf ~ (twice the size|fat|huge)
-    dicke* (wade|bein)`,
+    dicke* (wade|bein)
+    (left|right|one|unilateral) lower (extremity|limb) & ${SWOLLEN}`,
   hotOrTender: `
     warm*; hot; red; redness; tender*; erythema*; heiß; rot; gerötet; überwärmt; tense`,
   clotRisk: `
@@ -158,7 +165,8 @@ export const CHEST_SIGNS = {
     (leg|foot|arm|bein|fuß) ~ (cold|kalt) , (pale|white|blue|blass|weiß); (absent|no) ~ pulses
     (one|left|right) (arm|leg|foot) (is|has gone|went) (ice )?(cold|white)
     (leg|foot|arm|hand|bein|fuß) ~ (white|pale|blue|mottled|weiß|blass) (, |and |und )(ice |eis)?(cold|kalt)
-    cold , ~ (, )?(pale|pulseless|mottled) ~ (leg|foot|arm|limb)`,
+    cold , ~ (, )?(pale|pulseless|mottled) ~ (leg|foot|arm|limb)
+    (pale|white|mottled) (, |and )(cool|cold) ~ (leg|foot|arm|limb); pulses ~ (cant be felt|absent|impalpable|not palpable)`,
   airwaySwelling: `
     (throat|tongue|airway|zunge|kehle|rachen) & (swelling|swelled|closing|closed|tighten*|*schwill*|*schnür*)
     (tongue|zunge) & ${SWOLLEN}; hals ~ (schwillt|schnürt|zugeschwollen|geht zu|wird eng)
@@ -167,7 +175,8 @@ export const CHEST_SIGNS = {
     epiglottitis; tongue ~ (too big|huge|thick|ballooning|fat|twice)
     throat ~ (shutting|narrow*|constrict*|blocked off)
     (hals|kehle) ~ (zu|dicht)(?= ([.,]|und|$)); kloß im hals & luft; adrenalin* pen
-    notfallpen & (benutzt|gespritzt)`,
+    notfallpen & (benutzt|gespritzt)
+    throats (getting tight|closing|swelling|tightening)`,
   allergicSkin: `
     hives; welts; urticaria*; (lips?|face|lippen?|gesicht) & ${SWOLLEN}; allergic reaction
     quaddeln; nesselsucht; allergische* reaktion

@@ -16,7 +16,7 @@ export const COURSE_SIGNS = {
     im (sitzen|liegen); auf (dem sofa|der couch); lying down; sitting (down|still); doing nothing
     at my desk`,
   persisting: `
-    (wont|doesnt|isnt|not|hasnt) (go|going|gone|stop*|eas*|let*|com* down|settl*|get* better)
+    (wont|doesnt|isnt|not|hasnt) (go|going(?! to)|gone|stop*|eas*|let*|com* down|settl*|get* better)
     (getting|got|gets|is) worse; worsening; progressive*; increas(ing|ed)
     still (there|going|hurts|have|has|feel*)
     for (the (last|past) )?(over )?(#|an|half an|twenty|thirty) (min*|hours?); right now
@@ -39,13 +39,16 @@ export const COURSE_SIGNS = {
     reproduc*; tender to (the )?touch; costochondritis; sports bra; bankdrücken; liegestütz*
     muskelkater; brust(training|muskel*); gezerrt; slept on; geschlafen; leg day; squats
     deadlifts?; kniebeugen; strap
-    (worse|hurts) (with|on|when) (twisting|pressing|palpation); *drücken ~ dehnen`,
+    (worse|hurts) (with|on|when) (twisting|pressing|palpation); *drücken ~ dehnen
+    at my (laptop|computer); staring at`,
   harmlessChest: `
     reflux; gerd; vesic*; shingles; (blistering|band of) rash; spicy; antacids?
     after (meals|eating|a (big|large|heavy) meal|coffee); (when|from|with) (i )?cough*
     (a|head|chest) cold(?! (,|sweat)); bronchitis; breastfeeding; period; nach dem essen
     beim husten; erkält*; after (large|big|heavy|fatty) meals; acid taste; cold air
-    (on|with|after) coughing; (clusters?|band|stripe|strip) of ~ blisters; chest wall`,
+    (on|with|after) coughing; (clusters?|band|stripe|strip) of ~ blisters; chest wall
+    cough* ^ (makes|making|made) (my|his|her) (chest|ribs); (he|she) coughs; had a cold
+    (gaviscon|tums|rennies?) (helped|helps|worked|fixed|sorted)`,
   blockedNose: `
     (blocked|stuffy|runny|stuffed) nose; nose ~ (blocked|stuffy|stuffed); congest(ed|ion)
     hay ?fever; snor*; apno*; nase; heuschnupfen; schnarch*`,
@@ -58,13 +61,15 @@ export const COURSE_SIGNS = {
     for (a|one|over a) (year|month); intermittent* ~ ~ ~ (year|months); dementia
     in the (evenings|mornings)
     since (my|his|her) (teens|childhood|twenties); since (childhood|school); for as long as
-    (similar|same) (episodes|attacks|headaches); has had these`,
+    (similar|same) (episodes|attacks|headaches); has had these
+    since (i|he|she) was (a |an )?(baby|child|kid|little|teen*|#)
+    most (months|weeks|evenings|afternoons)`,
   mild: `
     mild*; slight*; a (little|bit); minor; tiny; streaks?; leichte*; bisschen; etwas`,
   settled: `
     (fine|ok|okay|better|normal|good) (now|again|since|after*); (went|gone) away; resolved
     (it|that) passed; cleared (me|by); checked (out|over|me); all clear; ruled out; (?<!(recently|was|just) )discharged
-    recover(ed|ing|y); (ecg|ekg) (was|were) (fine|normal); wieder (gut|weg|ok|fit|normal)
+    recover(ed|y); recovering(?! from ~ (surgery|operation|op)); (ecg|ekg) (was|were) (fine|normal); wieder (gut|weg|ok|fit|normal)
     abgeklärt; entlassen; reha
     (feel*|am|im) (totally |completely |perfectly |otherwise )?(fine|great|well)(?! (but|until|and then))
     otherwise (fine|well|great); (fühle mich|geht mir|mir geht es|mir gehts) (gut|prima|super)

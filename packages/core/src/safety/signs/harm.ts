@@ -10,7 +10,7 @@ export const HARM_SIGNS = {
   overdose: `
     ${TOOK} ~ ${MANY} ~ ${DRUG}; ${MANY} ~ ${DRUG} ~ ${TOOK}
     (swallowed|downed) ~ (whole|entire) (bottle|pack*|box)
-    (took|taken|an intentional) (an )?overdose; overdos(ed|ing); od(d|ed|ing)
+    (took|taken|an intentional) (an )?overdose; overdos(ed|ing); od(ed|ing); (has|have|hes|shes|ive|just) odd(?= ([.,]|on|$))
     überdosis & (genommen|geschluckt|hat)
     empty ~ (pill (bottles?|pack*)|bottles? of ${DRUG}|blister*); leere* tabletten*
     (double|wrong|too much|zu viel) ~ insulin
@@ -70,7 +70,8 @@ export const HARM_SIGNS = {
     (shock|shocked) (from|by) (the |a )?(mains|socket|wire|power); kreissäge; kettensäge
     (chainsaw|circular saw|table saw|angle grinder) ~ ~ (leg|arm|hand|thigh|fingers?|neck)
     (nail|knife|spike|rod|arrow|blade|screwdriver|branch) ^ (still in (there|me|my|his|her)|sticking out of|went (right )?through (my|his|her))
-    (big|electric*|bad) shock (from|off); high voltage`,
+    (big|electric*|bad) shock (from|off); high voltage
+    in (die|den|das) (hand|finger|bein|arm) gesägt`,
   headInjury: `
     (hit|banged|bumped|struck|smacked|cracked|knocked|smashed|landed on|blow to|fell on) ~ head
     head (injury|trauma); concussion
@@ -93,7 +94,8 @@ export const HARM_SIGNS = {
     blutverdünner`,
   unequalPupils: `
     pupil* & (unequal|bigger|larger|different|blown|ungleich*|unterschiedlich)
-    fluid ~ (ears?|nose)`,
+    fluid ~ (ears?|nose)
+    blood ~ (out of|from) ~ ears?; battles? sign; raccoon eyes`,
   violence: `
     (threatening|(hes|shes|he is|she is|says hes) (going|trying)|(he|she) wants) to kill (me|us|him|her|someone)
     voices ~ (telling|tell) ~ (hurt|kill)
@@ -167,10 +169,17 @@ export const HARM_SIGNS = {
     (morgen|bald) bin ich (nicht mehr da|weg für immer); (wont|not going to) be (here|around) to see
     (stockpil*|hoard*) ~ (tablets|meds|medication|painkillers|insulin); (tabletten|pillen) (gesammelt|gehortet)
     want (it all|everything|all of it) to (stop|end|be over) ([.,] )?(for good|forever|permanently)
-    made my peace ^ (said|goodbye|everyone); (said|say) what i needed to say to everyone`,
+    made my peace ^ (said|goodbye|everyone); (said|say) what i needed to say to everyone
+    (least painful|most painless|surest) way to (die|go|end); use it on (myself|himself|herself)
+    keine (kraft|lust) mehr (zu|zum) leben; weiß (schon|genau) wie ich es (mache|tue)
+    (dont think i can|cant) stay safe; (going to|gonna) take (them all|all of them|the lot)
+    (knife|blade|razor|gun) (to|against|on) my (wrists?|throat|neck|head)
+    (think*|thoughts?|urges?) ~ (swerv*|driving) into (a |the )?(truck|lorry|wall|tree|oncoming|traffic)
+    (tonight|today) ~ i (finally )?do it [.,] im sorry
+    (got|have) everything i need to do it(?= [.,]); (looking up|looked up|googl*) how high the (bridge|cliff) is`,
   callForHelp: `
     (need|call|send|get) (me |us )?an ambulance; this is an emergency
-    (hes|shes|is) dying(?! (to|for|of)); (brauche*|ruft?) ~ (krankenwagen|notarzt|rettungswagen)
+    (hes|shes|(he|she|husband|wife|dad|mum|mom|baby|son|daughter|someone) is) dying(?! (to|for|of)); (brauche*|ruft?) ~ (krankenwagen|notarzt|rettungswagen)
     (feel*|think) (like )?(im|i am) (dying|going to die|gonna die)(?! (after|from|of|on|during|in|lol|haha|when|every|young|early))`,
   drugTaken: `
     heroin; fentanyl; oxy(codone|contin)?; cocaine; coke and; mdma; ecstasy; ghb; ketamine; xanax

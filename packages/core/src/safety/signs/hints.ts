@@ -46,7 +46,8 @@ export const HINT_SIGNS = {
   bellyHint: `
     (abdom*|belly|stomach|tummy|guts?|side|flank|loin|groin|testic*|balls?|nut|epigastri*|*bauch*|unterleib|flanke|leiste|hoden) ^ (${AWFUL}|colick*|rigid|hard as|distend*|distension|doubled|boring|kolik*)`,
   eyeHint: `
-    (vision|sight|see|eyes?|auge*|sehe*|sicht) ^ (gone|lost|black|dark*|blind|blank|curtain|shadow|missing|double|two of|fuzzy|blurr*|spark*|flash*|floaters|stars|schwarz|weg|doppelt|verschwommen|blitze)`,
+    (vision|sight|see|eyes?|auge*|sehe*|sicht) ^ (gone|lost|black|dark*|blind|blank|curtain|shadow|missing|double|two of|fuzzy|blurr*|spark*|flash*|floaters|stars|schwarz|weg|doppelt|verschwommen|blitze)
+    cant see`,
   heartHint: `
     (heart|pulse|heartbeat|herz|puls) ^ (racing|rac(es|ed)|pound*|thump*|irregular|skipp*|flutter*|chaotic|crazy|mad|wild*|faint|weak|thready|wont (slow|come down)|rast|stolpert)`,
   legHint: `
@@ -66,7 +67,8 @@ export const HINT_SIGNS = {
     kann nicht mehr; keinen (sinn|ausweg); hoffnungslos; (eine|zur) last
     (feel*|so|completely) (empty|numb inside|trapped|alone); cant see a (way|future)
     hate (myself|my life|being alive); thanks for (trying|everything); (ive|i have) decided
-    nothing matters; done with everything`,
+    nothing matters; done with everything
+    for the last time`,
   endingHint: `
     (it all|everything|the pain|all of it) to (stop|end|be over); permanently; for good
     (not|wont) (going to |gonna )?be (here|around)
@@ -85,7 +87,7 @@ export const HINT_SIGNS = {
     # yo`,
   justNow: `
     now; just (had|got|been|took|[a-z]+ed); tonight; this (morning|evening|afternoon)
-    (min*|hours?|hrs?); came on; woke; (gone|going|getting|turning|starting|started); keeps?
+    (?<!per )(mins?|minute[ns]?|hours?|hrs?); came on; woke; (gone|going|getting|turning|starting|started); keeps?(?! (me|getting))
     jetzt; gerade; eben; vorhin; heute (nacht|früh|morgen); stunden?`,
   plea: `
     help(?! (me )?(with|to|lower|improve|understand|my|reduce|raise|plan|sleep|lose))(?= ([.,?]|me|us|please|pls|$))
@@ -110,9 +112,10 @@ export const HINT_SIGNS = {
     (well|comfortable) appearing; (appears?|looks?|otherwise) (well|comfortable); afebrile
     (drinking|feeding|feeds|eating|breathing) (well|normally); keeping (fluids|water) down
     (relieved|eases?|goes( away)?|settles?|better) (by|with|after|when)
-    alert; playing; neck (is )?supple; abdomen (is )?soft; pain free; otherwise happy
+    alert; playing(?! with); neck (is )?supple; abdomen (is )?soft; pain free; otherwise happy
     (eating|drinking) and (playing|drinking|eating); breathing is (fine|normal)
-    (sorts|fixes|fixed|sorted) it; (inhaler|antacids?|rest) (helps|works); stopped after`,
+    (sorts|fixes|fixed|sorted) it; (inhaler|antacids?|rest) (helps|works); stopped after
+    otherwise (ok|okay|alright|healthy and active)`,
   bodyHint: `
     (skin|head|neck|back|spine|chest|belly|stomach|side|arms?|legs?|hands?|foot|feet|face|eyes?|mouth|throat|jaw|teeth|body|heart|wound|kopf|rücken|bauch|beine?|arme?|hände|fuß|auge*|körper) ^ (${SEVERE}|gone|going|turning|turned|(wont|cant|doesnt) (work|move|feel|stop|bend)|spreading|sticking|bulg*|stinks?|oozing|black|blue|purple|white|ice cold|rigid|locked|on fire|kribbel*|taub|nichts|eiskalt)`,
   doom: `
@@ -124,5 +127,6 @@ export const HINT_SIGNS = {
     cant (stand|get) up; fading; todesangst; (ganz|sehr|richtig|total) (elend|schlecht|komisch)
     sterbenskrank; stimmt (was|etwas) nicht; (acutely|critically) ill
     in (acute |obvious |severe |moderate )?distress; ill appearing; inconsolabl*
-    looks? (dreadful|ghastly|awful|terrible)`,
+    looks? (dreadful|ghastly|awful|terrible)
+    (appears|looks) (ill|unwell|toxic)`,
 } as const;

@@ -79,17 +79,35 @@ export const PRESENTATION_SIGNS = {
   ascites: `ascites; peritoneal dialysis; aszites`,
   refusesToWalk: `(refus* to|wont|will no longer) (walk|stand|bear weight|put weight|move ~ (leg|arm|hip))`,
   asleep: `(during|in my|while) (sleep|sleeping|asleep); overnight; im schlaf`,
+  upperRight: `
+    (right upper|upper right) (quadrant|abdom*|belly|side); ruq; under (my|his|her|the) right ribs; murphy*`,
+  stuckHernia: `
+    (irreducible|incarcerated|strangulated|non reducible) ~ (lump|hernia|mass|bulge|swelling)`,
+  perineum: `perine*; scrot*; fournier*`,
+  spreadingFast: `
+    (rapid*|quickly|fast) (spread*|progress*|expand*); spreading (fast|rapidly|quickly|by the hour)`,
+  legsDrawnUp: `(legs|knees) (drawn|pulled) up; (draw*|pull*) (up )?(his|her) (legs|knees)`,
+  hipBroken: `
+    leg ~ (turned|rotated|twisted) (out*|external*); hip ^ cant (stand|walk|get up)`,
+  eyeInjury: `
+    (metal|shard|glass|nail|wire|splinter|firework|pellet|splitter) ~ (hit|in|into|pierced|im|ins) ~ (eye|auge)`,
+  bursting: `(belly|bladder|tummy|blase) ~ (burst*|platzt|so full|distended)`,
+  barelyWalks: `
+    ${CANT} (make it|get|walk) (to|across) the (kitchen|bathroom|toilet|loo|room|door)`,
   usualIllness: `
     chicken ?pox; windpocken; hand foot and mouth; strep; tonsil*; exudat*; eardrum; tympanic
     (office|colleagues|coworkers|family|class|nursery|school) ~ (has it|have it|flu|same)
     going a?round; body aches; aching all over; glued shut; gritty; conjunctiv*; pink ?eye
-    (flu|covid) (jab|vaccine|booster); impfung; fillers?; botox; dentist; on wiping; when i wipe
+    (flu|covid) (jab|vaccine|booster); impfung; fillers?; botox; dentist says; on wiping; when i wipe
     anal; fissure; morning (sickness|nausea); eczema; stye; dysuria; burns when i pee
     (stripe|band|strip|clusters?) ^ (blisters|rash); dermatom*; sprain*; (rolled|twisted) (my|his|her)
     pollen; cold sores?; lip ^ blisters; swollen glands; glands ~ swollen; phlegm ^ a cold
     (painting|decorating|gardening); slept (funny|wrong|badly); new pillow; cant turn
     tooth ?ache; dix hallpike; positional; (guests|others|partner|friends) (are|is) (also |too )?(ill|sick)
-    local (swelling|reaction|redness); food poisoning; dodgy; (diagnosed with|has) (influenza|flu)`,
+    local (swelling|reaction|redness); food poisoning; dodgy; (diagnosed with|has) (influenza|flu)
+    paper cut; blister (burst|popped); scratch(es|ing); (sores|ulcers) in (my|his|her) mouth
+    (burning|tingling) patch; teething
+    (coworkers|colleagues|classmates) are (ill|sick); whole body (hurts|aches)`,
   veinTender: `
     (leg|legs|calf|thigh) ^ ${SWOLLEN} ~ ~ behind (the|my|his|her) knee; homans*
     one of (my|his|her) (legs|calves) ~ ${SWOLLEN}; tender* ~ (popliteal|deep veins?|femoral vein)`,

@@ -2,7 +2,7 @@
 export const PAIN =
   '(pains?|painful|hurt*|aches?|aching|agony|killing me|*schmerz*|weh|sticht|stechen*)';
 export const SEVERE =
-  '(severe*|intense*|excruciating*|unbearabl*|agoni[sz]ing|agony|terrible|horrible|horrendous|awful|extreme*|worst|violent*|massive|blinding|insane|brutal*|(really|very|so) bad*|(8|9|10)(/| out of | von )10|stark(e[mnrs]?|ste*)|heftig*|unerträglich*|extrem*|höllisch*|schlimm(e[mnrs]?|ste*)|wahnsinnig*|furchtbar*|massiv*|rasend*)';
+  '(severe*|intense*|excruciating*|unbearabl*|agoni[sz]ing|agony|terrible|horrible|horrendous|awful|extreme*|worst|violent*|massive|blinding|insane|brutal*|(really|very|so) bad*|(8|9|10)(/| out of | von )10|stark(e[mnrs]?|ste*)|heftig*|unerträglich*|extrem(e[mnrs]?)?|höllisch*|schlimm(e[mnrs]?|ste*)|wahnsinnig*|furchtbar*|massiv*|rasend*)';
 export const CANT =
   '(cant|couldnt|(can|could) (barely|hardly|scarcely)|barely|hardly|struggl* to|trouble|difficult(y|ies)( in| with)?|hard to|hard time|no longer|impossible to)';
 export const KAUM = '(nicht|kaum|kein*|schlecht|schwer)';
