@@ -30,7 +30,7 @@ async function withOnePending() {
 it('raises a waiting notification from the background task, once', async () => {
   const app = await withOnePending();
   syncInBackground(app, app.persistor);
-  const [, task] = defineTask.mock.calls[0];
+  const [, task] = defineTask.mock.calls.find(([name]) => name === 'vena.sync');
   await Promise.all([task(), task()]);
   expect(Notifications.scheduleNotificationAsync.mock.calls).toMatchObject([
     [{ identifier: 'n1', content: { title: MESSAGE.title, data: { link: MESSAGE.link } } }],
