@@ -23,7 +23,9 @@ export function run(command, args, options = {}) {
 function filesUnder(path) {
   if (!statSync(path).isDirectory()) return [path];
   return readdirSync(path)
-    .filter(name => !/^(\.|node_modules$|dist$|__tests__$|ios$|android$)/.test(name))
+    .filter(
+      name => !/^(\.|node_modules$|dist$|__tests__$|ios$|android$|.*\.tsbuildinfo$)/.test(name)
+    )
     .flatMap(name => filesUnder(join(path, name)));
 }
 
